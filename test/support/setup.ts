@@ -1,0 +1,11 @@
+jest.mock('react-native-safe-area-context', () => {
+  return jest.requireActual('react-native-safe-area-context/jest/mock').default;
+});
+
+// FlashList renders nothing until it is measured. Its own jestSetup names an export that 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
