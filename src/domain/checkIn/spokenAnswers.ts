@@ -1,0 +1,96 @@
+import type { Activity, CheckInAnswers, CheckInQuestion } from './questions';
+
+/** Tried in order, so a negated phrase must precede the word that it negates. */
+type PhraseTable<Value> = [pattern: RegExp, value: Value][];
+
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
+const UNSURE_PATTERN =
+  /\b(not sure|unsure|(dont|do not|cant|cannot) (know|remember|recall|say)|no idea|maybe|i think|might have|skip)\b/;
+const NEGATION_PATTERN = /\b(no|not|never|didnt|dont|havent|isnt|wasnt|cant|couldnt)\b/;
+
+const MEDICATION_PHRASES: PhraseTable<boolean> = [
+  [/\b(no|nope|not|didnt|havent|forgot|missed)\b/, false],
+  [/\b(yes|yeah|yep|i did|i have|took|taken)\b/, true],
+];
+const MOOD_PHRASES: PhraseTable<number> = [
+  [/\bnot (so |too |that )?bad\b/, 3],
+  [/\b(not|dont feel) (feeling )?(so |too |very )?(good|great|well|happy|okay|ok|fine)\b/, 2],
+  [/\b((very|really|so) (sad|bad|low|down)|terrible|awful|miserable|horrible)\b/, 1],
+  [/\b(sad|bad|low|down|lonely|unhappy)\b/, 2],
+  [/\b((very|really) (good|happy|well)|great|wonderful|excellent|fantastic)\b/, 5],
+  [/\b(okay|ok|all right|alright|so so|fine)\b/, 3],
+  [/\b(good|happy)\b/, 4],
+];
+const PAIN_PHRASES: PhraseTable<number> = [
+  [/\bnot (too |that |very )?(much|bad|a lot)\b/, 2],
+  [/^no$|\b(none|no pain|no more pain|not in (any )?pain|dont have any|nothing hurts)\b/, 0],
+  [/\b(worst|unbearable|excruciating)\b/, 10],
+  [/\b(a lot|lots|severe|terrible|awful|(very|really) bad)\b/, 8],
+  [/\b(more|quite a bit|bad)\b/, 6],
+  [/\b(a little|a bit|slight|mild)\b/, 2],
+  [/\b(some|moderate)\b/, 4],
+];
+const ACTIVITY_PHRASES: PhraseTable<Activity> = [
+  [/\b(nothing|not much|rest(ed|ing)?|nap(ped)?|slept|tv|television)\b/, 'Resting'],
+  [/\b(walk(ed|ing)?|stroll)\b/, 'A walk'],
+  [/\b(exercised?|exercises|yoga|stretch(ed|ing|es)|swim(ming)?|swam)\b/, 'Exercise'],
+  [/\b(visit(ed|ors?)?|came (over|by))\b/, 'A visit'],
+  [/\b(hobby|read(ing)?|garden(ing)?|knit(ting)?|puzzles?|paint(ed|ing)|cards)\b/, 'A hobby'],
+];
+
+/** A negation that the matched phrase does not account for ("not sad") makes it no answer. */
+function matchPhrase<Value>(text: string, phrases: PhraseTable<Value>): Value | undefined {
+  const match = phrases.find(([pattern]) => pattern.test(text));
+  if (!match) return undefined;
+  const [pattern, value] = match;
+  const remainder = text.replace(pattern, '').replace(/^no\b/, '');
+  return NEGATION_PATTERN.test(remainder) ? undefined : value;
+}
+
+/** Returns the only number in `text`, unless it exceeds `maximum`. */
+function parseNumber(text: string, maximum: number): number | undefined {
+  const [number, ...otherNumbers] = text
+    .replace(/\bout of (ten|10)\b/, '')
+    .split(' ')
+    .map((word) => (/^\d+$/.test(word) ? Number(word) : NUMBER_WORDS.indexOf(word)))
+    .filter((value) => value >= 0);
+  return number !== undefined && number <= maximum && otherNumbers.length === 0
+    ? number
+    : undefined;
+}
+
+function parseMedication(text: string): boolean | undefined {
+  const isContradictory = /\b(yes|yeah|yep|took)\b/.test(text) && NEGATION_PATTERN.test(text);
+  return isContradictory
+    ? undefined
+    : MEDICATION_PHRASES.find(([pattern]) => pattern.test(text))?.[1];
+}
+
+function parseMeals(text: string): number | undefined {
+  if (/^(none|nothing|no meals|i havent eaten)( yet| today)?$/.test(text)) return 0;
+  if (NEGATION_PATTERN.test(text)) return undefined;
+  const mealNames = new Set(text.match(/\b(breakfast|lunch|dinner|supper)\b/g));
+  return mealNames.size > 0 ? mealNames.size : parseNumber(text, 5);
+}
+
+const PARSERS: { [Question in CheckInQuestion]: (text: string) => CheckInAnswers[Question] } = {
+  medication: parseMedication,
+  meals: parseMeals,
+  mood: (text) => matchPhrase(text, MOOD_PHRASES),
+  pain: (text) => matchPhrase(text, PAIN_PHRASES) ?? parseNumber(text, 10),
+  activity: (text) => matchPhrase(text, ACTIVITY_PHRASES),
+};
+
+/** Returns the answer in `transcript`, or undefined when it is unclear: a guess could mislead. */
+export function parseSpokenAnswer(
+  question: CheckInQuestion,
+  transcript: string,
+): CheckInAnswers | undefined {
+  const text = transcript
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+  const value = UNSURE_PATTERN.test(text) ? null : PARSERS[question](text);
+  return value === undefined ? undefined : { [question]: value };
+}
