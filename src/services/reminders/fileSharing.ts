@@ -1,0 +1,19 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileSharing } from './types';
+
+export function createFileSharing(): FileSharing {
+  return {
+    async shareCsv(fileName, content) {
+      // The file stays in the cache: on Android the receiving app reads it after this resolves.
+      const file = new File(Paths.cache, fileName);
+      file.create({ overwrite: true });
+      file.write(content);
+      await shareAsync(file.uri, {
+        mimeType: 'text/csv',
+        UTI: 'public.comma-separated-values-text',
+      });
+    },
+  };
+}

@@ -1,0 +1,22 @@
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** Epoch milliseconds by the device's own clock. */
+  triggerAt: number;
+}
+
+export interface LocalNotifications {
+  /** Replaces every scheduled notification. They appear only while the app is not in front. */
+  replaceNotifications(notifications: LocalNotification[]): Promise<void>;
+}
+
+export interface FileSharing {
+  /** Offers `content` as a CSV file in the system's share sheet. */
+  shareCsv(fileName: string, content: string): Promise<void>;
+}
+
+export interface ReminderServices {
+  localNotifications: LocalNotifications;
+  fileSharing: FileSharing;
+}

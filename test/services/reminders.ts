@@ -1,0 +1,10 @@
+import type { LocalNotification } from '@/services/reminders/types';
+
+export function createTestReminderServices() {
+  return {
+    localNotifications: {
+      replaceNotifications: jest.fn(async (_notifications: LocalNotification[]) => {}),
+    },
+    fileSharing: { shareCsv: jest.fn(async (_fileName: string, _content: string) => {}) },
+  };
+}
