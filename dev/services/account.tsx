@@ -1,0 +1,51 @@
+import axios from 'axios';
+import type { ReactElement } from 'react';
+
+import { COLORS, FONT_FAMILIES } from '@/config/tokens';
+import type { AccountServices, DateTimeInputProps } from '@/services/account/types';
+
+import { createFakeQrScanner, FakeBilling, FakeQrCamera } from '../../test/services/account';
+
+declare global {
+  interface Window {
+    /** Try `fakeQrCamera.scanCode('ABCD2345')` in the console, with the tablet's code. */
+    fakeQrCamera: FakeQrCamera;
+  }
+}
+
+function BrowserDateTimeInput({
+  mode,
+  label,
+  value,
+  minDate,
+  onChange,
+}: DateTimeInputProps): ReactElement {
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={value}
+      min={minDate}
+      // The native pickers cannot report an empty value.
+      onChange={(event) => event.target.value && onChange(event.target.value)}
+      style={{
+        width: '100%',
+        height: 48,
+        background: 'transparent',
+        color: COLORS.ink,
+        font: `16px ${FONT_FAMILIES.medium}`,
+      }}
+    />
+  );
+}
+
+export function createDevAccountServices({ apiUrl }: { apiUrl: string }): AccountServices {
+  window.fakeQrCamera = new FakeQrCamera();
+  return {
+    billing: new FakeBilling((tabletId) =>
+      axios.post(`${apiUrl}/dev/tablets/${tabletId}/tier`, { tier: 'plus' }),
+    ),
+    QrScanner: createFakeQrScanner(window.fakeQrCamera),
+    DateTimeInput: BrowserDateTimeInput,
+  };
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { mergeClassNames } from './mergeClassNames';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  className?: string;
+  testID?: string;
+}
+
+export function getInputBoxClasses(error: string | undefined): string {
+  return mergeClassNames(
+    'min-h-14 rounded-control border-2 bg-surface px-4',
+    error ? 'border-red' : 'border-ink',
+  );
+}
+
+/** The label above an input, and the error or hint beneath it. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  className,
+  testID,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View testID={testID} className={mergeClassNames('gap-1.5', className)}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="label" color="red">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

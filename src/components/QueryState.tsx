@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { LIST_CONTENT_STYLE } from './PhonePage';
+import { SkeletonList } from './Skeleton';
+
+interface QueryStateProps<TData> {
+  query: Pick<UseQueryResult<TData, unknown>, 'data' | 'error' | 'fetchStatus'> & {
+    refetch: () => unknown;
+  };
+  children: (data: TData) => ReactNode;
+  skeleton?: ReactNode;
+  /** Applies the page margins to the placeholder states, on a page that does not scroll. */
+  isInset?: boolean;
+}
+
+/** Renders `children` once the query has data, and its loading, offline or error state before. */
+export function QueryState<TData>({
+  query,
+  children,
+  skeleton = <SkeletonList />,
+  isInset = false,
+}: QueryStateProps<TData>): ReactElement {
+  if (query.data !== undefined) return <>{children(query.data)}</>;
+
+  let placeholder = skeleton;
+  if (query.error) {
+    placeholder = (
+      <ErrorState
+        error={query.error}
+        onRetry={() => void query.refetch()}
+        isRetrying={query.fetchStatus === 'fetching'}
+      />
+    );
+  } else if (query.fetchStatus === 'paused') {
+    placeholder = (
+      <EmptyState
+        icon={WifiOff}
+        iconColor="orange"
+        title="You're offline"
+        message="This will load when your phone is back online."
+      />
+    );
+  }
+  return <View style={isInset && LIST_CONTENT_STYLE}>{placeholder}</View>;
+}

@@ -1,0 +1,35 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { COLORS } from '@/config/tokens';
+
+import { AppIcon } from './AppIcon';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (value: string) => void;
+  testID?: string;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+  return (
+    <View className="justify-center">
+      <TextInput
+        accessibilityLabel={label}
+        placeholder={label}
+        placeholderTextColor={COLORS.muted}
+        autoCorrect={false}
+        autoCapitalize="none"
+        clearButtonMode="while-editing"
+        returnKeyType="search"
+        className="min-h-12 rounded-control border-2 border-ink bg-surface py-2 pl-11 pr-4 font-medium text-[16px] text-ink"
+        {...inputProps}
+      />
+      <View pointerEvents="none" className="absolute left-4">
+        <AppIcon icon={Search} size={20} />
+      </View>
+    </View>
+  );
+}

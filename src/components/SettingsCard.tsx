@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/config/tokens';
+
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconBox } from './IconBox';
+import { SectionLabel } from './SectionLabel';
+import { Touchable } from './Touchable';
+
+interface SettingsCardProps {
+  title?: string;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** A card of rows with a divider between each two. */
+export function SettingsCard({ title, children, testID }: SettingsCardProps): ReactElement {
+  return (
+    <View testID={testID} className="gap-2.5">
+      {title ? <SectionLabel>{title}</SectionLabel> : null}
+      <Card className="py-1">
+        {Children.map(Children.toArray(children), (row, index) => (
+          <View className={index > 0 ? 'border-t border-divider' : undefined}>{row}</View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+export interface RowProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+  testID?: string;
+}
+
+interface SettingsRowProps extends RowProps {
+  value?: string;
+  /** Shown at the end of the row, in place of the chevron. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function SettingsRow({
+  label,
+  description,
+  icon,
+  iconColor = 'purple',
+  value,
+  trailing,
+  isDestructive = false,
+  onPress,
+  testID,
+}: SettingsRowProps): ReactElement {
+  const content = (
+    <View testID={testID} className="min-h-14 flex-row items-center gap-3 py-2.5">
+      {icon && <IconBox icon={icon} color={isDestructive ? 'red' : iconColor} size={40} />}
+      <View className="flex-1">
+        <AppText variant="bodyStrong" color={isDestructive ? 'red' : 'ink'}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? <AppText className="max-w-[45%] text-right">{value}</AppText> : null}
+      {trailing ?? (onPress && <AppIcon icon={ChevronRight} size={20} />)}
+    </View>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Touchable
+      accessibilityLabel={value ? `${label}, ${value}` : label}
+      accessibilityHint={description}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  );
+}

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ColorName } from '@/config/tokens';
+
+import { AppText } from './AppText';
+import { IconBox } from './IconBox';
+import { IconButton } from './IconButton';
+import { SlideIn } from './SlideIn';
+import { ToastHost } from './ToastHost';
+
+export interface SheetFrameProps {
+  title: string;
+  icon: LucideIcon;
+  iconColor?: ColorName;
+  onClose: () => void;
+  children: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  testID?: string;
+}
+
+export function SheetFrame({
+  title,
+  icon,
+  iconColor = 'purple',
+  onClose,
+  children,
+  footer,
+  testID,
+}: SheetFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="grow"
+          style={{ minHeight: insets.top + 24 }}
+        />
+        <SlideIn offsetY={80}>
+          <View
+            testID={testID}
+            className="shrink rounded-t-panel border-x-2 border-t-4 border-ink bg-page"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center gap-3 p-5 pb-3">
+              <IconBox icon={icon} color={iconColor} size={48} />
+              <AppText role="heading" variant="cardTitle" className="flex-1">
+                {title}
+              </AppText>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3.5 px-5 pb-5 pt-1"
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View className="gap-3 px-5 pb-5">{footer}</View> : null}
+          </View>
+        </SlideIn>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { ChipGroup, MultiChipGroup, type ChipGroupProps } from '../ChipGroup';
+import {
+  DateField,
+  OptionalDateField,
+  TimeField,
+  type DateTimeFieldProps,
+  type OptionalDateFieldProps,
+} from '../DateTimeField';
+import { SliderRow, type SliderRowProps } from '../SliderRow';
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
+import { TextField, type TextFieldProps } from '../TextField';
+import { useFieldBinding } from './useFieldBinding';
+
+type Unbound<TProps> = Omit<TProps, 'value' | 'onChange' | 'error'>;
+type ChipValue = string | number;
+
+function FormText(props: Unbound<TextFieldProps>): ReactElement {
+  const { onChange, ...binding } = useFieldBinding<string>();
+  return <TextField {...props} {...binding} onChangeText={onChange} />;
+}
+
+function FormChips(props: Unbound<ChipGroupProps<ChipValue>>): ReactElement {
+  return <ChipGroup {...props} {...useFieldBinding<ChipValue>()} />;
+}
+
+function FormMultiChips(props: Unbound<ChipGroupProps<ChipValue>>): ReactElement {
+  return <MultiChipGroup {...props} {...useFieldBinding<ChipValue[]>()} />;
+}
+
+function FormSwitch(props: Unbound<SwitchRowProps>): ReactElement {
+  const { value, onChange } = useFieldBinding<boolean>();
+  return <SwitchRow {...props} value={value} onChange={onChange} />;
+}
+
+function FormSlider(props: Unbound<SliderRowProps>): ReactElement {
+  const { value, onChange } = useFieldBinding<number>();
+  return <SliderRow {...props} value={value} onChange={onChange} />;
+}
+
+function FormDate(props: Unbound<DateTimeFieldProps>): ReactElement {
+  return <DateField {...props} {...useFieldBinding<string>()} />;
+}
+
+function FormOptionalDate(props: Unbound<OptionalDateFieldProps>): ReactElement {
+  return <OptionalDateField {...props} {...useFieldBinding<string | null>()} />;
+}
+
+function FormTime(props: Unbound<DateTimeFieldProps>): ReactElement {
+  return <TimeField {...props} {...useFieldBinding<string>()} />;
+}
+
+export const FORM_FIELDS = {
+  Text: FormText,
+  Chips: FormChips,
+  MultiChips: FormMultiChips,
+  Switch: FormSwitch,
+  Slider: FormSlider,
+  Date: FormDate,
+  OptionalDate: FormOptionalDate,
+  Time: FormTime,
+};

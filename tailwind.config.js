@@ -1,0 +1,20 @@
+const { COLORS, FONT_FAMILIES, RADII } = require('./src/config/tokens');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  // Absolute patterns, because both Expo project roots (this one and dev/) load this file.
+  content: [`${__dirname}/src/**/*.{ts,tsx}`, `${__dirname}/dev/**/*.tsx`],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...COLORS, transparent: 'transparent' },
+    // `font-medium` and `font-bold` select a font family instead of a weight.
+    fontFamily: FONT_FAMILIES,
+    fontWeight: {},
+    extend: {
+      borderRadius: Object.fromEntries(
+        Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]),
+      ),
+    },
+  },
+};
