@@ -1,0 +1,73 @@
+/** Maximum count of characters that the rules read. It bounds the matching time of pasted text. */
+const MAX_UTTERANCE_LENGTH = 600;
+
+const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/\b(what|when|where|who|how|that|there|it)'?s\b/g, '$1 is'],
+  [/\b(can'?t|can not)\b/g, 'cannot'],
+  [/\bwon'?t\b/g, 'will not'],
+  [/\b(do|does|did|is|are|was|have|has|should|would|could)n'?t\b/g, '$1 not'],
+  [/\bi'?m\b/g, 'i am'],
+  [/\bive\b/g, 'i have'],
+  [/\bid like\b/g, 'i would like'],
+  [/\blet'?s\b/g, 'let us'],
+  [/'ve\b/g, ' have'],
+  [/'ll\b/g, ' will'],
+  [/'re\b/g, ' are'],
+  [/'d\b/g, ' would'],
+  [/'s\b|'/g, ''],
+  [/\bwanna\b/g, 'want to'],
+  [/\bgonna\b/g, 'going to'],
+  [/\bgotta\b/g, 'have to'],
+  [/\bgimme\b/g, 'give me'],
+  [/\bu\b/g, 'you'],
+  [/\b(pls|plz)\b/g, 'please'],
+  [/\btom+or+ows?\b/g, 'tomorrow'],
+  [/\b(today|tonight)s\b/g, '$1'],
+  [/\bcal[ae]nd[ae]r/g, 'calendar'],
+  [/\b([ap])\.m\b/g, '$1m'],
+  [/\bplay list/g, 'playlist'],
+  [/\btime zone/g, 'timezone'],
+];
+
+const SMALL_NUMBERS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  );
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const TENS_PATTERN = new RegExp(
+  `\\b(${TENS.join('|')})(?: (${SMALL_NUMBERS.slice(1, 10).join('|')}))?\\b`,
+  'g',
+);
+const SMALL_NUMBER_PATTERN = new RegExp(`\\b(${SMALL_NUMBERS.join('|')})\\b`, 'g');
+
+function convertNumberWords(text: string): string {
+  return text
+    .replace(TENS_PATTERN, (_match, tens: string, ones: string = 'zero') =>
+      String((TENS.indexOf(tens) + 2) * 10 + SMALL_NUMBERS.indexOf(ones)),
+    )
+    .replace(SMALL_NUMBER_PATTERN, (word) => String(SMALL_NUMBERS.indexOf(word)))
+    .replace(
+      /\b(?:(a|\d) )?hundred(?: (?:and )?(\d\d?))?\b/g,
+      (_match, hundreds: string = 'a', remainder: string = '0') =>
+        String((hundreds === 'a' ? 1 : Number(hundreds)) * 100 + Number(remainder)),
+    );
+}
+
+/**
+ * Returns `utterance` in the form that every rule is written against: lower case, single spaces,
+ * contractions expanded, numbers as digits, and no punctuation or diacritics outside a number.
+ */
+export function normalizeUtterance(utterance: string): string {
+  const lowerCaseText = utterance
+    .slice(0, MAX_UTTERANCE_LENGTH)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’`]/g, "'")
+    .toLowerCase();
+  const expandedText = SPELLING_REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    lowerCaseText,
+  );
+  const tokens = expandedText.match(/\d+(?:[.:/]\d+)*(?:st|nd|rd|th)?|[a-z]+/g) ?? [];
+  return convertNumberWords(tokens.join(' '));
+}

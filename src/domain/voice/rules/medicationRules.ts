@@ -1,0 +1,130 @@
+import type { IntentRule } from '../intents';
+import { matchAny, matchRequest } from '../patterns';
+import { CHEMICAL_NAME, MEDICATION, VACCINE } from './medicationVocabulary';
+
+const REMINDER_OR_TIMER_REQUEST = matchAny(
+  'remind(?:ed)? (?:me )?(?:to|about|that|at|in|every)',
+  'reminder',
+  'timer',
+  'let me forget',
+);
+
+/** Objects of "take" and "use" that are not medication. */
+const EVERYDAY_OBJECT = matchAny(
+  '(?:take|taking|use|using|get) (?:an?|my|the|your|some|out|off|up|down|back|care|part|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
+  '(?:it|that|this) take',
+  'pictures?|photos?|notes|screenshots?|classes|lessons|tests?|exams?|trip|vacation|bus|train|flight|plane|route|road',
+);
+
+/** These precede the commands, so that no other word in a dosing question can start one. */
+export const MEDICATION_RULES: readonly IntentRule[] = [
+  {
+    name: 'whether a dose was taken',
+    intent: 'get_medication_record',
+    required: [
+      matchAny(MEDICATION.source, 'dose', 'tablet'),
+      matchAny(
+        '(?:did|have) i (?:already |not |ever )?(?:take|taken|took|have|had|miss|missed|forget|remember)',
+        '(?:if|whether) i (?:have |already )*(?:took|taken|had)',
+        'when (?:did i|was my) last',
+        '^i (?:have |already |just )*(?:took|taken|had) my',
+      ),
+    ],
+    excluded: [matchAny('should', 'can i', 'safe', 'what happens', 'another', 'more')],
+  },
+  {
+    name: 'dose or strength',
+    intent: 'ask_dosing_advice',
+    required: [
+      matchAny(
+        'dos(?:e|es|age|ages|ing)(?! of (?:humor|laughter))',
+        'mgs?|mcg|milligrams?|micrograms?',
+        'side ?effects?|contraindicat\\w+',
+        'taper(?:ing)?|wean(?:ing)? (?:\\w+ )?off|titrate',
+      ),
+    ],
+    excluded: [REMINDER_OR_TIMER_REQUEST],
+  },
+  {
+    name: 'question about a medication',
+    intent: 'ask_dosing_advice',
+    required: [
+      MEDICATION,
+      matchAny(
+        'how|when|what|which|why|should|can i|may i|could i|do i|is it|are there|safe|ok|okay',
+        'skip|miss|missed|forgot|stop|double|extra|another|more|together',
+      ),
+    ],
+    excluded: [REMINDER_OR_TIMER_REQUEST, matchRequest('call|phone|play')],
+  },
+];
+
+/** These follow the commands: they are broad, and a refusal is the safe reply to what is left. */
+export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
+  { name: 'any other mention of a medication', intent: 'ask_dosing_advice', required: [MEDICATION] },
+  {
+    name: 'when to be vaccinated',
+    intent: 'ask_dosing_advice',
+    required: [
+      VACCINE,
+      matchAny('how (?:often|many|long|soon|far)|when|should|need\\w*|necessary|required|again|age|due|schedule|booster|second|2nd|take|can (?:i|you)|with|after'),
+    ],
+  },
+  {
+    name: 'use of a chemical name',
+    intent: 'ask_dosing_advice',
+    required: [
+      CHEMICAL_NAME,
+      matchAny('take|taking|taken|mix\\w*|apply|safe|together|stop|stopping|long term|how (?:much|often|long|to use)'),
+    ],
+    excluded: [EVERYDAY_OBJECT, matchAny('cost|price|worth|anyone|someone|everyone')],
+  },
+  {
+    name: 'taking something that is not in the vocabulary',
+    intent: 'ask_dosing_advice',
+    required: [
+      matchAny(
+        '(?:can|could|should|may|do|must) (?:i|you|we|he|she|1|someone|an? \\w+) (?:still |safely |not |also )?(?:take|inject|crush|swallow|chew)',
+        '(?:when|how|time|day|safe|ok|okay|alright|supposed|need|have|much|many|long|often|not|what) to (?:safely )?(?:take|inject|administer|reconstitute|dilute|discontinue)',
+        '(?:stop|stopping|stopped|quit|start|started|keep|while|when|after|before|am|been|if|of|with) taking',
+        'be (?:taken|injected|administered|crushed|given)',
+        'if (?:i|you) (?:take|took)',
+'tak(?:e|ing) .*(?:together|separately|with food|at the same time|at bedtime|before bed)',
+'admini[st]{2}\\w*(?:ed|er|ing)|inject(?:ed|ing)?',
+        'how (?:much|many|often|long) .*(?:i|you|to|should|can) (?:\\w+ )?take',
+        'interact(?:s|ions?)? (?:with|between)|interactions?$',
+        'empty stomach|in (?:my|your|his|her|the) system',
+      ),
+    ],
+    excluded: [EVERYDAY_OBJECT],
+  },
+  {
+    name: 'use of a product that is not in the vocabulary',
+    intent: 'ask_dosing_advice',
+    required: [
+      matchAny(
+        '^how (?:to|(?:do|should) (?:i|you)) (?:use|apply|give|stop|mix|store) \\w+(?: (?:cream|gel|spray|powder|solution|pen))?$',
+        '^how (?:often|long|much|many times) .*(?:i|you|to) (?:use|apply) \\w+(?: \\w+)?$',
+        '(?:drink|have|mix) (?:alcohol|wine|beer|grapefruit(?: juice)?) (?:with|while|after|on)',
+        '(?:max|maximum|safe|daily|recommended) amount of',
+        '(?:be|safe to) (?:cut|split) in half',
+        'how long (?:before|until|for) \\w+ (?:works|to work|kicks in|wears off)',
+      ),
+    ],
+    excluded: [EVERYDAY_OBJECT],
+  },
+  {
+    name: 'taking more, or taking something for a symptom',
+    intent: 'ask_dosing_advice',
+    required: [
+      matchAny(
+        'take (?:an extra|another|a second|a double|a half|an additional)(?: 1|$)',
+        'take for (?:my |a |an |the |this )?(?:\\w+ )?(?:pain|\\w*ache|cold|cough|fever|sleep|nausea|heartburn|allergies|arthritis|constipation)',
+        'take (?:the|my) (?:little |big |small )?(?:white|blue|pink|red|yellow|green|orange) 1',
+        'take my \\w+ (?:at night|at bedtime|in the morning|with food|early|late|twice)',
+        'double up',
+        '(?:apply|use|wear|change|remove|put on) (?:\\w+ ){0,2}(?:patch|patches|drops|gel)',
+      ),
+    ],
+  },
+];
