@@ -1,0 +1,6 @@
+from dev.seed.family import SeededFamily
+from kinlight.transaction import Transaction
+
+
+async def seed_companion(transaction: Transaction, family: SeededFamily) -> None:
+    pass

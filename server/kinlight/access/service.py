@@ -1,0 +1,116 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from kinlight.access.credentials import Credential, TokenKind
+from kinlight.access.rules import ROLES_BY_ACTION, Action, Feature, Role, has_feature
+from kinlight.accounts.models import Account
+from kinlight.auth.models import AccountSession
+from kinlight.errors import ForbiddenError, NotFoundError, UnauthorizedError
+from kinlight.tablets.models import Tablet, TabletMember
+from kinlight.transaction import Transaction
+
+# These run on every request, so they are built once.
+SELECT_DEVICE = select(Tablet).where(Tablet.device_token == bindparam("token_hash"))
+SELECT_ACCOUNT = (
+    select(Account).join(AccountSession).where(AccountSession.token_hash == bindparam("token_hash"))
+)
+SELECT_ACCOUNT_WITH_MEMBERSHIP = (
+    select(Account, TabletMember, Tablet)
+    .select_from(Account)
+    .join(AccountSession)
+    .outerjoin(
+        TabletMember,
+        (TabletMember.account_id == Account.id)
+        & (TabletMember.tablet_id == bindparam("tablet_id")),
+    )
+    .outerjoin(Tablet, Tablet.id == TabletMember.tablet_id)
+    .where(AccountSession.token_hash == bindparam("token_hash"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    """An authenticated client. Exactly one of `account` and `tablet` is set."""
+
+    credential: Credential
+    account: Account | None = None
+    tablet: Tablet | None = None
+    socket_id: str | None = None
+
+
+@dataclass(frozen=True)
+class TabletAccess:
+    """A client's relation to one tablet. `account` and `member` are None for its device."""
+
+    tablet: Tablet
+    role: Role
+    now: datetime
+    account: Account | None = None
+    member: TabletMember | None = None
+
+    def is_allowed(self, action: Action) -> bool:
+        return self.role in ROLES_BY_ACTION[action]
+
+    def require_action(self, action: Action) -> None:
+        if not self.is_allowed(action):
+            raise ForbiddenError(f"Role {self.role} is not allowed to {action}")
+
+    def require_feature(self, feature: Feature) -> None:
+        if not has_feature(self.tablet, feature, self.now):
+            raise ForbiddenError(f"Feature {feature} requires tier plus", "upgrade_required")
+
+    def require_account(self) -> Account:
+        if self.account is None:
+            raise ForbiddenError("A session token is required, got a device token")
+        return self.account
+
+
+async def authenticate(transaction: Transaction, credential: Credential) -> Principal:
+    parameters = {"token_hash": credential.token_hash}
+    if credential.kind is TokenKind.SESSION:
+        if account := await transaction.session.scalar(SELECT_ACCOUNT, parameters):
+            return Principal(credential, account=account)
+    elif tablet := await transaction.session.scalar(SELECT_DEVICE, parameters):
+        if tablet.pairing_secret is not None:
+            # The device has proved that it holds its token, so no further token may be issued.
+            tablet.pairing_secret = None
+            await transaction.commit()
+        return Principal(credential, tablet=tablet)
+    raise UnauthorizedError
+
+
+async def authorize(
+    transaction: Transaction,
+    credential: Credential,
+    tablet_id: UUID,
+    action: Action,
+    feature: Feature | None = None,
+) -> TabletAccess:
+    """Authenticate and authorize in one query. Raises 401, 404, 403 by role, then 403 by tier."""
+    if credential.kind is TokenKind.SESSION:
+        access = await load_member_access(transaction, credential, tablet_id)
+    else:
+        tablet = (await authenticate(transaction, credential)).tablet
+        if tablet is None or tablet.id != tablet_id:
+            raise NotFoundError("Tablet")
+        access = TabletAccess(tablet, Role.DEVICE, transaction.now)
+    access.require_action(action)
+    if feature is not None:
+        access.require_feature(feature)
+    return access
+
+
+async def load_member_access(
+    transaction: Transaction, credential: Credential, tablet_id: UUID
+) -> TabletAccess:
+    parameters = {"token_hash": credential.token_hash, "tablet_id": tablet_id}
+    row = (await transaction.session.execute(SELECT_ACCOUNT_WITH_MEMBERSHIP, parameters)).first()
+    if row is None:
+        raise UnauthorizedError
+    account, member, tablet = row
+    if member is None:
+        raise NotFoundError("Tablet")
+    return TabletAccess(tablet, Role(member.role), transaction.now, account, member)

@@ -1,0 +1,3 @@
+from kinlight.realtime.events import EventRouter
+
+events = EventRouter()

@@ -1,0 +1,65 @@
+from dataclasses import dataclass
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
+from typing import Protocol
+from urllib.parse import unquote, urlsplit
+
+import aiosmtplib
+
+SMTP_TIMEOUT_S = 10
+
+
+@dataclass(frozen=True)
+class Mail:
+    to: str
+    subject: str
+    body: str
+
+
+class MailDeliveryError(Exception):
+    """`is_permanent` means that the server refused the recipient, so a retry cannot succeed."""
+
+    def __init__(self, reason: str, is_permanent: bool = False) -> None:
+        super().__init__(reason)
+        self.is_permanent = is_permanent
+
+
+class Mailer(Protocol):
+    async def send_mail(self, mail: Mail) -> None:
+        """Deliver `mail` or raise `MailDeliveryError`."""
+
+
+class SmtpMailer:
+    """`smtps://` connects with TLS; `smtp://` upgrades with STARTTLS when the server offers it."""
+
+    def __init__(self, smtp_url: str, sender: str) -> None:
+        self._url = urlsplit(smtp_url)
+        self._sender = sender
+
+    async def send_mail(self, mail: Mail) -> None:
+        try:
+            await aiosmtplib.send(
+                self._build_message(mail),
+                hostname=self._url.hostname,
+                port=self._url.port,
+                username=unquote(self._url.username) if self._url.username else None,
+                password=unquote(self._url.password) if self._url.password else None,
+                use_tls=self._url.scheme == "smtps",
+                timeout=SMTP_TIMEOUT_S,
+            )
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            is_permanent = all(refusal.code >= 500 for refusal in error.recipients)
+            raise MailDeliveryError("SMTP server refused the recipient", is_permanent) from None
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise MailDeliveryError(f"SMTP delivery failed: {type(error).__name__}") from None
+
+    def _build_message(self, mail: Mail) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._sender
+        message["To"] = mail.to
+        message["Subject"] = " ".join(mail.subject.split())
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=parseaddr(self._sender)[1].rpartition("@")[2])
+        message["Auto-Submitted"] = "auto-generated"
+        message.set_content(mail.body, cte="quoted-printable")
+        return message

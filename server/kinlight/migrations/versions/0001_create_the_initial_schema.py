@@ -1,0 +1,235 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "pairings",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_pairings")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_pairings_secret_hash")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "account_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_account_sessions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_account_sessions")),
+    )
+    op.create_index(
+        op.f("ix_account_sessions_account_id"), "account_sessions", ["account_id"], unique=False
+    )
+    op.create_table(
+        "tablets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_name", sa.Text(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("weather_city", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "plus", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("plus_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pairing_code", sa.Text(), nullable=True),
+        sa.Column("pairing_secret", sa.Text(), nullable=True),
+        sa.Column("device_token", sa.Text(), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("battery_level", sa.Integer(), nullable=True),
+        sa.Column("is_charging", sa.Boolean(), nullable=True),
+        sa.Column(
+            "camera_permission",
+            sa.Enum(
+                "granted",
+                "denied",
+                "undetermined",
+                name="permissionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "microphone_permission",
+            sa.Enum(
+                "granted",
+                "denied",
+                "undetermined",
+                name="permissionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "notifications_permission",
+            sa.Enum(
+                "granted",
+                "denied",
+                "undetermined",
+                name="permissionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "voice_mode",
+            sa.Enum("on_device", "tap_only", name="voicemode", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["accounts.id"], name=op.f("fk_tablets_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tablets")),
+        sa.UniqueConstraint("device_token", name=op.f("uq_tablets_device_token")),
+        sa.UniqueConstraint("pairing_code", name=op.f("uq_tablets_pairing_code")),
+        sa.UniqueConstraint("pairing_secret", name=op.f("uq_tablets_pairing_secret")),
+    )
+    op.create_index(op.f("ix_tablets_owner_id"), "tablets", ["owner_id"], unique=False)
+    op.create_table(
+        "outbox_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"],
+            ["tablets.id"],
+            name=op.f("fk_outbox_mails_tablet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mails_next_attempt_at"), "outbox_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_outbox_mails_tablet_id"), "outbox_mails", ["tablet_id"], unique=False)
+    op.create_table(
+        "tablet_members",
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "caregiver", "caller", name="memberrole", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("auto_answer", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_tablet_members_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"],
+            ["tablets.id"],
+            name=op.f("fk_tablet_members_tablet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("tablet_id", "account_id", name=op.f("pk_tablet_members")),
+    )
+    op.create_index(
+        op.f("ix_tablet_members_account_id"), "tablet_members", ["account_id"], unique=False
+    )
+    op.create_table(
+        "tablet_settings",
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("home_message", sa.Text(), nullable=False),
+        sa.Column("home_message_author_id", sa.Uuid(), nullable=True),
+        sa.Column("home_message_ends_on", sa.Date(), nullable=True),
+        sa.Column("slide_interval_s", sa.Integer(), nullable=False),
+        sa.Column("shuffle", sa.Boolean(), nullable=False),
+        sa.Column("show_clock", sa.Boolean(), nullable=False),
+        sa.Column("idle_delay_s", sa.Integer(), nullable=False),
+        sa.Column("night_start", sa.Time(), nullable=False),
+        sa.Column("night_end", sa.Time(), nullable=False),
+        sa.Column("volume", sa.Integer(), nullable=False),
+        sa.Column("wake_enabled", sa.Boolean(), nullable=False),
+        sa.Column("companion_enabled", sa.Boolean(), nullable=False),
+        sa.Column("emergency_number", sa.Text(), nullable=False),
+        sa.Column(
+            "temperature_unit",
+            sa.Enum("fahrenheit", "celsius", name="temperatureunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_message_author_id"],
+            ["accounts.id"],
+            name=op.f("fk_tablet_settings_home_message_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"],
+            ["tablets.id"],
+            name=op.f("fk_tablet_settings_tablet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("tablet_id", name=op.f("pk_tablet_settings")),
+    )
+    op.create_index(
+        op.f("ix_tablet_settings_home_message_author_id"),
+        "tablet_settings",
+        ["home_message_author_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("tablet_settings")
+    op.drop_table("tablet_members")
+    op.drop_table("outbox_mails")
+    op.drop_table("tablets")
+    op.drop_table("account_sessions")
+    op.drop_table("sign_in_codes")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("pairings")
+    op.drop_table("accounts")

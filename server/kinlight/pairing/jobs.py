@@ -1,0 +1,3 @@
+from kinlight.jobs import JobRegistry
+
+jobs = JobRegistry()

@@ -1,0 +1,147 @@
+"""Socket connections: authentication, room membership and event dispatch."""
+
+from collections.abc import Awaitable, Callable, Iterable
+from dataclasses import dataclass, replace
+from functools import partial
+from time import monotonic
+from uuid import UUID
+
+from pydantic import BaseModel, ValidationError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+
+from kinlight.access.credentials import Credential, TokenKind, parse_token
+from kinlight.access.service import authenticate
+from kinlight.error_handlers import convert_exception, convert_validation_errors
+from kinlight.errors import ForbiddenError, RateLimitedError, UnauthorizedError
+from kinlight.pairing.lookup import is_pairing_secret_active
+from kinlight.presence.schemas import Heartbeat
+from kinlight.presence.writer import PresenceReport, PresenceWriter
+from kinlight.realtime.events import EventRoute, EventRouter, PayloadT
+from kinlight.realtime.rooms import get_account_room, get_device_room, get_token_room
+from kinlight.runtime import Runtime
+from kinlight.transaction import open_transaction
+
+HEARTBEAT_EVENT = "heartbeat"
+EVENT_WINDOW_S = 10
+MAX_EVENTS_PER_WINDOW = 300
+
+
+@dataclass(slots=True)
+class Connection:
+    socket_id: str
+    credential: Credential
+    tablet_id: UUID | None = None
+    window_started_s: float = 0
+    event_count: int = 0
+
+    def count_event(self) -> None:
+        if monotonic() - self.window_started_s >= EVENT_WINDOW_S:
+            self.window_started_s = monotonic()
+            self.event_count = 0
+        self.event_count += 1
+        if self.event_count > MAX_EVENTS_PER_WINDOW:
+            raise RateLimitedError("socket_events", EVENT_WINDOW_S)
+
+
+ConnectionHandler = Callable[[Connection, object], Awaitable[BaseModel | None]]
+
+
+def parse_auth(auth: object) -> Credential:
+    """Accept the handshake's `{token}` or, from an unpaired tablet, `{pairing_secret}`."""
+    token = auth.get("token") or auth.get("pairing_secret") if isinstance(auth, dict) else None
+    if not isinstance(token, str):
+        raise UnauthorizedError
+    return parse_token(token)
+
+
+def parse_payload(payload_class: type[PayloadT], data: object) -> PayloadT:
+    try:
+        return payload_class.model_validate(data, from_attributes=False)
+    except ValidationError as error:
+        raise convert_validation_errors(error.errors()) from None
+
+
+class SocketGateway:
+    def __init__(self, runtime: Runtime) -> None:
+        self._runtime = runtime
+        self._server = runtime.socket_server
+        self._presence_writer = PresenceWriter(runtime)
+        self._connections: dict[str, Connection] = {}
+
+    def register_handlers(self, routers: Iterable[EventRouter]) -> None:
+        self._server.on("connect", self._handle_connect)
+        self._server.on("disconnect", self._handle_disconnect)
+        self._add_event(HEARTBEAT_EVENT, self._handle_heartbeat)
+        for router in routers:
+            for event, route in router.routes.items():
+                self._add_event(event, partial(self._handle_route, route))
+
+    def _add_event(self, event: str, handler: ConnectionHandler) -> None:
+        async def acknowledge_event(socket_id: str, data: object = None, *_: object) -> object:
+            try:
+                connection = self._connections.get(socket_id)
+                if connection is None:
+                    raise ForbiddenError("The socket is closed")
+                connection.count_event()
+                result = await handler(connection, data)
+            except Exception as error:
+                return {"ok": False, **convert_exception(error).body.model_dump(exclude_none=True)}
+            return {"ok": True, "data": result.model_dump(mode="json") if result else None}
+
+        self._server.on(event, acknowledge_event)
+
+    async def _handle_connect(self, socket_id: str, environ: object, auth: object = None) -> None:
+        try:
+            connection = Connection(socket_id, parse_auth(auth))
+            for room in await self._authenticate_connection(connection):
+                await self._server.enter_room(socket_id, room)
+            if connection.tablet_id is not None:
+                await self._report_presence(connection)
+        except Exception as error:
+            raise SocketRefusedError(convert_exception(error).body.code) from None
+        self._connections[socket_id] = connection
+
+    async def _authenticate_connection(self, connection: Connection) -> list[str]:
+        """Return the rooms that the connection joins."""
+        credential = connection.credential
+        token_room = get_token_room(credential.token_hash)
+        async with open_transaction(self._runtime) as transaction:
+            if credential.kind is TokenKind.PAIRING:
+                if await is_pairing_secret_active(transaction, credential.token_hash):
+                    return [token_room]
+                raise UnauthorizedError
+            principal = await authenticate(transaction, credential)
+        if principal.account is not None:
+            return [get_account_room(principal.account.id), token_room]
+        assert principal.tablet is not None
+        connection.tablet_id = principal.tablet.id
+        return [get_device_room(principal.tablet.id)]
+
+    async def _handle_disconnect(self, socket_id: str, reason: str) -> None:
+        connection = self._connections.pop(socket_id, None)
+        if connection is not None and connection.tablet_id is not None:
+            self._presence_writer.enqueue_report(
+                PresenceReport(connection.credential.token_hash, socket_id, is_connected=False)
+            )
+
+    async def _handle_heartbeat(self, connection: Connection, data: object) -> None:
+        if connection.tablet_id is None:
+            raise ForbiddenError(f"Event {HEARTBEAT_EVENT} requires a device token")
+        await self._report_presence(connection, parse_payload(Heartbeat, data))
+
+    async def _report_presence(
+        self, connection: Connection, heartbeat: Heartbeat | None = None
+    ) -> None:
+        token_hash = connection.credential.token_hash
+        report = PresenceReport(token_hash, connection.socket_id, heartbeat=heartbeat)
+        if not await self._presence_writer.write_report(report):
+            raise UnauthorizedError
+
+    async def _handle_route(
+        self, route: EventRoute, connection: Connection, data: object
+    ) -> BaseModel | None:
+        async with open_transaction(self._runtime) as transaction:
+            principal = await authenticate(transaction, connection.credential)
+            principal = replace(principal, socket_id=connection.socket_id)
+            payload = parse_payload(route.payload_class, data)
+            return await route.handler(transaction, principal, payload)

@@ -1,0 +1,30 @@
+from functools import cached_property
+
+import httpx
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from kinlight.config import Config
+from kinlight.database import create_engine
+from kinlight.realtime.server import create_socket_server
+from kinlight.services import Services
+
+
+class Runtime:
+    """The long-lived objects of one server process."""
+
+    def __init__(self, config: Config, services: Services) -> None:
+        self.config = config
+        self.services = services
+        self.started_at = services.clock.now()
+        self.engine = create_engine(config)
+        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.socket_server = create_socket_server(config.redis_url)
+
+    @cached_property
+    def http_client(self) -> httpx.AsyncClient:
+        return httpx.AsyncClient()
+
+    async def close(self) -> None:
+        if "http_client" in vars(self):
+            await self.http_client.aclose()
+        await self.engine.dispose()
