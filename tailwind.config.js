@@ -7,7 +7,7 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...COLORS, transparent: 'transparent' },
+    colors: COLORS,
     // `font-medium` and `font-bold` select a font family instead of a weight.
     fontFamily: FONT_FAMILIES,
     fontWeight: {},

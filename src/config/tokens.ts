@@ -8,6 +8,7 @@ export const COLORS = {
   muted: '#4B5563',
   divider: '#E5E1EA',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  transparent: 'transparent',
 
   green: '#A3E6A1',
   purple: '#D9AEF6',
