@@ -43,8 +43,23 @@ export interface Clock {
   getTime(): number;
 }
 
+export type SocketAuth = { token: string | null } | { pairing_secret: string };
+
+export interface RealtimeConnection {
+  /** Also delivers `connect` and `disconnect`. Returns the unsubscribe function. */
+  subscribe(eventName: string, listener: (payload: unknown) => void): () => void;
+  /**
+   * Emits an event and resolves with its acknowledgement. Rejects with `ApiRefusalError` when the
+   * server refuses it, and with a plain error when disconnected or on timeout.
+   */
+  request(eventName: string, payload: object): Promise<unknown>;
+  close(): void;
+}
+
 export interface CoreServices {
   apiUrl: string;
+  /** Opens a connection that reconnects by itself, calling `loadAuth` before each attempt. */
+  connectRealtime(loadAuth: () => Promise<SocketAuth>): RealtimeConnection;
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   network: NetworkMonitor;

@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const appRoot = path.resolve(__dirname, '..');
+const config = { ...getDefaultConfig(__dirname), watchFolders: [appRoot] };
+
+module.exports = withNativeWind(config, {
+  input: path.join(appRoot, 'global.css'),
+  configPath: path.join(appRoot, 'tailwind.config'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,47 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { MINUTE_MS } from '@/domain/time';
+
+const generatedQueryKeySchema = z.object({
+  tags: z.array(z.string()),
+  path: z.object({ tablet_id: z.string().optional() }).optional(),
+});
+
+export function createQueryClient(): QueryClient {
+  // The HTTP client retries, and socket events report changes. Without a network a request fails
+  // with a message instead of pausing behind a spinner.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always', staleTime: MINUTE_MS },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+async function refetchQueries(
+  queryClient: QueryClient,
+  predicate?: (query: Query) => boolean,
+): Promise<void> {
+  // Invalidation alone reuses a first request still in flight, whose reply may predate the change.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+export function invalidateAllResources(queryClient: QueryClient): Promise<void> {
+  return refetchQueries(queryClient);
+}
+
+/** Refetches the queries with the OpenAPI tag `resource`, except those of another tablet. */
+export function invalidateResource(
+  queryClient: QueryClient,
+  resource: string,
+  tabletId?: string | null,
+): Promise<void> {
+  return refetchQueries(queryClient, (query) => {
+    const key = generatedQueryKeySchema.safeParse(query.queryKey[0]).data;
+    const queryTabletId = key?.path?.tablet_id;
+    const isOtherTablet = Boolean(tabletId && queryTabletId && tabletId !== queryTabletId);
+    return key !== undefined && key.tags.includes(resource) && !isOtherTablet;
+  });
+}

@@ -1,0 +1,3 @@
+export function useOpenAlertCount(): number {
+  return 0;
+}

@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useAtomValue, useStore } from 'jotai';
+import { useEffect } from 'react';
+import { z } from 'zod';
+
+import { invalidateAllResources, invalidateResource } from '@/apis/queryClient';
+import { SECOND_MS } from '@/domain/time';
+import {
+  hasNetworkAtom,
+  isServerUnreachableAtom,
+  isSocketConnectedAtom,
+  realtimeConnectionAtom,
+} from '@/stores/connection';
+import { loadAuthTokenAtom } from '@/stores/session';
+
+import { useServices } from './useServices';
+import { useSocketEvent } from './useSocketEvent';
+
+const UNREACHABLE_DELAY_MS = 15 * SECOND_MS;
+
+const resourceChangeSchema = z.object({ resource: z.string(), tablet_id: z.string().nullish() });
+
+/** Keeps the session's socket open and its queries current. Mounted once per session. */
+export function useServerConnection(): void {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const { connectRealtime, network } = useServices();
+  const isSocketConnected = useAtomValue(isSocketConnectedAtom);
+
+  useEffect(() => {
+    const connection = connectRealtime(async () => ({ token: await store.set(loadAuthTokenAtom) }));
+    connection.subscribe('connect', () => {
+      store.set(isSocketConnectedAtom, true);
+      void invalidateAllResources(queryClient);
+    });
+    connection.subscribe('disconnect', (reason) => {
+      store.set(isSocketConnectedAtom, false);
+      // The server closes the sockets of a revoked token; the next request's 401 ends the session.
+      if (reason === 'io server disconnect') void invalidateAllResources(queryClient);
+    });
+    store.set(realtimeConnectionAtom, connection);
+    return () => connection.close();
+  }, [connectRealtime, queryClient, store]);
+
+  useEffect(
+    () => network.subscribe((isConnected) => store.set(hasNetworkAtom, isConnected)),
+    [network, store],
+  );
+
+  useEffect(() => {
+    store.set(isServerUnreachableAtom, false);
+    if (isSocketConnected) return;
+    const timeoutId = setTimeout(() => {
+      store.set(isServerUnreachableAtom, true);
+      // A token revoked while offline is refused at connection; only a request reveals why.
+      void invalidateAllResources(queryClient);
+    }, UNREACHABLE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isSocketConnected, queryClient, store]);
+
+  useSocketEvent('resource:changed', resourceChangeSchema, (change) => {
+    void invalidateResource(queryClient, change.resource, change.tablet_id);
+  });
+  useSocketEvent('clock:changed', z.unknown(), () => void invalidateAllResources(queryClient));
+}

@@ -1,0 +1,88 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { BackHandler, View } from 'react-native';
+
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import type { TabletScreen } from '@/domain/tablet/selectActiveScreen';
+import { useServices } from '@/hooks/useServices';
+import { useTabletRuntime } from '@/hooks/useTabletRuntime';
+import { CallFamilyScreen } from '@/screens/tablet/calls/CallFamilyScreen';
+import { TabletCallScreen } from '@/screens/tablet/calls/TabletCallScreen';
+import { CheckInScreen } from '@/screens/tablet/checkIn/CheckInScreen';
+import { SetupChecklistScreen } from '@/screens/tablet/checklist/SetupChecklistScreen';
+import { ClassesScreen } from '@/screens/tablet/classes/ClassesScreen';
+import { CompanionScreen } from '@/screens/tablet/companion/CompanionScreen';
+import { HelpBanner } from '@/screens/tablet/help/HelpBanner';
+import { HelpCountdownScreen } from '@/screens/tablet/help/HelpCountdownScreen';
+import { HelpScreen } from '@/screens/tablet/help/HelpScreen';
+import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
+import { MeetingScreen } from '@/screens/tablet/meeting/MeetingScreen';
+import { NewMessageScreen } from '@/screens/tablet/messages/NewMessageScreen';
+import { RecentMessagesScreen } from '@/screens/tablet/messages/RecentMessagesScreen';
+import { MusicPlayerScreen } from '@/screens/tablet/music/MusicPlayerScreen';
+import { NightScreen } from '@/screens/tablet/night/NightScreen';
+import { PhotoViewerScreen } from '@/screens/tablet/photos/PhotoViewerScreen';
+import { ReminderBanner } from '@/screens/tablet/reminder/ReminderBanner';
+import { ReminderOverlay } from '@/screens/tablet/reminder/ReminderOverlay';
+import { SlideshowScreen } from '@/screens/tablet/slideshow/SlideshowScreen';
+import { TimerScreen } from '@/screens/tablet/timer/TimerScreen';
+import { activeScreenAtom } from '@/stores/activeScreen';
+import { recordTouchAtom } from '@/stores/activity';
+
+const SCREEN_COMPONENTS: Record<TabletScreen, ComponentType> = {
+  helpCountdown: HelpCountdownScreen,
+  call: TabletCallScreen,
+  help: HelpScreen,
+  meeting: MeetingScreen,
+  reminder: ReminderOverlay,
+  timer: TimerScreen,
+  checkIn: CheckInScreen,
+  newMessage: NewMessageScreen,
+  callFamily: CallFamilyScreen,
+  photos: PhotoViewerScreen,
+  companion: CompanionScreen,
+  music: MusicPlayerScreen,
+  classes: ClassesScreen,
+  recentMessages: RecentMessagesScreen,
+  setupChecklist: SetupChecklistScreen,
+  night: NightScreen,
+  slideshow: SlideshowScreen,
+  home: RecipientHomeScreen,
+};
+
+/** A component of its own, so that background work does not render the screen again. */
+function TabletRuntime(): null {
+  useTabletRuntime();
+  return null;
+}
+
+export function TabletRoot(): ReactNode {
+  const { crashReporter } = useServices();
+  const activeScreen = useAtomValue(activeScreenAtom);
+  const recordTouch = useSetAtom(recordTouchAtom);
+  const Screen = SCREEN_COMPONENTS[activeScreen];
+
+  useEffect(() => {
+    // Android's back button would otherwise leave the app.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      className="flex-1 bg-page"
+      testID={`tablet-screen-${activeScreen}`}
+      onStartShouldSetResponderCapture={() => {
+        recordTouch();
+        return false;
+      }}
+    >
+      <TabletRuntime />
+      <HelpBanner />
+      {(activeScreen === 'call' || activeScreen === 'meeting') && <ReminderBanner />}
+      <ErrorBoundary key={activeScreen} onError={crashReporter.reportError}>
+        <Screen />
+      </ErrorBoundary>
+    </View>
+  );
+}

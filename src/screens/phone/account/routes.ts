@@ -1,0 +1,3 @@
+import { AccountOverviewScreen } from './AccountOverviewScreen';
+
+export const accountRoutes = { tabbed: { AccountOverview: AccountOverviewScreen }, fullScreen: {} };

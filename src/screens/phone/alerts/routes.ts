@@ -1,0 +1,3 @@
+import { AlertListScreen } from './AlertListScreen';
+
+export const alertRoutes = { tabbed: { AlertList: AlertListScreen }, fullScreen: {} };

@@ -1,0 +1,1 @@
+export const musicRoutes = { tabbed: {}, fullScreen: {} };

@@ -1,0 +1,3 @@
+import { TabletListScreen } from './TabletListScreen';
+
+export const tabletRoutes = { tabbed: { TabletList: TabletListScreen }, fullScreen: {} };

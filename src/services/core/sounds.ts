@@ -1,0 +1,49 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+
+import chimeSource from '../../../assets/sounds/chime.wav';
+import ringtoneSource from '../../../assets/sounds/ringtone.wav';
+import type { SoundName, SoundPlayer } from './types';
+
+export const SOUND_SOURCES: Record<SoundName, number> = {
+  chime: chimeSource,
+  ringtone: ringtoneSource,
+};
+
+export function createSoundPlayer(): SoundPlayer {
+  const stopFunctions = new Map<SoundName, () => void>();
+  // iOS is silent in silent mode by default. Setting the mode during a call would cut its audio.
+  const audioModeResult = setAudioModeAsync({ playsInSilentMode: true });
+
+  function stopSound(name: SoundName): void {
+    stopFunctions.get(name)?.();
+  }
+
+  function waitUntilStopped(name: SoundName, player: AudioPlayer): Promise<void> {
+    return new Promise((resolve) => {
+      const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+        if (didJustFinish && !player.loop) stopSound(name);
+      });
+      stopFunctions.set(name, () => {
+        stopFunctions.delete(name);
+        subscription.remove();
+        player.pause();
+        player.remove();
+        player.release();
+        resolve();
+      });
+    });
+  }
+
+  return {
+    async playSound(name, options) {
+      stopSound(name);
+      // Without keepAudioSessionActive, iOS ends a call's audio when the sound finishes.
+      const player = createAudioPlayer(SOUND_SOURCES[name], { keepAudioSessionActive: true });
+      player.loop = options?.isLooping ?? false;
+      const playback = waitUntilStopped(name, player);
+      player.play();
+      await Promise.all([audioModeResult, playback]);
+    },
+    stopSound,
+  };
+}
