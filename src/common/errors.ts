@@ -1,6 +1,8 @@
 import { isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { MediaError } from '@/domain/media/errors';
+
 import { ERROR_MESSAGES } from './errorMessages';
 
 const errorBodySchema = z.object({
@@ -13,13 +15,14 @@ type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** A refusal from the API that did not come through axios: a socket reply or a native upload. */
 export class ApiRefusalError extends Error {
-  constructor(readonly body: unknown) {
+  constructor(readonly body: unknown, readonly status = 400) {
     super('The API refused the request');
   }
 }
 
 /** Returns the API's error body, or undefined for a network failure or a proxy's reply. */
 function parseErrorBody(error: unknown): ErrorBody | undefined {
+  if (error instanceof MediaError) return { code: error.code, detail: error.message };
   if (error instanceof ApiRefusalError) return errorBodySchema.safeParse(error.body).data;
   return isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : undefined;
 }
@@ -37,8 +40,8 @@ export function getFieldErrors(error: unknown): Record<string, string> {
 export function isPermanentRefusal(error: unknown): boolean {
   const code = getErrorCode(error);
   if (code === undefined) return false;
-  const status = isAxiosError(error) ? (error.response?.status ?? 0) : 400;
-  return status < 500 && code !== 'rate_limited';
+  const status = isAxiosError(error) || error instanceof ApiRefusalError ? error.status : undefined;
+  return (status === undefined || status < 500) && code !== 'rate_limited';
 }
 
 export function getErrorMessage(error: unknown): string {

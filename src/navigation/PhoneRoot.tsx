@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { PhoneTabBar } from '@/components/PhoneTabBar';
 import { COLORS } from '@/config/tokens';
 import { useOpenAlertCount } from '@/hooks/alerts/useOpenAlertCount';
+import { useUploadQueueRuntime } from '@/hooks/media/useUploadQueueRuntime';
 import { usePhoneMessageRuntime } from '@/hooks/messages/usePhoneMessageRuntime';
 import { useServerConnection } from '@/hooks/useServerConnection';
 import { DisplayNameGate } from '@/screens/onboarding/DisplayNameGate';
@@ -56,6 +57,7 @@ const Navigation = createStaticNavigation(RootStack);
 export function PhoneRoot(): ReactNode {
   useServerConnection();
   usePhoneMessageRuntime();
+  useUploadQueueRuntime();
 
   return (
     <DisplayNameGate>

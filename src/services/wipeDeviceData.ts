@@ -1,4 +1,9 @@
 import type { Services } from './types';
 
 /** Deletes what a session left outside key-value storage. */
-export async function wipeDeviceData(_services: Services): Promise<void> {}
+export async function wipeDeviceData(services: Services): Promise<void> {
+  await Promise.all([
+    services.deleteAllMedia(),
+    services.localNotifications.replaceNotifications([]),
+  ]);
+}
