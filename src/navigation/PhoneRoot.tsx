@@ -12,7 +12,7 @@ import { usePhoneMessageRuntime } from '@/hooks/messages/usePhoneMessageRuntime'
 import { useServerConnection } from '@/hooks/useServerConnection';
 import { DisplayNameGate } from '@/screens/onboarding/DisplayNameGate';
 import { HelpAlertOverlay } from '@/screens/phone/alerts/HelpAlertOverlay';
-import { IncomingCallHost } from '@/screens/phone/calls/IncomingCallHost';
+import { PhoneCallHost } from '@/screens/phone/calls/PhoneCallHost';
 
 import { fullScreens, tabbedScreens } from './phoneRoutes';
 
@@ -47,7 +47,7 @@ const RootStack = createNativeStackNavigator({
     <>
       {children}
       <HelpAlertOverlay />
-      <IncomingCallHost />
+      <PhoneCallHost />
     </>
   ),
 });

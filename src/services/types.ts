@@ -1,4 +1,12 @@
+import type { AccountServices } from './account/types';
+import type { CallServices } from './calls/types';
 import type { CoreServices } from './core/types';
+import type { MediaServices } from './media/types';
+import type { ReminderServices } from './reminders/types';
 
 /** Everything that needs a device. Each entry point builds one and hands it to `App`. */
-export type Services = CoreServices;
+export type Services = CoreServices &
+  AccountServices &
+  CallServices &
+  MediaServices &
+  ReminderServices;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
 
-export function IncomingCallHost(): ReactNode {
+export function PhoneCallHost(): ReactNode {
   return null;
 }

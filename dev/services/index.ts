@@ -1,0 +1,18 @@
+import type { Services } from '@/services/types';
+
+import type { LaunchOptions } from '../launchOptions';
+import { createDevAccountServices } from './account';
+import { createDevCallServices } from './calls';
+import { createDevCoreServices } from './core';
+import { createDevMediaServices } from './media';
+import { createDevReminderServices } from './reminders';
+
+export function createDevServices(options: LaunchOptions): Services {
+  return {
+    ...createDevCoreServices(options),
+    ...createDevAccountServices(options),
+    ...createDevCallServices(),
+    ...createDevMediaServices(options),
+    ...createDevReminderServices(),
+  };
+}

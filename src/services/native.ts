@@ -1,0 +1,16 @@
+import { createNativeAccountServices } from './account/native';
+import { createNativeCallServices } from './calls/native';
+import { createNativeCoreServices } from './core/native';
+import { createNativeMediaServices } from './media/native';
+import { createNativeReminderServices } from './reminders/native';
+import type { Services } from './types';
+
+export function createNativeServices(): Services {
+  return {
+    ...createNativeCoreServices(),
+    ...createNativeAccountServices(),
+    ...createNativeCallServices(),
+    ...createNativeMediaServices(),
+    ...createNativeReminderServices(),
+  };
+}
