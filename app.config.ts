@@ -35,7 +35,12 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    permissions: ['SCHEDULE_EXACT_ALARM', 'BLUETOOTH_CONNECT', 'MODIFY_AUDIO_SETTINGS', 'WAKE_LOCK'],
+    permissions: [
+      'SCHEDULE_EXACT_ALARM',
+      'BLUETOOTH_CONNECT',
+      'MODIFY_AUDIO_SETTINGS',
+      'WAKE_LOCK',
+    ],
   },
   plugins: [
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],

@@ -53,4 +53,7 @@ const { result } = concurrently(
 );
 
 void printAddresses();
-result.then(() => process.exit(0), () => process.exit(1));
+result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);

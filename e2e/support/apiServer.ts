@@ -54,7 +54,11 @@ export class ApiServer {
         stdio: ['ignore', 'ignore', 'inherit'],
       },
     );
-    const checkHealth = () => fetch(`${this.url}/health`).then(({ ok }) => ok, () => false);
+    const checkHealth = () =>
+      fetch(`${this.url}/health`).then(
+        ({ ok }) => ok,
+        () => false,
+      );
     await expect.poll(checkHealth, { timeout: 90_000, intervals: [200] }).toBe(true);
   }
 
@@ -66,10 +70,18 @@ export class ApiServer {
   }
 
   /** Sends a JSON request, and throws unless the reply is a success. */
-  async request<Reply>(method: string, path: string, body?: object, token?: string): Promise<Reply> {
+  async request<Reply>(
+    method: string,
+    path: string,
+    body?: object,
+    token?: string,
+  ): Promise<Reply> {
     const response = await fetch(this.url + path, {
       method,
-      headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+      headers: {
+        'Content-Type': 'application/json',
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
       body: body && JSON.stringify(body),
     });
     const text = await response.text();

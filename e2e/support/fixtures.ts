@@ -67,14 +67,22 @@ export const test = base.extend<Fixtures, { workerApi: ApiServer }>({
       const email = `${randomUUID()}@example.com`;
       const body = { email, display_name: displayName };
       const { token } = await api.request<{ token: string }>('POST', '/dev/login', body);
-      return { email, token, request: (method, path, json) => api.request(method, path, json, token) };
+      return {
+        email,
+        token,
+        request: (method, path, json) => api.request(method, path, json, token),
+      };
     }),
 
   createFamily: ({ api, createAccount }, use) =>
     use(async (tier) => {
       const owner = await createAccount('Dana');
       const body = { owner_email: owner.email, recipient_name: 'Ruth', timezone: TIMEZONE, tier };
-      const tablet = await api.request<{ tablet_id: string; token: string }>('POST', '/dev/tablets', body);
+      const tablet = await api.request<{ tablet_id: string; token: string }>(
+        'POST',
+        '/dev/tablets',
+        body,
+      );
       return { owner, tabletId: tablet.tablet_id, deviceToken: tablet.token };
     }),
 

@@ -35,7 +35,8 @@ export function connectSocket(
       return () => socket.off(eventName, listener);
     },
     async request(eventName, payload) {
-      if (!socket.connected) throw new Error(`Cannot emit ${eventName}: the socket is disconnected`);
+      if (!socket.connected)
+        throw new Error(`Cannot emit ${eventName}: the socket is disconnected`);
       const reply: unknown = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(eventName, payload);

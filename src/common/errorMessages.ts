@@ -10,10 +10,14 @@ export const ERROR_MESSAGES: Record<string, string> = {
   file_too_large: 'That file is too big. The limit is 50 MB.',
   image_too_large: 'That photo is too big. The limit is 80 megapixels.',
   file_unreadable: "That file is damaged or incomplete, so it can't be opened.",
-  file_unsupported: "That kind of file won't play on the tablet. Use a photo, an MP4 video, or MP3, M4A, WAV or FLAC music.",
+  file_unsupported:
+    "That kind of file won't play on the tablet. Use a photo, an MP4 video, or MP3, M4A, WAV or FLAC music.",
   file_missing: 'That file is no longer on this phone. Please choose it again.',
   device_storage_full: 'This phone is out of space. Free some up and try again.',
   media_quota_exceeded: "This tablet's storage is full. Delete some photos or music to add more.",
   server_storage_full: "Kinlight can't store files right now. We'll keep trying.",
   media_not_found: "That upload didn't finish. Please add the file again.",
+
+  too_many_reminders: 'This tablet already has 200 reminders. Delete one to add another.',
+  occurrence_not_due: 'A reminder can be marked done only on its day or later.',
 };

@@ -15,7 +15,10 @@ type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** A refusal from the API that did not come through axios: a socket reply or a native upload. */
 export class ApiRefusalError extends Error {
-  constructor(readonly body: unknown, readonly status = 400) {
+  constructor(
+    readonly body: unknown,
+    readonly status = 400,
+  ) {
     super('The API refused the request');
   }
 }

@@ -18,15 +18,13 @@ const lastTouchAtAtom = atom(0);
 // The absolute value makes a clock that was set back count as idleness, not as future activity.
 export const timeSinceTouchAtom = atom((get) => Math.abs(get(nowAtom) - get(lastTouchAtAtom)));
 
-export const idleStateAtom = atom(
-  (get): IdleState => ({
-    chosenScreen: get(chosenScreenAtom),
-    isNight: get(isNightAtom),
-    isPlaying: get(audioOwnerAtom) !== null,
-    idleMs: Math.abs(get(nowAtom) - get(lastActivityAtAtom)),
-    idleDelayMs: get(tabletSettingsAtom).idle_delay_s * SECOND_MS,
-  }),
-);
+export const idleStateAtom = atom((get): IdleState => ({
+  chosenScreen: get(chosenScreenAtom),
+  isNight: get(isNightAtom),
+  isPlaying: get(audioOwnerAtom) !== null,
+  idleMs: Math.abs(get(nowAtom) - get(lastActivityAtAtom)),
+  idleDelayMs: get(tabletSettingsAtom).idle_delay_s * SECOND_MS,
+}));
 
 /** Restarts the idle time, without reopening a chosen screen that has already closed. */
 export const recordActivityAtom = atom(null, (get, set) => {

@@ -9,7 +9,7 @@ import { servicesAtom } from './services';
 /** A smaller change of the offset is network latency, not a wrong device clock. */
 const OFFSET_TOLERANCE_MS = SECOND_MS;
 
-const clockOffsetAtom = createPersistedAtom('clockOffsetMs', z.number(), 0);
+export const clockOffsetAtom = createPersistedAtom('clockOffsetMs', z.number(), 0);
 
 /** Returns the exact current time, corrected by the offset from the server's last reply. */
 export function getCurrentTime(get: Getter): number {

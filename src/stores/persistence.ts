@@ -20,7 +20,10 @@ function enqueueOperation(get: Getter, set: Setter, operation: () => Promise<voi
   return result;
 }
 
-function parseStoredItem<Value>(item: string | undefined, schema: ZodType<Value>): Value | undefined {
+function parseStoredItem<Value>(
+  item: string | undefined,
+  schema: ZodType<Value>,
+): Value | undefined {
   if (item === undefined) return undefined;
   try {
     return schema.parse(JSON.parse(item));

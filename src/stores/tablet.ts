@@ -61,5 +61,9 @@ export const enabledFeaturesAtom = atom((get) => get(tabletProfileAtom)?.feature
 
 export const isNightAtom = atom((get) => {
   const { night_start, night_end } = get(tabletSettingsAtom);
-  return isNightTime(getLocalTime(get(currentMinuteAtom), get(timezoneAtom)), night_start, night_end);
+  return isNightTime(
+    getLocalTime(get(currentMinuteAtom), get(timezoneAtom)),
+    night_start,
+    night_end,
+  );
 });

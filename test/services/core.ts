@@ -10,7 +10,9 @@ type Listener = (payload: unknown) => void;
 export class FakeRealtimeConnection implements RealtimeConnection {
   private readonly listeners = new Set<{ eventName: string; listener: Listener }>();
 
-  readonly request = jest.fn(async (_eventName: string, _payload: object): Promise<unknown> => ({}));
+  readonly request = jest.fn(
+    async (_eventName: string, _payload: object): Promise<unknown> => ({}),
+  );
   readonly close = jest.fn();
 
   get listenerCount() {

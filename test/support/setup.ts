@@ -9,3 +9,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// moti reads React Native's deprecated SafeAreaView on import, which prints a warning.
+jest.mock('moti/src/components/safe-area-view', () => ({}));

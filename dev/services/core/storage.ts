@@ -11,7 +11,8 @@ export function createBrowserTokenStore(deviceName: string): TokenStore {
 
 export function createBrowserStorage(deviceName: string): KeyValueStorage {
   const prefix = `${deviceName}/storage/`;
-  const listKeys = (): string[] => Object.keys(localStorage).filter((key) => key.startsWith(prefix));
+  const listKeys = (): string[] =>
+    Object.keys(localStorage).filter((key) => key.startsWith(prefix));
   return {
     readAll: async () =>
       Object.fromEntries(listKeys().map((key) => [key.slice(prefix.length), localStorage[key]])),

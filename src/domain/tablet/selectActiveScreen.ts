@@ -2,13 +2,7 @@ import { MINUTE_MS } from '../time';
 
 /** The screens that the recipient opens from Home or by voice. */
 export type ChosenScreen =
-  | 'callFamily'
-  | 'photos'
-  | 'companion'
-  | 'music'
-  | 'classes'
-  | 'recentMessages'
-  | 'setupChecklist';
+  'callFamily' | 'photos' | 'companion' | 'music' | 'classes' | 'recentMessages' | 'setupChecklist';
 
 export type TabletScreen =
   | 'helpCountdown'

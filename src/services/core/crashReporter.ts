@@ -17,6 +17,7 @@ export function startCrashReporter(apiKey: string | undefined): CrashReporter {
     onError: redactErrorMessages,
   });
   return {
-    reportError: (error) => Bugsnag.notify(error instanceof Error ? error : new Error('Not an Error')),
+    reportError: (error) =>
+      Bugsnag.notify(error instanceof Error ? error : new Error('Not an Error')),
   };
 }
