@@ -1,10 +1,13 @@
 import { io } from 'socket.io-client';
+import { z } from 'zod';
 
-import { ApiRefusalError, getErrorCode } from '@/common/errors';
+import { ApiRefusalError } from '@/common/errors';
 import type { RealtimeConnection, SocketAuth } from '@/services/core/types';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const MAX_RECONNECT_DELAY_MS = 10_000;
+
+const acceptanceSchema = z.object({ ok: z.literal(true), data: z.unknown().optional() });
 
 export function connectSocket(
   apiUrl: string,
@@ -40,9 +43,9 @@ export function connectSocket(
       const reply: unknown = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(eventName, payload);
-      const refusal = new ApiRefusalError(reply);
-      if (getErrorCode(refusal) !== undefined) throw refusal;
-      return reply;
+      const acceptance = acceptanceSchema.safeParse(reply).data;
+      if (!acceptance) throw new ApiRefusalError(reply);
+      return acceptance.data;
     },
     close() {
       socket.off();

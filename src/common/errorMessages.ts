@@ -20,4 +20,10 @@ export const ERROR_MESSAGES: Record<string, string> = {
 
   too_many_reminders: 'This tablet already has 200 reminders. Delete one to add another.',
   occurrence_not_due: 'A reminder can be marked done only on its day or later.',
+
+  invalid_input: 'Please check what you entered and try again.',
+  conflict: 'Someone else changed this at the same time. Please try again.',
+  body_too_large: 'That is too large to send.',
+  unavailable: "Kinlight isn't answering right now. Please try again in a moment.",
+  upgrade_required: 'This needs Kinlight Plus.',
 };
