@@ -34,6 +34,12 @@ function isActive(request: HelpRequest, now: number): boolean {
   return receivedAt === undefined || now < receivedAt + ACKNOWLEDGED_BANNER_DURATION_MS;
 }
 
+/** The upper bound keeps a clock that was set back from prolonging the countdown. */
+function isCountingDown(request: HelpRequest, now: number): boolean {
+  const remainingMs = request.requestedAt - now;
+  return remainingMs > 0 && remainingMs <= HELP_COUNTDOWN_MS;
+}
+
 function isFamilyBeingAlerted(request: HelpRequest, now: number): boolean {
   return !request.acknowledgement && now < request.requestedAt + ALERT_REPEAT_DURATION_MS;
 }
@@ -49,15 +55,15 @@ export function selectActiveHelpRequest(
 export function selectHelpPhase(requests: HelpRequest[], now: number): HelpPhase {
   const request = selectActiveHelpRequest(requests, now);
   if (!request) return 'idle';
-  if (now < request.requestedAt) return 'countdown';
-  return now < request.expandedAt + FULL_SCREEN_DURATION_MS ? 'screen' : 'banner';
+  if (isCountingDown(request, now)) return 'countdown';
+  return Math.abs(now - request.expandedAt) < FULL_SCREEN_DURATION_MS ? 'screen' : 'banner';
 }
 
 /** Returns the requests whose start or end the server has yet to confirm or acknowledge. */
 export function selectReportableHelpRequests(requests: HelpRequest[], now: number): HelpRequest[] {
   return requests.filter(
     (request) =>
-      request.endedAt !== null || (now >= request.requestedAt && !request.acknowledgement),
+      request.endedAt !== null || (!isCountingDown(request, now) && !request.acknowledgement),
   );
 }
 
@@ -68,8 +74,7 @@ export function selectReportableHelpRequests(requests: HelpRequest[], now: numbe
 export function startHelpRequest(requests: HelpRequest[], id: string, now: number): HelpRequest[] {
   const active = selectActiveHelpRequest(requests, now);
   if (active && isFamilyBeingAlerted(active, now)) {
-    const expandedAt = Math.max(now, active.requestedAt);
-    return requests.map((request) => (request === active ? { ...request, expandedAt } : request));
+    return requests.map((request) => (request === active ? { ...request, expandedAt: now } : request));
   }
   const requestedAt = now + HELP_COUNTDOWN_MS;
   return [
@@ -81,7 +86,7 @@ export function startHelpRequest(requests: HelpRequest[], id: string, now: numbe
 /** Discards a request during its countdown. Once it may have been reported, ends it instead. */
 export function cancelHelpRequest(requests: HelpRequest[], now: number): HelpRequest[] {
   const active = selectActiveHelpRequest(requests, now);
-  if (active && now < active.requestedAt) return requests.filter((request) => request !== active);
+  if (active && isCountingDown(active, now)) return requests.filter((request) => request !== active);
   return requests.map((request) =>
     isActive(request, now) ? { ...request, endedAt: now } : request,
   );

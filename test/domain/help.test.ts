@@ -61,6 +61,10 @@ describe('reporting', () => {
     expect(selectReportableHelpRequests([REQUEST], 4999)).toEqual([]);
   });
 
+  it('reports a request at once when the clock is set back during its countdown', () => {
+    expect(selectReportableHelpRequests([REQUEST], -60 * MINUTE_MS)).toEqual([REQUEST]);
+  });
+
   it('discards a request cancelled during the countdown', () => {
     expect(cancelHelpRequest([REQUEST], 4999)).toEqual([]);
   });

@@ -39,7 +39,8 @@ export function selectActiveSession(
   const session = sessions.at(-1);
   if (!session) return undefined;
   const durationMs = selectCurrentQuestion(session) ? ANSWER_TIMEOUT_MS : THANKS_DURATION_MS;
-  return now < session.answeredAt + durationMs ? session : undefined;
+  // The absolute value keeps a clock that was set back from holding the screen.
+  return Math.abs(now - session.answeredAt) < durationMs ? session : undefined;
 }
 
 /** Adds `answer` to `progress`. Earlier sessions are kept only until they are reported. */
