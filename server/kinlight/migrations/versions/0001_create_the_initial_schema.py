@@ -18,6 +18,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
     )
     op.create_table(
+        "heartbeat_monitor",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("running_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_heartbeat_monitor")),
+    )
+    op.create_table(
         "pairings",
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("secret_hash", sa.Text(), nullable=False),
@@ -55,6 +62,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_account_sessions_account_id"), "account_sessions", ["account_id"], unique=False
+    )
+    op.create_table(
+        "muted_alert_kinds",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "help",
+                "reminder_missed",
+                "check_in_concern",
+                "tablet_offline",
+                "battery_low",
+                "meeting_failed",
+                "call_request",
+                "plus_ending",
+                "test",
+                name="alertkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_muted_alert_kinds_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "kind", name=op.f("pk_muted_alert_kinds")),
     )
     op.create_table(
         "tablets",
@@ -127,6 +163,107 @@ def upgrade() -> None:
         sa.UniqueConstraint("pairing_secret", name=op.f("uq_tablets_pairing_secret")),
     )
     op.create_index(op.f("ix_tablets_owner_id"), "tablets", ["owner_id"], unique=False)
+    op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "help",
+                "reminder_missed",
+                "check_in_concern",
+                "tablet_offline",
+                "battery_low",
+                "meeting_failed",
+                "call_request",
+                "plus_ending",
+                "test",
+                name="alertkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("target_account_id", sa.Uuid(), nullable=True),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution", sa.Text(), nullable=True),
+        sa.Column("notify_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notification_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_by_id"],
+            ["accounts.id"],
+            name=op.f("fk_alerts_acknowledged_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_alerts_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_account_id"],
+            ["accounts.id"],
+            name=op.f("fk_alerts_target_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint("tablet_id", "kind", "key", name=op.f("uq_alerts_tablet_id_kind_key")),
+    )
+    op.create_index(
+        op.f("ix_alerts_acknowledged_by_id"), "alerts", ["acknowledged_by_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_alerts_notify_at"),
+        "alerts",
+        ["notify_at"],
+        unique=False,
+        postgresql_where=sa.text("notify_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_alerts_open",
+        "alerts",
+        ["tablet_id"],
+        unique=False,
+        postgresql_where=sa.text("acknowledged_at IS NULL AND resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_alerts_raised_at"), "alerts", ["raised_at"], unique=False)
+    op.create_index(
+        op.f("ix_alerts_tablet_id_raised_at"), "alerts", ["tablet_id", "raised_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_alerts_target_account_id"), "alerts", ["target_account_id"], unique=False
+    )
+    op.create_index(
+        "ix_alerts_unresolved",
+        "alerts",
+        ["kind"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("meds_taken", sa.Boolean(), nullable=True),
+        sa.Column("meals", sa.Integer(), nullable=True),
+        sa.Column("mood", sa.Integer(), nullable=True),
+        sa.Column("pain", sa.Integer(), nullable=True),
+        sa.Column("activity", sa.Text(), nullable=True),
+        sa.Column("unsure_questions", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_check_ins_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+        sa.UniqueConstraint("tablet_id", "date", name=op.f("uq_check_ins_tablet_id_date")),
+    )
     op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -227,9 +364,13 @@ def downgrade() -> None:
     op.drop_table("tablet_settings")
     op.drop_table("tablet_members")
     op.drop_table("outbox_mails")
+    op.drop_table("check_ins")
+    op.drop_table("alerts")
     op.drop_table("tablets")
+    op.drop_table("muted_alert_kinds")
     op.drop_table("account_sessions")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")
     op.drop_table("pairings")
+    op.drop_table("heartbeat_monitor")
     op.drop_table("accounts")

@@ -1,0 +1,63 @@
+"""Alert text is read in any time zone, so each time in it names the tablet's zone."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from kinlight.alerts.models import Alert, AlertKind
+
+# A subject shows on lock screens and in mail logs, so it names no medication or health answer.
+SUBJECTS = {
+    AlertKind.HELP: "{name} is asking for help",
+    AlertKind.REMINDER_MISSED: "A reminder for {name} needs your attention",
+    AlertKind.CHECK_IN_CONCERN: "Please look at {name}'s check-in",
+    AlertKind.TABLET_OFFLINE: "{name}'s tablet is offline",
+    AlertKind.BATTERY_LOW: "{name}'s tablet needs charging",
+    AlertKind.MEETING_FAILED: "{name}'s meeting could not start",
+    AlertKind.CALL_REQUEST: "{name} would like to talk",
+    AlertKind.PLUS_ENDING: "Plus is ending for {name}'s tablet",
+    AlertKind.TEST: "Test alert for {name}'s tablet",
+}
+
+
+def format_local_time(instant: datetime, timezone: str) -> str:
+    """Format as "9:00 AM EST"."""
+    local = instant.astimezone(ZoneInfo(timezone))
+    zone_name = f"{local:%Z}"
+    # Zones without an abbreviation report a bare offset such as "+04".
+    zone_label = zone_name if zone_name.isalpha() else f"UTC{zone_name}"
+    return f"{local.hour % 12 or 12}:{local:%M %p} {zone_label}"
+
+
+def format_local_date(instant: datetime, timezone: str) -> str:
+    """Format as "Jan 11"."""
+    local = instant.astimezone(ZoneInfo(timezone))
+    return f"{local:%b} {local.day}"
+
+
+def format_local_datetime(instant: datetime, timezone: str) -> str:
+    """Format as "Jan 11 at 9:00 AM EST"."""
+    return f"{format_local_date(instant, timezone)} at {format_local_time(instant, timezone)}"
+
+
+def format_subject(alert: Alert) -> str:
+    name = alert.tablet.recipient_name
+    subject = SUBJECTS[alert.kind].format(name=name)
+    if alert.resolved_at is not None:
+        is_help = alert.kind is AlertKind.HELP
+        return f'{name} asked for help, then said "I\'m OK"' if is_help else f"Resolved: {subject}"
+    return f"Still waiting: {subject}" if alert.notification_count > 0 else subject
+
+
+def format_mail_body(alert: Alert) -> str:
+    if alert.resolution is not None:
+        return f"{alert.resolution}\n\nThis follows the alert: {alert.title}\n{alert.body}\n"
+    paragraphs = [alert.title, alert.body]
+    if alert.kind is AlertKind.HELP:
+        name = alert.tablet.recipient_name
+        paragraphs.append(
+            f'Open Kinlight and tap "I\'m on it", and the tablet will tell {name} that you have '
+            "seen this. Kinlight does not call emergency services."
+        )
+    else:
+        paragraphs.append("Open Alerts in Kinlight to respond, or to choose which e-mails you get.")
+    return "\n\n".join(paragraphs) + "\n"

@@ -1,0 +1,32 @@
+import datetime as dt
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from kinlight.schemas import ApiModel, Instant, Line
+
+Question = Literal["medication", "meals", "mood", "pain", "activity"]
+
+
+class CheckInUpdate(ApiModel):
+    """Every answer so far. It replaces whatever is stored for the date."""
+
+    meds_taken: bool | None = None
+    meals: Annotated[int, Field(ge=0, le=5)] | None = None
+    mood: Annotated[int, Field(ge=1, le=5)] | None = None
+    pain: Annotated[int, Field(ge=0, le=10)] | None = None
+    activity: Annotated[Line, Field(min_length=1, max_length=80)] | None = None
+    unsure_questions: list[Question] = Field(default_factory=list, max_length=5)
+    started_at: Instant
+    answered_at: Instant
+
+
+class CheckInRead(ApiModel):
+    date: dt.date
+    meds_taken: bool | None
+    meals: int | None
+    mood: int | None
+    pain: int | None
+    activity: str | None
+    unsure_questions: list[Question]
+    answered_at: dt.datetime
