@@ -1,3 +1,52 @@
+from datetime import timedelta
+
+from sqlalchemy import select, update
+
+from kinlight.database import match_ids
 from kinlight.jobs import JobRegistry
+from kinlight.reminders.alerts import update_alerts
+from kinlight.reminders.models import (
+    IS_EVENT_OPEN,
+    REPORT_TIMEOUT,
+    EventState,
+    MissedReason,
+    Reminder,
+    ReminderEvent,
+)
+from kinlight.reminders.schedule import claim_schedules, create_due_events, publish_event_changes
+from kinlight.transaction import Transaction
+
+TABLET_BATCH_SIZE = 1000
+# After a restart, tablets need this long to reconnect and report what was answered meanwhile.
+STARTUP_GRACE_PERIOD = timedelta(seconds=30)
 
 jobs = JobRegistry()
+
+
+@jobs.register(interval_s=1)
+async def record_due_occurrences(transaction: Transaction) -> bool:
+    tablet_ids = select(Reminder.tablet_id).where(Reminder.next_due_at <= transaction.now)
+    schedules = await claim_schedules(transaction, tablet_ids, TABLET_BATCH_SIZE)
+    if schedules:
+        await create_due_events(transaction, schedules)
+    return len(schedules) == TABLET_BATCH_SIZE
+
+
+@jobs.register(interval_s=1)
+async def mark_overdue_events_missed(transaction: Transaction) -> bool:
+    if timedelta() <= transaction.now - transaction.runtime.started_at < STARTUP_GRACE_PERIOD:
+        return False
+    is_overdue = IS_EVENT_OPEN & (ReminderEvent.deadline_at <= transaction.now - REPORT_TIMEOUT)
+    tablet_ids = select(ReminderEvent.tablet_id).where(is_overdue)
+    schedules = await claim_schedules(transaction, tablet_ids, TABLET_BATCH_SIZE)
+    if not schedules:
+        return False
+    events = await transaction.session.scalars(
+        update(ReminderEvent)
+        .where(match_ids(ReminderEvent.tablet_id, schedules), is_overdue)
+        .values(state=EventState.MISSED, missed_reason=MissedReason.NOT_CONFIRMED)
+        .returning(ReminderEvent)
+    )
+    await update_alerts(transaction, schedules, events.all())
+    await publish_event_changes(transaction, schedules.keys())
+    return len(schedules) == TABLET_BATCH_SIZE

@@ -288,6 +288,68 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_outbox_mails_tablet_id"), "outbox_mails", ["tablet_id"], unique=False)
     op.create_table(
+        "reminder_schedules",
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("acknowledged_revision", sa.Integer(), nullable=False),
+        sa.Column("resume_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"],
+            ["tablets.id"],
+            name=op.f("fk_reminder_schedules_tablet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("tablet_id", name=op.f("pk_reminder_schedules")),
+    )
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "medication",
+                "appointment",
+                "routine",
+                "checkin",
+                name="reminderkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("speak_text", sa.Text(), nullable=False),
+        sa.Column("questions", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("time_local", sa.Time(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("rrule", sa.Text(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("caregiver", "voice", name="remindersource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_local_date", sa.Date(), nullable=True),
+        sa.Column("next_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["accounts.id"],
+            name=op.f("fk_reminders_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_reminders_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+    )
+    op.create_index(op.f("ix_reminders_created_by"), "reminders", ["created_by"], unique=False)
+    op.create_index(op.f("ix_reminders_next_due_at"), "reminders", ["next_due_at"], unique=False)
+    op.create_index(op.f("ix_reminders_tablet_id"), "reminders", ["tablet_id"], unique=False)
+    op.create_table(
         "tablet_members",
         sa.Column("tablet_id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -358,11 +420,105 @@ def upgrade() -> None:
         ["home_message_author_id"],
         unique=False,
     )
+    op.create_table(
+        "reminder_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reminder_id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "medication",
+                "appointment",
+                "routine",
+                "checkin",
+                name="reminderkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("speak_text", sa.Text(), nullable=False),
+        sa.Column("questions", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "shown",
+                "snoozed",
+                "done",
+                "missed",
+                "paused",
+                "canceled",
+                name="eventstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("snooze_count", sa.Integer(), nullable=False),
+        sa.Column("acted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "missed_reason",
+            sa.Enum(
+                "no_answer", "not_confirmed", name="missedreason", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_done_by_caregiver", sa.Boolean(), nullable=False),
+        sa.Column("done_by", sa.Uuid(), nullable=True),
+        sa.Column("is_alerted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["done_by"],
+            ["accounts.id"],
+            name=op.f("fk_reminder_events_done_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reminder_id"],
+            ["reminders.id"],
+            name=op.f("fk_reminder_events_reminder_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"],
+            ["tablets.id"],
+            name=op.f("fk_reminder_events_tablet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminder_events")),
+        sa.UniqueConstraint(
+            "reminder_id", "local_date", name=op.f("uq_reminder_events_reminder_id_local_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_reminder_events_deadline_at"),
+        "reminder_events",
+        ["deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('pending', 'shown', 'snoozed')"),
+    )
+    op.create_index(
+        op.f("ix_reminder_events_done_by"), "reminder_events", ["done_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reminder_events_tablet_id_local_date"),
+        "reminder_events",
+        ["tablet_id", "local_date"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("reminder_events")
     op.drop_table("tablet_settings")
     op.drop_table("tablet_members")
+    op.drop_table("reminders")
+    op.drop_table("reminder_schedules")
     op.drop_table("outbox_mails")
     op.drop_table("check_ins")
     op.drop_table("alerts")

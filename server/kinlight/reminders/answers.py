@@ -1,0 +1,164 @@
+"""Records what happened to an occurrence, from the tablet's reports or from a caregiver."""
+
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kinlight.access.service import TabletAccess
+from kinlight.database import match_ids
+from kinlight.errors import ConflictError, NotFoundError
+from kinlight.reminders.alerts import update_alerts
+from kinlight.reminders.models import (
+    OPEN_STATES,
+    REPORT_TIMEOUT,
+    RESPONSE_TIMEOUT,
+    SNOOZE_DURATION,
+    EventState,
+    MissedReason,
+    Reminder,
+    ReminderEvent,
+    ReminderSource,
+)
+from kinlight.reminders.recurrence import Occurrence
+from kinlight.reminders.schedule import (
+    TabletSchedule,
+    lock_schedule,
+    publish_event_changes,
+    publish_revision,
+)
+from kinlight.reminders.schemas import OccurrenceReport, OccurrenceReportsCreate
+from kinlight.reminders.service import get_reminder
+from kinlight.tablets.models import Tablet
+from kinlight.transaction import Transaction
+
+# A wrong tablet clock must not postpone an alert beyond one snooze from now.
+MAX_DEADLINE_DELAY = SNOOZE_DURATION + RESPONSE_TIMEOUT + timedelta(minutes=1)
+
+
+async def record_reports(
+    transaction: Transaction, tablet: Tablet, body: OccurrenceReportsCreate
+) -> None:
+    """Accepts every report, so that a stale one cannot block those behind it on the tablet."""
+    locked = await lock_schedule(transaction, tablet)
+    schedule = locked.schedule
+    if body.schedule_revision is not None and body.schedule_revision <= schedule.revision:
+        schedule.acknowledged_revision = max(schedule.acknowledged_revision, body.schedule_revision)
+
+    reminders, events = await load_reported_rows(transaction, tablet, body.reports)
+    open_keys = {key for key, event in events.items() if event.state in OPEN_STATES}
+    for report in body.reports:
+        key = (report.reminder_id, report.local_date)
+        if key not in events:
+            reminder = reminders.get(report.reminder_id)
+            if reminder is None or not is_recordable(reminder, report):
+                continue
+            occurrence = Occurrence(report.local_date, report.due_at)
+            events[key] = add_event(transaction, locked, reminder, occurrence)
+            open_keys.add(key)
+        merge_report(events[key], report, transaction.now)
+
+    missed_events = [events[key] for key in open_keys if events[key].state is EventState.MISSED]
+    await update_alerts(transaction, {tablet.id: locked}, missed_events, list(events.values()))
+    await publish_event_changes(transaction, [tablet.id])
+
+
+async def load_reported_rows(
+    transaction: Transaction, tablet: Tablet, reports: list[OccurrenceReport]
+) -> tuple[dict[UUID, Reminder], dict[tuple[UUID, date], ReminderEvent]]:
+    if not reports:
+        return {}, {}
+    reminder_ids = {report.reminder_id for report in reports}
+    reminders = await transaction.session.scalars(
+        select(Reminder).where(
+            Reminder.tablet_id == tablet.id, match_ids(Reminder.id, reminder_ids)
+        )
+    )
+    events = await transaction.session.scalars(
+        select(ReminderEvent).where(
+            ReminderEvent.tablet_id == tablet.id,
+            ReminderEvent.local_date.in_({report.local_date for report in reports}),
+            match_ids(ReminderEvent.reminder_id, reminder_ids),
+        )
+    )
+    return (
+        {reminder.id: reminder for reminder in reminders},
+        {(event.reminder_id, event.local_date): event for event in events},
+    )
+
+
+def is_recordable(reminder: Reminder, report: OccurrenceReport) -> bool:
+    """Whether a report creates its event. Done always does, even from an outdated schedule."""
+    is_offline_voice_occurrence = (
+        reminder.source is ReminderSource.VOICE
+        and reminder.enabled
+        and report.local_date == reminder.start_date
+    )
+    return (
+        report.state == "done"
+        or report.local_date == reminder.next_local_date
+        or is_offline_voice_occurrence
+    )
+
+
+def add_event(
+    transaction: Transaction, locked: TabletSchedule, reminder: Reminder, occurrence: Occurrence
+) -> ReminderEvent:
+    event = ReminderEvent(**locked.build_event_values(reminder, occurrence))
+    transaction.session.add(event)
+    if occurrence.local_date == reminder.next_local_date:
+        series = reminder.get_series(locked.tablet.timezone)
+        later = series.iterate_occurrences(occurrence.local_date + timedelta(days=1))
+        reminder.set_next_occurrence(next(later, None))
+    return event
+
+
+def merge_report(event: ReminderEvent, report: OccurrenceReport, now: datetime) -> None:
+    """Gives the same event for any order or repetition of the same reports."""
+    previous_snooze_count = event.snooze_count
+    event.snooze_count = max(event.snooze_count, report.snooze_count)
+    event.deadline_at = max(event.deadline_at, min(report.deadline_at, now + MAX_DEADLINE_DELAY))
+    if event.state is EventState.DONE:
+        return
+    if report.state == "done":
+        set_done(event, min(report.acted_at or now, now))
+    elif event.state in (EventState.PAUSED, EventState.CANCELED):
+        return
+    elif report.state == "missed":
+        event.state, event.missed_reason = EventState.MISSED, MissedReason.NO_ANSWER
+    elif event.state is EventState.MISSED:
+        is_still_prompting = now < event.deadline_at + REPORT_TIMEOUT
+        if event.missed_reason is MissedReason.NOT_CONFIRMED and is_still_prompting:
+            event.state, event.missed_reason = EventState(report.state), None
+    elif report.snooze_count > previous_snooze_count or (
+        # At one snooze count, "shown" follows "snoozed".
+        report.snooze_count == previous_snooze_count and report.state == "shown"
+    ):
+        event.state = EventState(report.state)
+
+
+def set_done(event: ReminderEvent, acted_at: datetime) -> None:
+    event.state, event.missed_reason, event.acted_at = EventState.DONE, None, acted_at
+
+
+async def mark_occurrence_done(
+    transaction: Transaction, access: TabletAccess, reminder_id: UUID, local_date: date
+) -> None:
+    locked = await lock_schedule(transaction, access.tablet)
+    reminder = await get_reminder(transaction, access.tablet, reminder_id, includes_deleted=True)
+    event = await transaction.session.scalar(
+        select(ReminderEvent).filter_by(reminder_id=reminder.id, local_date=local_date)
+    )
+    if event is None:
+        occurrence = locked.find_remaining(reminder, local_date)
+        if occurrence is None:
+            raise NotFoundError("Occurrence")
+        if local_date > locked.get_local_date(transaction.now):
+            raise ConflictError("occurrence_not_due", f"local_date {local_date} is in the future")
+        event = add_event(transaction, locked, reminder, occurrence)
+    if event.state is EventState.DONE:
+        return
+    set_done(event, transaction.now)
+    event.is_done_by_caregiver, event.done_by = True, access.require_account().id
+    await update_alerts(transaction, {access.tablet.id: locked}, changed_events=[event])
+    await publish_revision(transaction, locked)

@@ -1,0 +1,71 @@
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+
+import { createReminder, getReminderSchedule, reportOccurrences } from '@/apis/generated';
+import { isPermanentRefusal } from '@/common/errors';
+import { acknowledgeRecords, buildReport, listUnacknowledged } from '@/domain/reminders/records';
+import type { VoiceReminder } from '@/domain/reminders/schedule';
+import {
+  occurrenceRecordsAtom,
+  reminderScheduleAtom,
+  voiceRemindersAtom,
+} from '@/stores/reminderAtoms';
+import { pairedTabletIdAtom } from '@/stores/session';
+
+import { useRetriedTask } from '../useRetriedTask';
+
+const MAX_REPORT_COUNT = 500;
+
+const acknowledgedRevisionAtom = atom<number | null>(null);
+const storedRevisionAtom = atom((get) => get(reminderScheduleAtom)?.revision ?? null);
+const unsentRemindersAtom = atom((get) =>
+  get(voiceRemindersAtom).filter((item) => !item.isRefused),
+);
+
+const hasUnsentDataAtom = atom(
+  (get) =>
+    get(unsentRemindersAtom).length > 0 ||
+    get(storedRevisionAtom) !== get(acknowledgedRevisionAtom) ||
+    listUnacknowledged(get(occurrenceRecordsAtom)).length > 0,
+);
+
+const uploadVoiceReminderAtom = atom(null, async (get, set, reminder: VoiceReminder) => {
+  const { id, title, startDate, timeLocal, rrule } = reminder;
+  try {
+    await createReminder({
+      path: { tablet_id: get(pairedTabletIdAtom) },
+      body: { id, kind: 'routine', title, start_date: startDate, time_local: timeLocal, rrule },
+    });
+  } catch (error) {
+    if (!isPermanentRefusal(error)) throw error;
+    await set(voiceRemindersAtom, (reminders) =>
+      reminders.map((item) => (item.id === id ? { ...item, isRefused: true } : item)),
+    );
+  }
+});
+
+const uploadAtom = atom(null, async (get, set) => {
+  const path = { tablet_id: get(pairedTabletIdAtom) };
+  const revision = get(storedRevisionAtom);
+  const records = listUnacknowledged(get(occurrenceRecordsAtom)).slice(0, MAX_REPORT_COUNT);
+  const reminders = get(unsentRemindersAtom);
+
+  // The server ignores a report on a reminder that it does not have yet.
+  for (const reminder of reminders) await set(uploadVoiceReminderAtom, reminder);
+
+  const body = { schedule_revision: revision, reports: records.map(buildReport) };
+  await reportOccurrences({ path, body });
+  set(acknowledgedRevisionAtom, revision);
+  await set(occurrenceRecordsAtom, (current) => acknowledgeRecords(current, records));
+
+  if (reminders.length === 0) return;
+  // A local copy goes only once the stored schedule covers it.
+  await set(reminderScheduleAtom, (await getReminderSchedule({ path })).data);
+  await set(voiceRemindersAtom, (current) =>
+    current.filter((item) => item.isRefused || !reminders.some(({ id }) => id === item.id)),
+  );
+});
+
+/** Sends voice reminders, answers and the stored schedule revision until they are acknowledged. */
+export function useReminderUpload(): void {
+  useRetriedTask(useAtomValue(hasUnsentDataAtom), useSetAtom(uploadAtom));
+}
