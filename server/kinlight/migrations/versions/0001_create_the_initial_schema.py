@@ -265,6 +265,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("tablet_id", "date", name=op.f("uq_check_ins_tablet_id_date")),
     )
     op.create_table(
+        "family_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"],
+            ["tablets.id"],
+            name=op.f("fk_family_answers_tablet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_family_answers")),
+    )
+    op.create_index(
+        op.f("ix_family_answers_tablet_id"), "family_answers", ["tablet_id"], unique=False
+    )
+    op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tablet_id", sa.Uuid(), nullable=True),
@@ -520,6 +539,7 @@ def downgrade() -> None:
     op.drop_table("reminders")
     op.drop_table("reminder_schedules")
     op.drop_table("outbox_mails")
+    op.drop_table("family_answers")
     op.drop_table("check_ins")
     op.drop_table("alerts")
     op.drop_table("tablets")
