@@ -16,6 +16,10 @@ def replace_database_name(database_url: str, name: str) -> str:
     return make_url(database_url).set(database=name).render_as_string(hide_password=False)
 
 
+def quote_database_name(database_url: str) -> str:
+    return '"{}"'.format(str(make_url(database_url).database).replace('"', '""'))
+
+
 async def execute_maintenance_statement(database_url: str, statement: str) -> None:
     maintenance_url = replace_database_name(database_url, "postgres")
     connection = await asyncpg.connect(maintenance_url, timeout=CONNECT_TIMEOUT_S)
@@ -29,10 +33,15 @@ async def create_database_if_missing(database_url: str) -> None:
     try:
         connection = await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_S)
     except asyncpg.InvalidCatalogNameError:
-        quoted_name = str(make_url(database_url).database).replace('"', '""')
-        await execute_maintenance_statement(database_url, f'CREATE DATABASE "{quoted_name}"')
+        statement = f"CREATE DATABASE {quote_database_name(database_url)}"
+        await execute_maintenance_statement(database_url, statement)
     else:
         await connection.close()
+
+
+async def drop_database(database_url: str) -> None:
+    statement = f"DROP DATABASE IF EXISTS {quote_database_name(database_url)} WITH (FORCE)"
+    await execute_maintenance_statement(database_url, statement)
 
 
 @asynccontextmanager
@@ -46,4 +55,4 @@ async def create_temporary_database(server_url: str) -> AsyncIterator[str]:
         )
         yield replace_database_name(server_url, name)
     finally:
-        await execute_maintenance_statement(server_url, f"DROP DATABASE {name} WITH (FORCE)")
+        await drop_database(replace_database_name(server_url, name))

@@ -1,8 +1,11 @@
+import asyncio
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime, timedelta
 from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
+from uuid import UUID
 
 import typer
 from asyncpg import PostgresError
@@ -11,10 +14,14 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
 from kinlight.config import Config, DatabaseConfig
+from kinlight.errors import NotFoundError
 from kinlight.main import create_api, create_app
 from kinlight.migrate import migrate_database
+from kinlight.runtime import Runtime
 from kinlight.serve import create_http_server
 from kinlight.services import create_production_services
+from kinlight.subscription.service import grant_plus
+from kinlight.transaction import open_transaction
 
 ConfigT = TypeVar("ConfigT", bound=DatabaseConfig)
 
@@ -71,6 +78,27 @@ def run_server(
     app = create_app(config, create_production_services(config))
     typer.echo(f"Serving on http://{host}:{port}")
     create_http_server(app, host, port).run()
+
+
+async def commit_plus_grant(config: Config, tablet_id: UUID, duration: timedelta) -> datetime:
+    runtime = Runtime(config, create_production_services(config))
+    try:
+        async with open_transaction(runtime) as transaction:
+            return await grant_plus(transaction, tablet_id, duration)
+    finally:
+        await runtime.close()
+
+
+@cli.command("grant-plus")
+def run_plus_grant(tablet_id: UUID, days: Annotated[int, typer.Option(min=1, max=3660)]) -> None:
+    """Give a tablet Plus for --days more days."""
+    config = load_config(Config)
+    try:
+        with report_database_errors(config):
+            expires_at = asyncio.run(commit_plus_grant(config, tablet_id, timedelta(days=days)))
+    except NotFoundError as error:
+        exit_with_error(f"{error}.")
+    typer.echo(f"Tablet {tablet_id} has Plus until {expires_at:%Y-%m-%d %H:%M} UTC.")
 
 
 @cli.command("export-openapi")

@@ -34,7 +34,11 @@ UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57")
 
 
 def describe_field_error(error: Mapping[str, Any]) -> str:
-    template = FIELD_SENTENCES.get(error["type"])
+    error_type = error["type"]
+    # After a validator has run, pydantic reports a string's length as it does a list's.
+    if error_type in ("too_short", "too_long") and isinstance(error["input"], str):
+        error_type = f"string_{error_type}"
+    template = FIELD_SENTENCES.get(error_type)
     return template.format(**error.get("ctx", {})) if template else f"{error['msg']}."
 
 

@@ -9,19 +9,16 @@ from kinlight.calls.events import events as calls_events
 from kinlight.calls.jobs import jobs as calls_jobs
 from kinlight.calls.router import router as calls_router
 from kinlight.checkins.router import router as checkins_router
-from kinlight.companion.jobs import jobs as companion_jobs
 from kinlight.companion.router import router as companion_router
 from kinlight.contacts.jobs import jobs as contacts_jobs
 from kinlight.contacts.router import router as contacts_router
 from kinlight.health import router as health_router
-from kinlight.help.jobs import jobs as help_jobs
 from kinlight.help.router import router as help_router
 from kinlight.mail.jobs import jobs as mail_jobs
 from kinlight.media.jobs import jobs as media_jobs
 from kinlight.media.router import router as media_router
 from kinlight.meetings.jobs import jobs as meetings_jobs
 from kinlight.meetings.router import router as meetings_router
-from kinlight.messages.jobs import jobs as messages_jobs
 from kinlight.messages.router import router as messages_router
 from kinlight.music.router import router as music_router
 from kinlight.pairing.jobs import jobs as pairing_jobs
@@ -32,13 +29,13 @@ from kinlight.rate_limits.jobs import jobs as rate_limits_jobs
 from kinlight.reminders.jobs import jobs as reminders_jobs
 from kinlight.reminders.router import router as reminders_router
 from kinlight.settings.router import router as settings_router
-from kinlight.subscription.jobs import jobs as subscription_jobs
 from kinlight.tablets.router import router as tablets_router
-from kinlight.weather.jobs import jobs as weather_jobs
+from kinlight.timezones import router as timezones_router
 from kinlight.weather.router import router as weather_router
 
 ROUTERS = (
     health_router,
+    timezones_router,
     accounts_router,
     alerts_router,
     auth_router,
@@ -65,17 +62,12 @@ JOB_REGISTRIES = (
     alerts_jobs,
     auth_jobs,
     calls_jobs,
-    companion_jobs,
     contacts_jobs,
-    help_jobs,
     mail_jobs,
     media_jobs,
     meetings_jobs,
-    messages_jobs,
     pairing_jobs,
     presence_jobs,
     rate_limits_jobs,
     reminders_jobs,
-    subscription_jobs,
-    weather_jobs,
 )

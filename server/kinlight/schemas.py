@@ -62,6 +62,11 @@ def clean_line(value: object) -> object:
     return " ".join(cleaned.split()) if isinstance(cleaned, str) else cleaned
 
 
+def remove_separators(code: str) -> str:
+    """Drop the spaces and hyphens with which people group the characters of a code."""
+    return re.sub(r"[\s\-\u2010-\u2015]", "", code)
+
+
 def normalize_email(value: str) -> str:
     try:
         result = validate_email(

@@ -10,9 +10,7 @@ KEEP_ALIVE_TIMEOUT_S = 75
 
 
 def create_http_server(app: ASGIApp, host: str, port: int) -> uvicorn.Server:
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
-    # httpx logs each request's URL at INFO, and a weather URL names the recipient's city.
-    logging.getLogger("httpx").setLevel(logging.WARNING)
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
     return uvicorn.Server(
         uvicorn.Config(
             app,

@@ -99,7 +99,7 @@ ROLES_BY_ACTION: dict[Action, frozenset[Role]] = {
     Action.VIEW_ALERTS: CAREGIVERS,
     Action.MANAGE_ALERTS: CAREGIVERS,
     Action.REQUEST_HELP: DEVICE,
-    Action.UPLOAD_MEDIA: MEMBERS,
+    Action.UPLOAD_MEDIA: EVERYONE,
     Action.VIEW_PHOTOS: CAREGIVERS | DEVICE,
     Action.ADD_PHOTO: MEMBERS,
     Action.MANAGE_PHOTOS: CAREGIVERS,
@@ -133,5 +133,5 @@ def has_feature(tablet: Tablet, feature: Feature, at: datetime) -> bool:
     return feature in FEATURES_BY_TIER[tablet.get_effective_tier(at)]
 
 
-def list_features(tablet: Tablet, at: datetime) -> list[Feature]:
-    return [feature for feature in Feature if has_feature(tablet, feature, at)]
+def list_features(tier: Tier) -> list[Feature]:
+    return [feature for feature in Feature if feature in FEATURES_BY_TIER[tier]]

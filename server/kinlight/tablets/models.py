@@ -30,8 +30,11 @@ class PermissionStatus(StrEnum):
 
 
 class VoiceMode(StrEnum):
-    ON_DEVICE = auto()
-    TAP_ONLY = auto()
+    WAKE_PHRASE = auto()
+    TAP_TO_TALK = auto()
+    PERMISSION_DENIED = auto()
+    LANGUAGE_MISSING = auto()
+    UNSUPPORTED = auto()
 
 
 class Tablet(Base):

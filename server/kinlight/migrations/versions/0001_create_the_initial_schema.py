@@ -153,7 +153,16 @@ def upgrade() -> None:
         ),
         sa.Column(
             "voice_mode",
-            sa.Enum("on_device", "tap_only", name="voicemode", native_enum=False, length=32),
+            sa.Enum(
+                "wake_phrase",
+                "tap_to_talk",
+                "permission_denied",
+                "language_missing",
+                "unsupported",
+                name="voicemode",
+                native_enum=False,
+                length=32,
+            ),
             nullable=True,
         ),
         sa.ForeignKeyConstraint(["owner_id"], ["accounts.id"], name=op.f("fk_tablets_owner_id")),

@@ -1,3 +1,0 @@
-from kinlight.jobs import JobRegistry
-
-jobs = JobRegistry()
