@@ -6,6 +6,8 @@ import { createDevCallServices } from './calls';
 import { createDevCoreServices } from './core';
 import { createDevMediaServices } from './media';
 import { createDevReminderServices } from './reminders';
+import { createDevVoiceServices } from './voice';
+import { createDevWebServices } from './web';
 
 export function createDevServices(options: LaunchOptions): Services {
   return {
@@ -14,5 +16,7 @@ export function createDevServices(options: LaunchOptions): Services {
     ...createDevCallServices(),
     ...createDevMediaServices(options),
     ...createDevReminderServices(),
+    ...createDevVoiceServices(),
+    ...createDevWebServices(),
   };
 }

@@ -26,4 +26,9 @@ export const ERROR_MESSAGES: Record<string, string> = {
   body_too_large: 'That is too large to send.',
   unavailable: "Kinlight isn't answering right now. Please try again in a moment.",
   upgrade_required: 'This needs Kinlight Plus.',
+  too_many_meetings: 'This tablet already has 200 meetings. Delete one to add another.',
+
+  mail_unavailable: "We couldn't send the e-mail. Try again in a few minutes.",
+  too_many_tablets: 'This account has as many tablets as it can hold.',
+  family_answer_limit: 'Sunny can keep up to 50 answers. Delete one to add another.',
 };

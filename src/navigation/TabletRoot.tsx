@@ -61,6 +61,7 @@ export function TabletRoot(): ReactNode {
   const activeScreen = useAtomValue(activeScreenAtom);
   const recordTouch = useSetAtom(recordTouchAtom);
   const Screen = SCREEN_COMPONENTS[activeScreen];
+  const isNightScreen = activeScreen === 'night';
 
   useEffect(() => {
     // Android's back button would otherwise leave the app.
@@ -73,9 +74,12 @@ export function TabletRoot(): ReactNode {
       className="flex-1 bg-page"
       testID={`tablet-screen-${activeScreen}`}
       onStartShouldSetResponderCapture={() => {
-        recordTouch();
+        if (!isNightScreen) recordTouch();
         return false;
       }}
+      // Waking at the start of a touch would unmount the night screen's Help button mid-press.
+      onStartShouldSetResponder={() => isNightScreen}
+      onResponderRelease={recordTouch}
     >
       <TabletRuntime />
       <HelpBanner />

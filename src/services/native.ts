@@ -3,6 +3,8 @@ import { createNativeCallServices } from './calls/native';
 import { createNativeCoreServices } from './core/native';
 import { createNativeMediaServices } from './media/native';
 import { createNativeReminderServices } from './reminders/native';
+import { createNativeVoiceServices } from './voice/native';
+import { createNativeWebServices } from './web/native';
 import type { Services } from './types';
 
 export function createNativeServices(): Services {
@@ -12,5 +14,7 @@ export function createNativeServices(): Services {
     ...createNativeCallServices(),
     ...createNativeMediaServices(),
     ...createNativeReminderServices(),
+    ...createNativeVoiceServices(),
+    ...createNativeWebServices(),
   };
 }

@@ -5,6 +5,8 @@ import { createTestCallServices } from './calls';
 import { createTestCoreServices } from './core';
 import { createTestMediaServices } from './media';
 import { createTestReminderServices } from './reminders';
+import { createTestVoiceServices } from './voice';
+import { createTestWebServices } from './web';
 
 export function createTestServices() {
   return {
@@ -13,6 +15,8 @@ export function createTestServices() {
     ...createTestCallServices(),
     ...createTestMediaServices(),
     ...createTestReminderServices(),
+    ...createTestVoiceServices(),
+    ...createTestWebServices(),
   } satisfies Services;
 }
 

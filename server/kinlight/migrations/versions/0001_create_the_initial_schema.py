@@ -293,6 +293,48 @@ def upgrade() -> None:
         op.f("ix_family_answers_tablet_id"), "family_answers", ["tablet_id"], unique=False
     )
     op.create_table(
+        "meetings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("meeting_id", sa.Text(), nullable=False),
+        sa.Column("passcode", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "scheduled",
+                "joined",
+                "failed",
+                "skipped",
+                name="meetingstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("join_deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_meetings_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+    )
+    op.create_index(
+        op.f("ix_meetings_join_deadline_at"),
+        "meetings",
+        ["join_deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'scheduled'"),
+    )
+    op.create_index(
+        op.f("ix_meetings_tablet_id_starts_at"),
+        "meetings",
+        ["tablet_id", "starts_at"],
+        unique=False,
+    )
+    op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tablet_id", sa.Uuid(), nullable=True),
@@ -548,6 +590,7 @@ def downgrade() -> None:
     op.drop_table("reminders")
     op.drop_table("reminder_schedules")
     op.drop_table("outbox_mails")
+    op.drop_table("meetings")
     op.drop_table("family_answers")
     op.drop_table("check_ins")
     op.drop_table("alerts")

@@ -1,5 +1,92 @@
-import type { ReactNode } from 'react';
+import { atom, useAtom, useAtomValue } from 'jotai';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { FittedText } from '@/components/tablet/FittedText';
+import { TabletButton } from '@/components/tablet/TabletButton';
+import { TabletCard } from '@/components/tablet/TabletCard';
+import { TabletPage } from '@/components/tablet/TabletPage';
+import { PLAYBACK_DETECTION_SCRIPT, PLAYING_MESSAGE } from '@/domain/meetings/pageScripts';
+import { HOUR_MS, SECOND_MS } from '@/domain/time';
+import { useAudioClaim } from '@/hooks/useAudioClaim';
+import { useChooseScreen } from '@/hooks/useChooseScreen';
+import { useServices } from '@/hooks/useServices';
+import { timeSinceTouchAtom } from '@/stores/activity';
+import { classesUrlAtom, lastClassPageUrlAtom } from '@/stores/meetings';
+
+import { HelpButton } from '../help/HelpButton';
+import { PageNotice } from '../meeting/PageNotice';
+
+const RELOAD_DELAY_MS = 15 * SECOND_MS;
+
+/** A page that plays without end must not keep the tablet from returning Home. */
+const MAX_CLASS_DURATION_MS = 2 * HOUR_MS;
+const isClassOverdueAtom = atom((get) => get(timeSinceTouchAtom) > MAX_CLASS_DURATION_MS);
 
 export function ClassesScreen(): ReactNode {
-  return null;
+  const { EmbeddedPage } = useServices();
+  const chooseScreen = useChooseScreen();
+  const classesUrl = useAtomValue(classesUrlAtom);
+  const isClassOverdue = useAtomValue(isClassOverdueAtom);
+  const [lastPageUrl, setLastPageUrl] = useAtom(lastClassPageUrlAtom);
+  const [resumedUrl, setResumedUrl] = useState(lastPageUrl);
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [isPlaying, setIsPlaying] = useState(false);
+  useAudioClaim('class', status === 'loaded' && isPlaying && !isClassOverdue);
+
+  useEffect(() => {
+    if (status !== 'failed') return;
+    const timeoutId = setTimeout(() => setStatus('loading'), RELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [status]);
+
+  function returnHome(): void {
+    setLastPageUrl(null);
+    chooseScreen(null);
+  }
+
+  const hasFailed = status === 'failed' || classesUrl === null;
+  const header = (
+    <>
+      <TabletButton label="Home" icon={House} onPress={returnHome} />
+      <FittedText variant="tile" className="flex-1" isCentered>
+        Classes
+      </FittedText>
+    </>
+  );
+
+  return (
+    <TabletPage color="orangeTint" header={header} headerEnd={<HelpButton />}>
+      <TabletCard className="flex-1 overflow-hidden" style={{ padding: 0 }}>
+        {hasFailed ? (
+          <PageNotice
+            icon={CloudOff}
+            title="Classes aren't available right now"
+            message="I'll keep trying. Your reminders still work."
+          />
+        ) : (
+          <EmbeddedPage
+            url={resumedUrl ?? classesUrl}
+            title="Classes"
+            injectedScript={PLAYBACK_DETECTION_SCRIPT}
+            onMessage={(message) => setIsPlaying(message === PLAYING_MESSAGE)}
+            onLoad={(url) => {
+              setLastPageUrl(url);
+              // Android reports a load after an error too.
+              setStatus((current) => (current === 'failed' ? current : 'loaded'));
+            }}
+            onError={() => {
+              setResumedUrl(null);
+              setStatus('failed');
+            }}
+          />
+        )}
+        {status === 'loading' && !hasFailed && (
+          <PageNotice icon={GraduationCap} title="Opening classes" message="One moment." />
+        )}
+      </TabletCard>
+    </TabletPage>
+  );
 }

@@ -1,0 +1,23 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { isSameOrigin } from '@/domain/meetings/origin';
+import type { EmbeddedPageProps, WebServices } from '@/services/web/types';
+
+/** An iframe cannot be injected with a script, so only the page's own messages arrive. */
+function BrowserEmbeddedPage({ url, title, onMessage, onLoad }: EmbeddedPageProps): ReactNode {
+  useEffect(() => {
+    function forwardMessage({ origin, data }: MessageEvent): void {
+      if (isSameOrigin(origin, url)) onMessage(String(data));
+    }
+    window.addEventListener('message', forwardMessage);
+    return () => window.removeEventListener('message', forwardMessage);
+  }, [onMessage, url]);
+
+  return (
+    <iframe src={url} title={title} style={{ flex: 1, border: 0 }} onLoad={() => onLoad?.(url)} />
+  );
+}
+
+export function createDevWebServices(): WebServices {
+  return { EmbeddedPage: BrowserEmbeddedPage };
+}
