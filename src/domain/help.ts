@@ -74,7 +74,9 @@ export function selectReportableHelpRequests(requests: HelpRequest[], now: numbe
 export function startHelpRequest(requests: HelpRequest[], id: string, now: number): HelpRequest[] {
   const active = selectActiveHelpRequest(requests, now);
   if (active && isFamilyBeingAlerted(active, now)) {
-    return requests.map((request) => (request === active ? { ...request, expandedAt: now } : request));
+    return requests.map((request) =>
+      request === active ? { ...request, expandedAt: now } : request,
+    );
   }
   const requestedAt = now + HELP_COUNTDOWN_MS;
   return [
@@ -86,7 +88,8 @@ export function startHelpRequest(requests: HelpRequest[], id: string, now: numbe
 /** Discards a request during its countdown. Once it may have been reported, ends it instead. */
 export function cancelHelpRequest(requests: HelpRequest[], now: number): HelpRequest[] {
   const active = selectActiveHelpRequest(requests, now);
-  if (active && isCountingDown(active, now)) return requests.filter((request) => request !== active);
+  if (active && isCountingDown(active, now))
+    return requests.filter((request) => request !== active);
   return requests.map((request) =>
     isActive(request, now) ? { ...request, endedAt: now } : request,
   );
@@ -124,4 +127,9 @@ export function getHelpMessage(
     return { status: 'unanswered', headline: 'Nobody has answered yet', advice: callAdvice };
   }
   return { status: 'trying', headline: 'Trying to reach your family', advice: emergencyAdvice };
+}
+
+/** Spaces out the digits, so that "911" is not read as "nine hundred eleven". */
+export function formatSpokenHelpMessage({ headline, advice }: HelpMessage): string {
+  return `${headline}. ${advice.replace(/(\d)(?=\d)/g, '$1 ')}`;
 }

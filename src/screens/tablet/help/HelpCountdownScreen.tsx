@@ -1,5 +1,49 @@
-import type { ReactNode } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-export function HelpCountdownScreen(): ReactNode {
-  return null;
+import { TabletButton } from '@/components/tablet/TabletButton';
+import { TabletPage } from '@/components/tablet/TabletPage';
+import { TabletText } from '@/components/tablet/TabletText';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
+import { SECOND_MS } from '@/domain/time';
+import { useAnnouncement } from '@/hooks/useAnnouncer';
+import { useTapGuard } from '@/hooks/useTapGuard';
+import { nowAtom } from '@/stores/clock';
+import { activeHelpRequestAtom, cancelHelpAtom } from '@/stores/help';
+
+export function HelpCountdownScreen(): ReactElement {
+  const { scale } = useTabletScale();
+  const now = useAtomValue(nowAtom);
+  const requestedAt = useAtomValue(activeHelpRequestAtom)?.requestedAt ?? now;
+  const cancelHelp = useSetAtom(cancelHelpAtom);
+  // Cancel appears where Home's Help tile was, so a double tap would otherwise undo the request.
+  const isTapAllowed = useTapGuard('helpCountdown');
+  useAnnouncement({ text: 'Asking your family for help. Tap Cancel to stop.' });
+
+  return (
+    <TabletPage color="missedFill">
+      <View className="flex-1 items-center justify-center" style={{ gap: scale(32) }}>
+        <TabletText role="heading" variant="headline" className="text-center">
+          Asking your family for help
+        </TabletText>
+        <View
+          role="timer"
+          className="items-center justify-center rounded-full border-[3px] border-ink bg-red"
+          style={{ width: scale(280), height: scale(280) }}
+        >
+          <TabletText variant="clock" color="surface">
+            {Math.ceil((requestedAt - now) / SECOND_MS)}
+          </TabletText>
+        </View>
+      </View>
+      <TabletButton
+        label="Cancel"
+        icon={X}
+        size="huge"
+        onPress={() => isTapAllowed && cancelHelp()}
+      />
+    </TabletPage>
+  );
 }
