@@ -1,36 +1,19 @@
 import { atom } from 'jotai';
-import { z } from 'zod';
 
+import type { Feature } from '@/apis/generated/types.gen';
+import { zDeviceRead, zSettingsRead } from '@/apis/generated/zod.gen';
 import { isNightTime } from '@/domain/tablet/night';
 import { getDeviceTimezone, getLocalDate, getLocalTime } from '@/domain/time';
 
-import { currentMinuteAtom } from './clock';
+import { currentMinuteAtom, nowAtom } from './clock';
 import { createPersistedAtom } from './persistence';
 
-const profileSchema = z.object({
-  recipient_name: z.string(),
-  timezone: z.string(),
-  features: z.array(z.string()),
-});
-const settingsSchema = z.object({
-  home_message: z.string(),
-  home_message_author_name: z.string().nullable(),
-  home_message_ends_on: z.string().nullable(),
-  slide_interval_s: z.number(),
-  shuffle: z.boolean(),
-  show_clock: z.boolean(),
-  idle_delay_s: z.number(),
-  night_start: z.string(),
-  night_end: z.string(),
-  volume: z.number(),
-  wake_enabled: z.boolean(),
-  companion_enabled: z.boolean(),
-  emergency_number: z.string(),
-  temperature_unit: z.enum(['fahrenheit', 'celsius']),
-});
+const NO_FEATURES: Feature[] = [];
+
+const settingsSchema = zSettingsRead.omit({ tablet_id: true });
 
 /** The paired tablet's own record. Null only until its first sync. */
-export const tabletProfileAtom = createPersistedAtom('profile', profileSchema.nullable(), null);
+export const tabletProfileAtom = createPersistedAtom('profile', zDeviceRead.nullable(), null);
 
 /** Until the first sync: no night mode, no microphone. */
 export const tabletSettingsAtom = createPersistedAtom('settings', settingsSchema, {
@@ -57,7 +40,14 @@ export const timezoneAtom = atom((get) => get(tabletProfileAtom)?.timezone ?? ge
 /** The tablet's local date, YYYY-MM-DD. */
 export const todayAtom = atom((get) => getLocalDate(get(currentMinuteAtom), get(timezoneAtom)));
 
-export const enabledFeaturesAtom = atom((get) => get(tabletProfileAtom)?.features ?? []);
+/** The last known tier holds offline, until its own expiry. */
+export const enabledFeaturesAtom = atom((get): Feature[] => {
+  const profile = get(tabletProfileAtom);
+  if (profile === null) return NO_FEATURES;
+  const { plus_expires_at, free_features, features } = profile;
+  const hasExpired = plus_expires_at !== null && Date.parse(plus_expires_at) <= get(nowAtom);
+  return hasExpired ? free_features : features;
+});
 
 export const isNightAtom = atom((get) => {
   const { night_start, night_end } = get(tabletSettingsAtom);

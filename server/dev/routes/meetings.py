@@ -18,7 +18,7 @@ def render_page(heading: str, cards: tuple[str, ...], script: str = "") -> str:
   body {{ margin: 0; padding: 24px; background: #1f2430; color: #fff; font: 28px sans-serif }}
   h1 {{ margin: 0 0 20px; font-size: 32px }}
   ul {{ display: grid; grid-template-columns: 1fr 1fr; gap: 16px; margin: 0; padding: 0 }}
-  li {{ display: grid; place-items: center; height: 30vh; border-radius: 16px; background: #333b4f }}
+  li {{ display: grid; place-items: center; height: 30vh; border-radius: 16px; background: #345 }}
 </style>
 <h1>{escape(heading)}</h1><ul>{items}</ul><script>{script}</script></html>"""
 
