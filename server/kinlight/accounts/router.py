@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from kinlight.access.dependencies import CurrentAccount
-from kinlight.accounts import service
-from kinlight.accounts.schemas import AccountRead, AccountUpdate
+from kinlight.accounts import deletion, service
+from kinlight.accounts.schemas import AccountRead, AccountUpdate, DeletionPreviewRead
 from kinlight.transaction import RequestTransaction
 
 router = APIRouter(prefix="/account", tags=["accounts"])
@@ -19,3 +19,15 @@ async def update_account(
 ) -> AccountRead:
     await service.rename_account(transaction, account, body.display_name)
     return AccountRead.model_validate(account)
+
+
+@router.get("/deletion-preview")
+async def get_deletion_preview(
+    transaction: RequestTransaction, account: CurrentAccount
+) -> DeletionPreviewRead:
+    return await deletion.preview_deletion(transaction, account)
+
+
+@router.delete("", status_code=204)
+async def delete_account(transaction: RequestTransaction, account: CurrentAccount) -> None:
+    await deletion.delete_account(transaction, account)

@@ -3,6 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kinlight.access.rules import Action
 from kinlight.accounts.models import Account
+from kinlight.contacts.members import publish_member_changes
 from kinlight.realtime.emit import publish_account_change, publish_changes
 from kinlight.tablets.models import TabletMember
 from kinlight.transaction import Transaction
@@ -18,16 +19,10 @@ async def get_or_create_account(transaction: Transaction, email: str) -> Account
 async def rename_account(transaction: Transaction, account: Account, display_name: str) -> None:
     account.display_name = display_name
     publish_account_change(transaction, "accounts", [account.id])
-    await publish_name_changes(transaction, account)
-
-
-async def publish_name_changes(transaction: Transaction, account: Account) -> None:
-    """Invalidate the resources that show the account's name, on each of its tablets."""
     tablet_ids = list(
         await transaction.session.scalars(
             select(TabletMember.tablet_id).filter_by(account_id=account.id)
         )
     )
-    await publish_changes(transaction, "tablets", tablet_ids, Action.VIEW_TABLET)
-    await publish_changes(transaction, "contacts", tablet_ids, Action.VIEW_CONTACTS)
+    await publish_member_changes(transaction, tablet_ids)
     await publish_changes(transaction, "settings", tablet_ids, Action.VIEW_SETTINGS)

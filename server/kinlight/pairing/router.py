@@ -5,7 +5,7 @@ from kinlight.pairing import service
 from kinlight.pairing.schemas import ClaimCreate, DeviceTokenCreate, DeviceTokenRead, PairingRead
 from kinlight.rate_limits.service import ClientAddress
 from kinlight.tablets.schemas import TabletRead
-from kinlight.tablets.views import build_tablet_read
+from kinlight.tablets.views import load_tablet_read
 from kinlight.transaction import RequestTransaction
 
 router = APIRouter(tags=["pairing"])
@@ -33,4 +33,5 @@ async def claim_tablet(
     account: CurrentAccount,
     body: ClaimCreate,
 ) -> TabletRead:
-    return build_tablet_read(await service.claim_tablet(transaction, credential, account, body))
+    access = await service.claim_tablet(transaction, credential, account, body)
+    return await load_tablet_read(transaction, access)

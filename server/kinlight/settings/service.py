@@ -38,6 +38,8 @@ async def update_settings(
     if end_date and end_date < today and (is_new_message or end_date != old_end_date):
         raise InvalidFieldsError({"home_message_ends_on": "Choose today or a later date."})
 
+    if {"night_start", "night_end"} & changes.model_fields_set:
+        await publish_change(transaction, "tablets", access.tablet.id, Action.CALL_TABLET)
     if "temperature_unit" in changes.model_fields_set:
         await publish_change(transaction, "weather", access.tablet.id, Action.VIEW_WEATHER)
     await publish_change(transaction, "settings", access.tablet.id, Action.VIEW_SETTINGS)

@@ -6,7 +6,15 @@ from pydantic import Field
 
 from kinlight.access.rules import Feature, Role
 from kinlight.presence.schemas import DevicePermissions
-from kinlight.schemas import ApiModel, Line, PersonName, TimezoneName, UpdateModel, make_optional
+from kinlight.schemas import (
+    ApiModel,
+    Line,
+    LocalTime,
+    PersonName,
+    TimezoneName,
+    UpdateModel,
+    make_optional,
+)
 from kinlight.tablets.models import MemberRole, Tier, VoiceMode
 
 CityName = Annotated[Line, Field(max_length=100)]
@@ -22,6 +30,10 @@ class TabletUpdate(UpdateModel):
     recipient_name: PersonName = make_optional()
     timezone: TimezoneName = make_optional()
     weather_city: CityName = make_optional()
+
+
+class TransferCreate(ApiModel):
+    account_id: UUID = Field(description="A member of the tablet.")
 
 
 class DeviceStatusRead(ApiModel):
@@ -50,6 +62,8 @@ class TabletRead(TabletProfileRead):
     auto_answer: bool = Field(description="Whether the requester may call.")
     is_online: bool
     last_seen_at: datetime
+    night_start: LocalTime
+    night_end: LocalTime
     device_status: DeviceStatusRead | None = Field(description="Null for a caller.")
 
 

@@ -9,6 +9,8 @@ from kinlight.access.service import TabletAccess
 from kinlight.accounts.models import Account
 from kinlight.contacts.members import list_members
 from kinlight.presence.schemas import DevicePermissions
+from kinlight.settings.models import TabletSettings
+from kinlight.settings.service import get_settings
 from kinlight.tablets.models import Tablet, TabletMember, Tier
 from kinlight.tablets.schemas import (
     DeviceContactRead,
@@ -46,7 +48,7 @@ def build_device_status(tablet: Tablet) -> DeviceStatusRead:
     )
 
 
-def build_tablet_read(access: TabletAccess) -> TabletRead:
+def build_tablet_read(access: TabletAccess, settings: TabletSettings) -> TabletRead:
     tablet = access.tablet
     is_status_visible = access.is_allowed(Action.VIEW_DEVICE_STATUS)
     return TabletRead(
@@ -56,11 +58,17 @@ def build_tablet_read(access: TabletAccess) -> TabletRead:
         auto_answer=access.member is not None and access.member.auto_answer,
         is_online=tablet.is_online(access.now),
         last_seen_at=tablet.last_seen_at,
+        night_start=settings.night_start,
+        night_end=settings.night_end,
         device_status=build_device_status(tablet) if is_status_visible else None,
     )
 
 
-async def build_device_read(transaction: Transaction, tablet: Tablet) -> DeviceRead:
+async def load_tablet_read(transaction: Transaction, access: TabletAccess) -> TabletRead:
+    return build_tablet_read(access, await get_settings(transaction, access.tablet.id))
+
+
+async def load_device_read(transaction: Transaction, tablet: Tablet) -> DeviceRead:
     contacts = [
         DeviceContactRead(
             account_id=account.id,
@@ -79,12 +87,16 @@ async def build_device_read(transaction: Transaction, tablet: Tablet) -> DeviceR
 
 async def list_tablets(transaction: Transaction, account: Account) -> list[TabletRead]:
     rows = await transaction.session.execute(
-        select(Tablet, TabletMember)
+        select(Tablet, TabletMember, TabletSettings)
+        .select_from(Tablet)
         .join(TabletMember)
+        .join(TabletSettings)
         .where(TabletMember.account_id == account.id)
         .order_by(Tablet.recipient_name, Tablet.id)
     )
     return [
-        build_tablet_read(TabletAccess(tablet, Role(member.role), transaction.now, account, member))
-        for tablet, member in rows
+        build_tablet_read(
+            TabletAccess(tablet, Role(member.role), transaction.now, account, member), settings
+        )
+        for tablet, member, settings in rows
     ]

@@ -293,6 +293,34 @@ def upgrade() -> None:
         op.f("ix_family_answers_tablet_id"), "family_answers", ["tablet_id"], unique=False
     )
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "caregiver", "caller", name="memberrole", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"],
+            ["accounts.id"],
+            name=op.f("fk_invitations_inviter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_invitations_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("tablet_id", "email", name=op.f("uq_invitations_tablet_id_email")),
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_index(op.f("ix_invitations_inviter_id"), "invitations", ["inviter_id"], unique=False)
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tablet_id", sa.Uuid(), nullable=False),
@@ -591,6 +619,7 @@ def downgrade() -> None:
     op.drop_table("reminder_schedules")
     op.drop_table("outbox_mails")
     op.drop_table("meetings")
+    op.drop_table("invitations")
     op.drop_table("family_answers")
     op.drop_table("check_ins")
     op.drop_table("alerts")
