@@ -11,4 +11,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // moti reads React Native's deprecated SafeAreaView on import, which prints a warning.
-jest.mock('moti/src/components/safe-area-view', () => ({}));
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => undefined }));

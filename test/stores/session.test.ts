@@ -1,0 +1,32 @@
+import { loadAuthTokenAtom, sessionAtom } from '@/stores/session';
+
+import { createTestApp, DEVICE_SESSION } from '../support/render';
+
+async function restartWithLockedTokenStore() {
+  const { services } = await createTestApp(DEVICE_SESSION);
+  jest
+    .spyOn(services.tokenStore, 'readToken')
+    .mockRejectedValueOnce(new Error('Keychain is locked'));
+  return createTestApp(null, services);
+}
+
+test('a failed read of the secure store leaves the tablet paired', async () => {
+  const { store } = await restartWithLockedTokenStore();
+
+  expect(store.get(sessionAtom)).toEqual(DEVICE_SESSION);
+});
+
+test('the token is read again after a failed read', async () => {
+  const { store } = await restartWithLockedTokenStore();
+
+  expect(await store.set(loadAuthTokenAtom)).toBe('test-token');
+});
+
+test('corrupt storage leaves the tablet paired', async () => {
+  const { services } = await createTestApp(DEVICE_SESSION);
+  services.storage.items.set('session', '\u0000');
+
+  const { store } = await createTestApp(null, services);
+
+  expect(store.get(sessionAtom)).toEqual(DEVICE_SESSION);
+});
