@@ -1,16 +1,11 @@
 import type { DeviceServices } from '@/services/device/types';
 
 import { FakeDevice } from '../../test/services/device';
+import { exposeControls } from '../controls';
 
-declare global {
-  interface Window {
-    /** Try `fakeDevice.setBattery({ percent: 12, isCharging: false })` in the console. */
-    fakeDevice: FakeDevice;
-  }
-}
-
-/** A browser has no backlight or system volume to control, so the fake records the requests. */
+/** Try `kinlight.device.setBattery({ percent: 12, isCharging: false })` in the console. */
 export function createDevDeviceServices(): DeviceServices {
-  window.fakeDevice = new FakeDevice();
-  return { device: window.fakeDevice };
+  const device = new FakeDevice();
+  exposeControls('device', device);
+  return { device };
 }

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { FittedText } from '@/components/tablet/FittedText';
+import { TabletPressableCard } from '@/components/tablet/TabletCard';
+import { TabletText } from '@/components/tablet/TabletText';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
+import { OUTLINE_WIDTHS } from '@/config/tokens';
+import type { HomeMessage } from '@/stores/home';
+
+interface HomeMessageCardProps {
+  message: HomeMessage;
+  onPress: () => void;
+}
+
+/** Takes the height that the clock and the reminders leave, and truncates the text to it. */
+export function HomeMessageCard({ message, onPress }: HomeMessageCardProps): ReactElement {
+  const { scale, scaleTarget } = useTabletScale();
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const padding = scale(16);
+  const authorHeight = scale(44);
+  const contentHeight = availableHeight - 2 * (padding + OUTLINE_WIDTHS.tablet);
+  const isAuthorShown = contentHeight >= 2 * authorHeight;
+
+  return (
+    <View
+      className="flex-1 justify-center"
+      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+    >
+      <TabletPressableCard
+        color="yellow"
+        accessibilityLabel={`From ${message.authorName}: ${message.text}`}
+        accessibilityHint="Shows the whole message and reads it aloud"
+        onPress={onPress}
+        className="justify-center"
+        style={{
+          minHeight: scaleTarget(96),
+          paddingVertical: padding,
+          paddingHorizontal: scale(26),
+        }}
+      >
+        {isAuthorShown && (
+          <View className="flex-row items-center" style={{ height: authorHeight, gap: scale(12) }}>
+            <Avatar name={message.authorName} color="surface" size={scale(40)} />
+            <TabletText variant="caption" numberOfLines={1} className="shrink">
+              From {message.authorName}
+            </TabletText>
+          </View>
+        )}
+        <FittedText
+          variant="tile"
+          size={40}
+          maxHeight={contentHeight - (isAuthorShown ? authorHeight : 0)}
+        >
+          {message.text}
+        </FittedText>
+      </TabletPressableCard>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconBox } from '@/components/IconBox';
+import { FittedText } from '@/components/tablet/FittedText';
+import { TabletPressableCard } from '@/components/tablet/TabletCard';
+import { TabletPill } from '@/components/tablet/TabletPill';
+import { TabletText } from '@/components/tablet/TabletText';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
+import type { ColorName } from '@/config/tokens';
+
+export interface TileAppearance {
+  label: string;
+  color?: ColorName;
+  outlineColor?: ColorName;
+  icon?: LucideIcon;
+  /** Replaces the icon box. */
+  Illustration?: ComponentType<{ size: number }>;
+}
+
+interface HomeTileProps extends TileAppearance {
+  /** The height of the tile's row, from which the padding and the icon's size follow. */
+  height: number;
+  /** The tile is alone in its row, so the label goes beside the icon. */
+  isWide: boolean;
+  badge?: string;
+  onPress: () => void;
+}
+
+export function HomeTile({
+  label,
+  icon,
+  Illustration,
+  height,
+  isWide,
+  badge,
+  ...cardProps
+}: HomeTileProps): ReactElement {
+  const { scale } = useTabletScale();
+  const padding = Math.min(scale(24), height * 0.09);
+  const iconSize = Math.min(scale(96), height * (isWide ? 0.58 : 0.36));
+  const textColor = cardProps.outlineColor;
+  const badgePill = badge ? <TabletPill label={badge} /> : null;
+  const picture = (
+    <>
+      {icon && <IconBox icon={icon} color={textColor} size={iconSize} />}
+      {Illustration && <Illustration size={iconSize * 1.25} />}
+    </>
+  );
+
+  return (
+    <TabletPressableCard
+      accessibilityLabel={badge ? `${label}, ${badge}` : label}
+      className={isWide ? 'flex-1 flex-row items-center justify-center' : 'flex-1 justify-between'}
+      style={{ paddingVertical: padding, paddingHorizontal: scale(22), columnGap: scale(22) }}
+      {...cardProps}
+    >
+      {isWide ? (
+        <>
+          {picture}
+          <TabletText variant={height > scale(160) ? 'title' : 'tile'} color={textColor}>
+            {label}
+          </TabletText>
+          {badgePill}
+        </>
+      ) : (
+        <>
+          <View className="flex-row items-start justify-between" style={{ height: iconSize }}>
+            {picture}
+            {badgePill}
+          </View>
+          <FittedText variant="tile" color={textColor} maxLines={1}>
+            {label}
+          </FittedText>
+        </>
+      )}
+    </TabletPressableCard>
+  );
+}

@@ -1,0 +1,73 @@
+import { useAtomValue } from 'jotai';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Hand from 'lucide-react-native/icons/hand';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Music from 'lucide-react-native/icons/music';
+import Video from 'lucide-react-native/icons/video';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SunnyFace } from '@/components/tablet/SunnyFace';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
+import { buildTileRows, type HomeTileName } from '@/domain/home/tiles';
+import { useChooseScreen } from '@/hooks/useChooseScreen';
+import { useStartHelp } from '@/hooks/useStartHelp';
+import { tileAvailabilityAtom } from '@/stores/home';
+
+import { HomeTile, type TileAppearance } from './HomeTile';
+
+const TILES: Record<HomeTileName, TileAppearance> = {
+  callFamily: { label: 'Call family', color: 'green', icon: Video },
+  photos: { label: 'Photos', color: 'blue', icon: ImageIcon },
+  companion: { label: 'Talk', color: 'purple', Illustration: SunnyFace },
+  music: { label: 'Music', color: 'yellow', icon: Music },
+  classes: { label: 'Classes', color: 'orange', icon: GraduationCap },
+  recentMessages: { label: 'Messages', color: 'green', icon: MessageSquare },
+  setupChecklist: { label: 'Finish setup', color: 'purpleTint', icon: ListChecks },
+  help: { label: 'Help', outlineColor: 'red', icon: Hand },
+};
+
+export function HomeTileGrid(): ReactElement {
+  const { scale, scaleTarget } = useTabletScale();
+  const chooseScreen = useChooseScreen();
+  const startHelp = useStartHelp();
+  const rows = buildTileRows(useAtomValue(tileAvailabilityAtom));
+  const [gridHeight, setGridHeight] = useState(scale(728));
+
+  // Alone under two columns, Help spans both and needs less height.
+  const gap = scale(20);
+  const hasHelpBar = rows[0]?.length === 2 && rows.at(-1)?.length === 1;
+  const helpBarHeight = hasHelpBar ? scaleTarget(104) : 0;
+  const sharedHeight = gridHeight - gap * (rows.length - 1) - helpBarHeight;
+  const rowHeight = sharedHeight / (rows.length - Number(hasHelpBar));
+
+  return (
+    <View
+      style={{ flex: 1.06, gap }}
+      onLayout={(event) => setGridHeight(event.nativeEvent.layout.height)}
+    >
+      {rows.map((row) => {
+        const isHelpBar = hasHelpBar && row.length === 1;
+        return (
+          <View
+            key={row[0]}
+            className="flex-row"
+            style={[{ gap }, isHelpBar ? { height: helpBarHeight } : { flex: 1 }]}
+          >
+            {row.map((name) => (
+              <HomeTile
+                key={name}
+                {...TILES[name]}
+                height={isHelpBar ? helpBarHeight : rowHeight}
+                isWide={row.length === 1}
+                onPress={() => (name === 'help' ? startHelp() : chooseScreen(name))}
+              />
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
