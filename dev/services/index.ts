@@ -4,6 +4,7 @@ import type { LaunchOptions } from '../launchOptions';
 import { createDevAccountServices } from './account';
 import { createDevCallServices } from './calls';
 import { createDevCoreServices } from './core';
+import { createDevDeviceServices } from './device';
 import { createDevMediaServices } from './media';
 import { createDevReminderServices } from './reminders';
 import { createDevVoiceServices } from './voice';
@@ -14,6 +15,7 @@ export function createDevServices(options: LaunchOptions): Services {
     ...createDevCoreServices(options),
     ...createDevAccountServices(options),
     ...createDevCallServices(),
+    ...createDevDeviceServices(),
     ...createDevMediaServices(options),
     ...createDevReminderServices(),
     ...createDevVoiceServices(),

@@ -1,6 +1,7 @@
 import { createNativeAccountServices } from './account/native';
 import { createNativeCallServices } from './calls/native';
 import { createNativeCoreServices } from './core/native';
+import { createNativeDeviceServices } from './device/native';
 import { createNativeMediaServices } from './media/native';
 import { createNativeReminderServices } from './reminders/native';
 import { createNativeVoiceServices } from './voice/native';
@@ -12,6 +13,7 @@ export function createNativeServices(): Services {
     ...createNativeCoreServices(),
     ...createNativeAccountServices(),
     ...createNativeCallServices(),
+    ...createNativeDeviceServices(),
     ...createNativeMediaServices(),
     ...createNativeReminderServices(),
     ...createNativeVoiceServices(),

@@ -1,6 +1,7 @@
 import type { AccountServices } from './account/types';
 import type { CallServices } from './calls/types';
 import type { CoreServices } from './core/types';
+import type { DeviceServices } from './device/types';
 import type { MediaServices } from './media/types';
 import type { ReminderServices } from './reminders/types';
 import type { VoiceServices } from './voice/types';
@@ -10,6 +11,7 @@ import type { WebServices } from './web/types';
 export type Services = CoreServices &
   AccountServices &
   CallServices &
+  DeviceServices &
   MediaServices &
   ReminderServices &
   VoiceServices &

@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 import { createTestAccountServices } from './account';
 import { createTestCallServices } from './calls';
 import { createTestCoreServices } from './core';
+import { createTestDeviceServices } from './device';
 import { createTestMediaServices } from './media';
 import { createTestReminderServices } from './reminders';
 import { createTestVoiceServices } from './voice';
@@ -13,6 +14,7 @@ export function createTestServices() {
     ...createTestCoreServices(),
     ...createTestAccountServices(),
     ...createTestCallServices(),
+    ...createTestDeviceServices(),
     ...createTestMediaServices(),
     ...createTestReminderServices(),
     ...createTestVoiceServices(),
