@@ -1,0 +1,1 @@
+"""Validates uploads and rewrites them into their stored form. Everything here blocks."""
