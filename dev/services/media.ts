@@ -1,19 +1,12 @@
-import type { MediaServices } from "@/services/media/types";
+import type { MediaServices } from '@/services/media/types';
 
-import { BlobStore } from "./media/blobStore";
-import { createBrowserFileCache } from "./media/browserFileCache";
-import { browserMediaPicker } from "./media/browserMediaPicker";
-import { createBrowserMediaStaging } from "./media/browserMediaStaging";
-import {
-  BrowserVideoPlayer,
-  createBrowserTrackPlayer,
-} from "./media/browserPlayers";
+import { BlobStore } from './media/blobStore';
+import { createBrowserFileCache } from './media/browserFileCache';
+import { browserMediaPicker } from './media/browserMediaPicker';
+import { createBrowserMediaStaging } from './media/browserMediaStaging';
+import { BrowserVideoPlayer, createBrowserTrackPlayer } from './media/browserPlayers';
 
-export function createDevMediaServices({
-  deviceName,
-}: {
-  deviceName: string;
-}): MediaServices {
+export function createDevMediaServices({ deviceName }: { deviceName: string }): MediaServices {
   const stagingStore = new BlobStore(`${deviceName}:uploads`);
   const cacheStore = new BlobStore(`${deviceName}:photos`);
   return {
@@ -23,10 +16,7 @@ export function createDevMediaServices({
     createTrackPlayer: createBrowserTrackPlayer,
     VideoPlayer: BrowserVideoPlayer,
     async deleteAllMedia() {
-      await Promise.all([
-        stagingStore.deleteAllBlobs(),
-        cacheStore.deleteAllBlobs(),
-      ]);
+      await Promise.all([stagingStore.deleteAllBlobs(), cacheStore.deleteAllBlobs()]);
     },
   };
 }

@@ -1,20 +1,16 @@
-import { randomUUID } from "node:crypto";
-import { View } from "react-native";
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
 
-import type {
-  PickedMedia,
-  RemoteSource,
-  StagedMedia,
-} from "@/domain/media/types";
+import type { PickedMedia, RemoteSource, StagedMedia } from '@/domain/media/types';
 import type {
   MediaServices,
   TrackListener,
   UploadResponse,
   VideoPlayerProps,
-} from "@/services/media/types";
+} from '@/services/media/types';
 
 export class FakeTrackPlayer {
-  state: "paused" | "playing" | "released" = "paused";
+  state: 'paused' | 'playing' | 'released' = 'paused';
 
   constructor(
     readonly source: RemoteSource,
@@ -22,15 +18,15 @@ export class FakeTrackPlayer {
   ) {}
 
   play() {
-    this.state = "playing";
+    this.state = 'playing';
   }
 
   pause() {
-    this.state = "paused";
+    this.state = 'paused';
   }
 
   release() {
-    this.state = "released";
+    this.state = 'released';
   }
 }
 
@@ -50,31 +46,25 @@ export function createTestMediaServices() {
       pickAudioFiles: jest.fn(async (): Promise<PickedMedia[]> => []),
     },
     mediaStaging: {
-      stageFile: jest.fn(
-        async ({ kind, name }: PickedMedia): Promise<StagedMedia> => {
-          const fileName = randomUUID();
-          stagedFileNames.add(fileName);
-          return { fileName, kind, name };
-        },
-      ),
-      getFileUri: async ({ fileName }: StagedMedia) =>
-        `file:///uploads/${fileName}`,
-      uploadFile: jest.fn(
-        async ({ fileName, kind }: StagedMedia): Promise<UploadResponse> => {
-          const dimensions = {
-            width: 1600,
-            height: 1000,
-            duration_s: null,
-            size_bytes: 1000,
-          };
-          return {
-            status: 201,
-            body: JSON.stringify({ media_key: fileName, kind, ...dimensions }),
-          };
-        },
-      ),
-      deleteFile: async ({ fileName }: StagedMedia) =>
-        void stagedFileNames.delete(fileName),
+      stageFile: jest.fn(async ({ kind, name }: PickedMedia): Promise<StagedMedia> => {
+        const fileName = randomUUID();
+        stagedFileNames.add(fileName);
+        return { fileName, kind, name };
+      }),
+      getFileUri: async ({ fileName }: StagedMedia) => `file:///uploads/${fileName}`,
+      uploadFile: jest.fn(async ({ fileName, kind }: StagedMedia): Promise<UploadResponse> => {
+        const dimensions = {
+          width: 1600,
+          height: 1000,
+          duration_s: null,
+          size_bytes: 1000,
+        };
+        return {
+          status: 201,
+          body: JSON.stringify({ media_key: fileName, kind, ...dimensions }),
+        };
+      }),
+      deleteFile: async ({ fileName }: StagedMedia) => void stagedFileNames.delete(fileName),
     },
     photoCache: {
       listFiles: async () => Object.fromEntries(cachedUris),

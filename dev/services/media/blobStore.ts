@@ -1,4 +1,4 @@
-const STORE_NAME = "files";
+const STORE_NAME = 'files';
 
 function awaitRequest<Result>(request: IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -14,27 +14,20 @@ export class BlobStore {
 
   constructor(databaseName: string) {
     const request = indexedDB.open(databaseName);
-    request.onupgradeneeded = () =>
-      request.result.createObjectStore(STORE_NAME);
+    request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
     this.database = awaitRequest(request);
   }
 
   private async openStore(mode: IDBTransactionMode): Promise<IDBObjectStore> {
-    return (await this.database)
-      .transaction(STORE_NAME, mode)
-      .objectStore(STORE_NAME);
+    return (await this.database).transaction(STORE_NAME, mode).objectStore(STORE_NAME);
   }
 
   async listKeys(): Promise<string[]> {
-    return (
-      await awaitRequest((await this.openStore("readonly")).getAllKeys())
-    ).map(String);
+    return (await awaitRequest((await this.openStore('readonly')).getAllKeys())).map(String);
   }
 
   async getBlob(key: string): Promise<Blob | undefined> {
-    return awaitRequest<Blob | undefined>(
-      (await this.openStore("readonly")).get(key),
-    );
+    return awaitRequest<Blob | undefined>((await this.openStore('readonly')).get(key));
   }
 
   async getUrl(key: string): Promise<string> {
@@ -45,18 +38,16 @@ export class BlobStore {
   }
 
   async putBlob(key: string, blob: Blob): Promise<void> {
-    await awaitRequest((await this.openStore("readwrite")).put(blob, key));
+    await awaitRequest((await this.openStore('readwrite')).put(blob, key));
   }
 
   async deleteBlob(key: string): Promise<void> {
-    await awaitRequest((await this.openStore("readwrite")).delete(key));
-    URL.revokeObjectURL(this.objectUrls.get(key) ?? "");
+    await awaitRequest((await this.openStore('readwrite')).delete(key));
+    URL.revokeObjectURL(this.objectUrls.get(key) ?? '');
     this.objectUrls.delete(key);
   }
 
   async deleteAllBlobs(): Promise<void> {
-    await Promise.all(
-      (await this.listKeys()).map((key) => this.deleteBlob(key)),
-    );
+    await Promise.all((await this.listKeys()).map((key) => this.deleteBlob(key)));
   }
 }

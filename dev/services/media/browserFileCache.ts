@@ -1,15 +1,13 @@
-import type { FileCache } from "@/services/media/types";
+import type { FileCache } from '@/services/media/types';
 
-import type { BlobStore } from "./blobStore";
-import { fetchBlob } from "./remoteSource";
+import type { BlobStore } from './blobStore';
+import { fetchBlob } from './remoteSource';
 
 export function createBrowserFileCache(store: BlobStore): FileCache {
   return {
     async listFiles() {
       const keys = await store.listKeys();
-      const entries = keys.map(
-        async (key) => [key, await store.getUrl(key)] as const,
-      );
+      const entries = keys.map(async (key) => [key, await store.getUrl(key)] as const);
       return Object.fromEntries(await Promise.all(entries));
     },
 

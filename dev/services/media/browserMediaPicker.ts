@@ -1,14 +1,11 @@
-import type { MediaKind, PickedMedia } from "@/domain/media/types";
-import type { MediaPicker } from "@/services/media/types";
+import type { MediaKind, PickedMedia } from '@/domain/media/types';
+import type { MediaPicker } from '@/services/media/types';
 
-function openFileDialog(
-  kinds: readonly MediaKind[],
-  allowsMultiple: boolean,
-): Promise<File[]> {
+function openFileDialog(kinds: readonly MediaKind[], allowsMultiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
-    const input = document.createElement("input");
-    input.type = "file";
-    input.accept = kinds.map((kind) => `${kind}/*`).join(",");
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = kinds.map((kind) => `${kind}/*`).join(',');
     input.multiple = allowsMultiple;
     input.onchange = () => resolve(Array.from(input.files ?? []));
     input.oncancel = () => resolve([]);
@@ -26,13 +23,11 @@ export const browserMediaPicker: MediaPicker = {
     const files = await openFileDialog(kinds, selectionLimit > 1);
     return files
       .slice(0, selectionLimit)
-      .map((file) =>
-        convertFile(file, file.type.startsWith("video/") ? "video" : "image"),
-      );
+      .map((file) => convertFile(file, file.type.startsWith('video/') ? 'video' : 'image'));
   },
 
   async pickAudioFiles() {
-    const files = await openFileDialog(["audio"], true);
-    return files.map((file) => convertFile(file, "audio"));
+    const files = await openFileDialog(['audio'], true);
+    return files.map((file) => convertFile(file, 'audio'));
   },
 };

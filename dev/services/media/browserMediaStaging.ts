@@ -1,29 +1,25 @@
-import axios from "axios";
-import { randomUUID } from "expo-crypto";
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
 
-import { MediaError } from "@/domain/media/errors";
-import {
-  assertFileSize,
-  fitImageSize,
-  JPEG_QUALITY,
-} from "@/domain/media/limits";
-import type { MediaStaging } from "@/services/media/types";
+import { MediaError } from '@/domain/media/errors';
+import { assertFileSize, fitImageSize, JPEG_QUALITY } from '@/domain/media/limits';
+import type { MediaStaging } from '@/services/media/types';
 
-import type { BlobStore } from "./blobStore";
+import type { BlobStore } from './blobStore';
 
 async function compressImage(blob: Blob): Promise<Blob> {
   const bitmap = await createImageBitmap(blob).catch((cause: unknown) => {
-    throw new MediaError("file_unreadable", { cause });
+    throw new MediaError('file_unreadable', { cause });
   });
   const { width, height } = fitImageSize(bitmap);
   const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext("2d");
-  if (!context) throw new MediaError("file_unreadable");
-  context.fillStyle = "white";
+  const context = canvas.getContext('2d');
+  if (!context) throw new MediaError('file_unreadable');
+  context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
 /** Compresses images only; videos are uploaded as picked. */
@@ -31,7 +27,7 @@ export function createBrowserMediaStaging(store: BlobStore): MediaStaging {
   return {
     async stageFile({ uri, kind, name }) {
       const original = await (await fetch(uri)).blob();
-      const blob = kind === "image" ? await compressImage(original) : original;
+      const blob = kind === 'image' ? await compressImage(original) : original;
       assertFileSize(blob.size);
       const fileName = randomUUID();
       await store.putBlob(fileName, blob);
@@ -42,13 +38,13 @@ export function createBrowserMediaStaging(store: BlobStore): MediaStaging {
 
     async uploadFile({ fileName }, { target, fields, onProgress }) {
       const file = await store.getBlob(fileName);
-      if (!file) throw new MediaError("file_missing");
+      if (!file) throw new MediaError('file_missing');
       const response = await axios.postForm<string>(
         target.uri,
         { ...fields, file },
         {
           headers: target.headers,
-          responseType: "text",
+          responseType: 'text',
           validateStatus: null,
           onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
         },

@@ -1,13 +1,9 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from 'react';
 
-import type { RemoteSource } from "@/domain/media/types";
-import type {
-  TrackListener,
-  TrackPlayer,
-  VideoPlayerProps,
-} from "@/services/media/types";
+import type { RemoteSource } from '@/domain/media/types';
+import type { TrackListener, TrackPlayer, VideoPlayerProps } from '@/services/media/types';
 
-import { attachSource } from "./remoteSource";
+import { attachSource } from './remoteSource';
 
 export function createBrowserTrackPlayer(
   source: RemoteSource,
@@ -16,13 +12,9 @@ export function createBrowserTrackPlayer(
   const audio = new Audio();
   const subscription = new AbortController();
   const options = { signal: subscription.signal };
-  audio.addEventListener(
-    "timeupdate",
-    () => listener.onProgress(audio.currentTime),
-    options,
-  );
-  audio.addEventListener("ended", listener.onEnd, options);
-  audio.addEventListener("error", listener.onError, options);
+  audio.addEventListener('timeupdate', () => listener.onProgress(audio.currentTime), options);
+  audio.addEventListener('ended', listener.onEnd, options);
+  audio.addEventListener('error', listener.onError, options);
   const detachSource = attachSource(audio, source);
   return {
     play() {
@@ -49,8 +41,7 @@ export function BrowserVideoPlayer({
 }: VideoPlayerProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(
-    () =>
-      videoRef.current ? attachSource(videoRef.current, source) : undefined,
+    () => (videoRef.current ? attachSource(videoRef.current, source) : undefined),
     [source],
   );
 
@@ -63,10 +54,10 @@ export function BrowserVideoPlayer({
       onEnded={onEnd}
       onError={onError}
       style={{
-        position: "absolute",
-        width: "100%",
-        height: "100%",
-        objectFit: "contain",
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        objectFit: 'contain',
       }}
     />
   );

@@ -1,9 +1,10 @@
-import { MediaError } from "./errors";
-import type { PickedMedia } from "./types";
+import { MediaError } from './errors';
+import type { PickedMedia } from './types';
 
-export const MAX_IMAGE_EDGE_PX = 2048;
+export const BYTES_PER_MB = 1024 * 1024;
+const MAX_IMAGE_EDGE_PX = 2048;
 export const MAX_VIDEO_DURATION_S = 60;
-export const MAX_FILE_SIZE_MB = 50;
+const MAX_FILE_SIZE_MB = 50;
 export const JPEG_QUALITY = 0.9;
 
 /** A camera that stops at the limit overruns it by a few frames. */
@@ -23,19 +24,12 @@ export function fitImageSize({ width, height }: ImageSize): ImageSize {
   };
 }
 
-export function assertVideoDuration({
-  kind,
-  durationS = 0,
-}: PickedMedia): void {
-  if (
-    kind === "video" &&
-    durationS > MAX_VIDEO_DURATION_S + VIDEO_DURATION_TOLERANCE_S
-  ) {
-    throw new MediaError("video_too_long");
+export function assertVideoDuration({ kind, durationS = 0 }: PickedMedia): void {
+  if (kind === 'video' && durationS > MAX_VIDEO_DURATION_S + VIDEO_DURATION_TOLERANCE_S) {
+    throw new MediaError('video_too_long');
   }
 }
 
 export function assertFileSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_SIZE_MB * 1024 * 1024)
-    throw new MediaError("file_too_large");
+  if (sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) throw new MediaError('file_too_large');
 }

@@ -1,6 +1,6 @@
-import { z } from "zod";
+import { z } from 'zod';
 
-export const mediaKindSchema = z.enum(["image", "video", "audio"]);
+export const mediaKindSchema = z.enum(['image', 'video', 'audio']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 /** A file as a picker returns it. The system may delete `uri` at any time. */

@@ -48,9 +48,7 @@ export function selectNextSlide<Photo extends SlideshowPhoto>(
   const candidates = startsNewPass
     ? photos.filter((photo) => photos.length === 1 || photo.id !== pass.at(-1))
     : remainingPhotos;
-  const photo = options.shuffle
-    ? pickShuffledPhoto(candidates, options)
-    : candidates[0];
+  const photo = options.shuffle ? pickShuffledPhoto(candidates, options) : candidates[0];
   if (!photo) return null;
   return { photo, pass: startsNewPass ? [photo.id] : [...pass, photo.id] };
 }

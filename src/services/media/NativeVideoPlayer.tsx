@@ -1,9 +1,9 @@
-import { useEventListener } from "expo";
-import { useVideoPlayer, VideoView } from "expo-video";
-import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { VideoPlayerProps } from "./types";
+import type { VideoPlayerProps } from './types';
 
 export function NativeVideoPlayer({
   source,
@@ -11,12 +11,10 @@ export function NativeVideoPlayer({
   onEnd,
   onError,
 }: VideoPlayerProps): ReactElement {
-  const player = useVideoPlayer(source, (createdPlayer) =>
-    createdPlayer.play(),
-  );
-  useEventListener(player, "playToEnd", () => onEnd?.());
-  useEventListener(player, "statusChange", ({ status }) => {
-    if (status === "error") onError?.();
+  const player = useVideoPlayer(source, (createdPlayer) => createdPlayer.play());
+  useEventListener(player, 'playToEnd', () => onEnd?.());
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') onError?.();
   });
 
   return (

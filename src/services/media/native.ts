@@ -1,11 +1,11 @@
-import { Image } from "expo-image";
+import { Image } from 'expo-image';
 
-import { nativeFileCache, openCacheDirectory } from "./nativeFileCache";
-import { nativeMediaPicker } from "./nativeMediaPicker";
-import { nativeMediaStaging, openStagingDirectory } from "./nativeMediaStaging";
-import { createNativeTrackPlayer } from "./nativeTrackPlayer";
-import { NativeVideoPlayer } from "./NativeVideoPlayer";
-import type { MediaServices } from "./types";
+import { nativeFileCache, openCacheDirectory } from './nativeFileCache';
+import { nativeMediaPicker } from './nativeMediaPicker';
+import { nativeMediaStaging, openStagingDirectory } from './nativeMediaStaging';
+import { createNativeTrackPlayer } from './nativeTrackPlayer';
+import { NativeVideoPlayer } from './NativeVideoPlayer';
+import type { MediaServices } from './types';
 
 async function deleteAllMedia(): Promise<void> {
   openCacheDirectory().delete();

@@ -1,8 +1,8 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { Video } from "react-native-compressor";
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Video } from 'react-native-compressor';
 
-import { fitImageSize, JPEG_QUALITY } from "@/domain/media/limits";
-import type { PickedMedia } from "@/domain/media/types";
+import { fitImageSize, JPEG_QUALITY } from '@/domain/media/limits';
+import type { PickedMedia } from '@/domain/media/types';
 
 const MAX_VIDEO_EDGE_PX = 1280;
 /** 60 seconds at this rate are about 23 MB, under half of the upload limit. */
@@ -28,20 +28,17 @@ async function compressImage(uri: string): Promise<string> {
 }
 
 /** Returns the URI of a temporary file that is ready for upload. */
-export async function compressMedia({
-  kind,
-  uri,
-}: PickedMedia): Promise<string> {
+export async function compressMedia({ kind, uri }: PickedMedia): Promise<string> {
   switch (kind) {
-    case "image":
+    case 'image':
       return compressImage(uri);
-    case "video":
+    case 'video':
       return Video.compress(uri, {
-        compressionMethod: "manual",
+        compressionMethod: 'manual',
         maxSize: MAX_VIDEO_EDGE_PX,
         bitrate: VIDEO_BITS_PER_SECOND,
       });
-    case "audio":
+    case 'audio':
       return uri;
   }
 }

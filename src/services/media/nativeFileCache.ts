@@ -1,12 +1,12 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileCache } from "./types";
+import type { FileCache } from './types';
 
-const EXTENSION = ".jpg";
+const EXTENSION = '.jpg';
 
 /** The system may purge Paths.cache, which would leave an offline tablet without photos. */
 export function openCacheDirectory(): Directory {
-  const directory = new Directory(Paths.document, "photos");
+  const directory = new Directory(Paths.document, 'photos');
   directory.create({ idempotent: true });
   return directory;
 }

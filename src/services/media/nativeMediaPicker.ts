@@ -1,4 +1,4 @@
-import { getDocumentAsync } from "expo-document-picker";
+import { getDocumentAsync } from 'expo-document-picker';
 import {
   type ImagePickerAsset,
   type ImagePickerOptions,
@@ -6,31 +6,29 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-} from "expo-image-picker";
+} from 'expo-image-picker';
 
-import { MediaError } from "@/domain/media/errors";
-import { MAX_VIDEO_DURATION_S } from "@/domain/media/limits";
-import type { PickedMedia } from "@/domain/media/types";
+import { MediaError } from '@/domain/media/errors';
+import { MAX_VIDEO_DURATION_S } from '@/domain/media/limits';
+import type { PickedMedia } from '@/domain/media/types';
 
-import type { MediaPicker, PickRequest } from "./types";
+import type { MediaPicker, PickRequest } from './types';
 
 function convertAsset(asset: ImagePickerAsset): PickedMedia {
   return {
     uri: asset.uri,
-    kind: asset.type === "video" ? "video" : "image",
-    name: asset.fileName ?? "",
+    kind: asset.type === 'video' ? 'video' : 'image',
+    name: asset.fileName ?? '',
     durationS: asset.duration ? asset.duration / 1000 : undefined,
   };
 }
 
 async function launchPicker(request: PickRequest): Promise<ImagePickerResult> {
   const options: ImagePickerOptions = {
-    mediaTypes: request.kinds.map((kind) =>
-      kind === "video" ? "videos" : "images",
-    ),
+    mediaTypes: request.kinds.map((kind) => (kind === 'video' ? 'videos' : 'images')),
     videoMaxDuration: MAX_VIDEO_DURATION_S,
   };
-  if (request.source === "gallery") {
+  if (request.source === 'gallery') {
     // The system picker runs in its own process and needs no library permission.
     return launchImageLibraryAsync({
       ...options,
@@ -40,7 +38,7 @@ async function launchPicker(request: PickRequest): Promise<ImagePickerResult> {
     });
   }
   const permission = await requestCameraPermissionsAsync();
-  if (!permission.granted) throw new MediaError("camera_permission_denied");
+  if (!permission.granted) throw new MediaError('camera_permission_denied');
   return launchCameraAsync(options);
 }
 
@@ -52,13 +50,13 @@ export const nativeMediaPicker: MediaPicker = {
 
   async pickAudioFiles() {
     const { assets } = await getDocumentAsync({
-      type: "audio/*",
+      type: 'audio/*',
       multiple: true,
     });
     return (assets ?? []).map(({ uri, name }) => ({
       uri,
       name,
-      kind: "audio",
+      kind: 'audio',
     }));
   },
 };

@@ -1,17 +1,17 @@
-import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
-import { MediaError } from "@/domain/media/errors";
-import { assertFileSize } from "@/domain/media/limits";
-import type { PickedMedia, StagedMedia } from "@/domain/media/types";
+import { MediaError } from '@/domain/media/errors';
+import { assertFileSize } from '@/domain/media/limits';
+import type { PickedMedia, StagedMedia } from '@/domain/media/types';
 
-import { compressMedia } from "./nativeCompression";
-import type { MediaStaging } from "./types";
+import { compressMedia } from './nativeCompression';
+import type { MediaStaging } from './types';
 
 const LOW_DISK_SPACE_BYTES = 100 * 1024 * 1024;
 
 export function openStagingDirectory(): Directory {
-  const directory = new Directory(Paths.document, "uploads");
+  const directory = new Directory(Paths.document, 'uploads');
   directory.create({ idempotent: true });
   return directory;
 }
@@ -37,10 +37,7 @@ export const nativeMediaStaging: MediaStaging = {
       if (cause instanceof MediaError) throw cause;
       // The native modules have no error code for a full disk.
       const isDiskFull = Paths.availableDiskSpace < LOW_DISK_SPACE_BYTES;
-      throw new MediaError(
-        isDiskFull ? "device_storage_full" : "file_unreadable",
-        { cause },
-      );
+      throw new MediaError(isDiskFull ? 'device_storage_full' : 'file_unreadable', { cause });
     }
   },
 
@@ -50,15 +47,15 @@ export const nativeMediaStaging: MediaStaging = {
 
   async uploadFile(staged, { target, fields, onProgress }) {
     const file = getStagedFile(staged);
-    if (!file.exists) throw new MediaError("file_missing");
+    if (!file.exists) throw new MediaError('file_missing');
     return file.upload(target.uri, {
       uploadType: UploadType.MULTIPART,
-      fieldName: "file",
-      mimeType: "application/octet-stream",
+      fieldName: 'file',
+      mimeType: 'application/octet-stream',
       parameters: fields,
       headers: target.headers,
       // An iOS background session waits for connectivity instead of reporting the failure.
-      sessionType: "foreground",
+      sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => {
         if (totalBytes > 0) onProgress?.(bytesSent / totalBytes);
       },

@@ -1,8 +1,8 @@
-import { createAudioPlayer } from "expo-audio";
+import { createAudioPlayer } from 'expo-audio';
 
-import type { RemoteSource } from "@/domain/media/types";
+import type { RemoteSource } from '@/domain/media/types';
 
-import type { TrackListener, TrackPlayer } from "./types";
+import type { TrackListener, TrackPlayer } from './types';
 
 const PROGRESS_INTERVAL_MS = 1000;
 
@@ -15,7 +15,7 @@ export function createNativeTrackPlayer(
     // Otherwise pausing for an incoming call deactivates the call's audio session on iOS.
     keepAudioSessionActive: true,
   });
-  const subscription = player.addListener("playbackStatusUpdate", (status) => {
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
     if (status.error) listener.onError();
     else if (status.didJustFinish) listener.onEnd();
     else listener.onProgress(status.currentTime);

@@ -1,14 +1,10 @@
-import type { ComponentType } from "react";
+import type { ComponentType } from 'react';
 
-import type {
-  PickedMedia,
-  RemoteSource,
-  StagedMedia,
-} from "@/domain/media/types";
+import type { PickedMedia, RemoteSource, StagedMedia } from '@/domain/media/types';
 
 export interface PickRequest {
-  source: "gallery" | "camera";
-  kinds: readonly ("image" | "video")[];
+  source: 'gallery' | 'camera';
+  kinds: readonly ('image' | 'video')[];
   selectionLimit: number;
 }
 
@@ -36,10 +32,7 @@ export interface MediaStaging {
   stageFile(picked: PickedMedia): Promise<StagedMedia>;
   getFileUri(staged: StagedMedia): Promise<string>;
   /** Posts the file as the multipart field `file`. Resolves on any HTTP status. */
-  uploadFile(
-    staged: StagedMedia,
-    request: UploadRequest,
-  ): Promise<UploadResponse>;
+  uploadFile(staged: StagedMedia, request: UploadRequest): Promise<UploadResponse>;
   deleteFile(staged: StagedMedia): Promise<void>;
 }
 
@@ -76,10 +69,7 @@ export interface MediaServices {
   mediaStaging: MediaStaging;
   photoCache: FileCache;
   /** Loads one track, paused. */
-  createTrackPlayer: (
-    source: RemoteSource,
-    listener: TrackListener,
-  ) => TrackPlayer;
+  createTrackPlayer: (source: RemoteSource, listener: TrackListener) => TrackPlayer;
   /** Fills its parent and starts playing when mounted. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Deletes every staged and cached file, when a session ends. */

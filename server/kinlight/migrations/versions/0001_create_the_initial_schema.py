@@ -321,6 +321,32 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
     op.create_index(op.f("ix_invitations_inviter_id"), "invitations", ["inviter_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "video", "audio", name="mediakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_s", sa.Double(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_media_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_by"], ["accounts.id"], name=op.f("fk_media_uploaded_by"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_tablet_id"), "media", ["tablet_id"], unique=False)
+    op.create_index(op.f("ix_media_uploaded_by"), "media", ["uploaded_by"], unique=False)
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tablet_id", sa.Uuid(), nullable=False),
@@ -519,6 +545,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("media_key", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("added_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["added_by"], ["accounts.id"], name=op.f("fk_photos_added_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.key"], name=op.f("fk_photos_media_key"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_photos_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_added_by"), "photos", ["added_by"], unique=False)
+    op.create_index(op.f("ix_photos_media_key"), "photos", ["media_key"], unique=False)
+    op.create_index(
+        op.f("ix_photos_tablet_id_created_at_id"),
+        "photos",
+        ["tablet_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_photos_tablet_id_position"), "photos", ["tablet_id", "position"], unique=False
+    )
+    op.create_table(
         "reminder_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reminder_id", sa.Uuid(), nullable=False),
@@ -609,16 +666,37 @@ def upgrade() -> None:
         ["tablet_id", "local_date"],
         unique=False,
     )
+    op.create_table(
+        "tracks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("media_key", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("duration_s", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.key"], name=op.f("fk_tracks_media_key"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_tracks_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracks")),
+    )
+    op.create_index(op.f("ix_tracks_media_key"), "tracks", ["media_key"], unique=False)
+    op.create_index(op.f("ix_tracks_tablet_id"), "tracks", ["tablet_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("tracks")
     op.drop_table("reminder_events")
+    op.drop_table("photos")
     op.drop_table("tablet_settings")
     op.drop_table("tablet_members")
     op.drop_table("reminders")
     op.drop_table("reminder_schedules")
     op.drop_table("outbox_mails")
     op.drop_table("meetings")
+    op.drop_table("media")
     op.drop_table("invitations")
     op.drop_table("family_answers")
     op.drop_table("check_ins")

@@ -1,1 +1,3 @@
-export const musicRoutes = { tabbed: {}, fullScreen: {} };
+import { MusicLibraryScreen } from './MusicLibraryScreen';
+
+export const musicRoutes = { tabbed: { Music: MusicLibraryScreen }, fullScreen: {} };

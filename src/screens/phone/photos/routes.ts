@@ -1,1 +1,3 @@
-export const photoRoutes = { tabbed: {}, fullScreen: {} };
+import { PhotoLibraryScreen } from './PhotoLibraryScreen';
+
+export const photoRoutes = { tabbed: { Photos: PhotoLibraryScreen }, fullScreen: {} };

@@ -1,5 +1,78 @@
-import type { ReactNode } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import Music from 'lucide-react-native/icons/music';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-export function MusicPlayerScreen(): ReactNode {
-  return null;
+import { EmptyMediaCard } from '@/components/media/EmptyMediaCard';
+import { TabletButton } from '@/components/tablet/TabletButton';
+import { TabletPage } from '@/components/tablet/TabletPage';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
+import {
+  currentTrackAtom,
+  isMusicPlayingAtom,
+  skipTrackAtom,
+  togglePlaybackAtom,
+  tracksAtom,
+} from '@/stores/music';
+
+import { HelpButton } from '../help/HelpButton';
+import { HomeButton } from '../HomeButton';
+import { NowPlayingCard } from './NowPlayingCard';
+
+function PlaybackButtons(): ReactElement {
+  const { scale, isPortrait } = useTabletScale();
+  const isPlaying = useAtomValue(isMusicPlayingAtom);
+  const canSkip = useAtomValue(tracksAtom).length > 1;
+  const skipTrack = useSetAtom(skipTrackAtom);
+  const togglePlayback = useSetAtom(togglePlaybackAtom);
+  const skipProps = { size: 'huge', fontSize: 42, isStacked: true, className: 'flex-1' } as const;
+
+  return (
+    <View className="flex-row" style={{ gap: scale(24) }}>
+      {canSkip && (
+        <TabletButton label="Back" icon={SkipBack} onPress={() => skipTrack(-1)} {...skipProps} />
+      )}
+      <TabletButton
+        label={isPlaying ? 'Pause' : 'Play'}
+        icon={isPlaying ? Pause : Play}
+        color="green"
+        size="huge"
+        isStacked={isPortrait}
+        className="flex-[2]"
+        onPress={togglePlayback}
+      />
+      {canSkip && (
+        <TabletButton label="Next" icon={SkipForward} onPress={() => skipTrack(1)} {...skipProps} />
+      )}
+    </View>
+  );
+}
+
+export function MusicPlayerScreen(): ReactElement {
+  const track = useAtomValue(currentTrackAtom);
+  return (
+    <TabletPage
+      testID="tablet-music"
+      color="yellowTint"
+      header={<HomeButton />}
+      headerEnd={<HelpButton />}
+    >
+      {track ? (
+        <>
+          <NowPlayingCard track={track} />
+          <PlaybackButtons />
+        </>
+      ) : (
+        <EmptyMediaCard
+          icon={Music}
+          color="yellow"
+          message="Music from your family will play here."
+        />
+      )}
+    </TabletPage>
+  );
 }

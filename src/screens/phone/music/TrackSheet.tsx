@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import Music from 'lucide-react-native/icons/music';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import type { TrackRead } from '@/apis/generated';
+import { getErrorMessage } from '@/common/errors';
+import { ActionButton } from '@/components/ActionButton';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { useAppForm } from '@/components/form/useAppForm';
+import { useConfirmDiscard } from '@/components/form/useDiscardGuard';
+import { Sheet } from '@/components/Sheet';
+import { useConfirmation } from '@/components/useConfirmation';
+import { MAX_TRACK_TITLE_LENGTH } from '@/domain/music/tracks';
+import { useTrackActions } from '@/hooks/music/useTracks';
+import { useShowToast } from '@/stores/toasts';
+
+const titleFormSchema = z.object({ title: z.string().trim().min(1, 'Enter a title.') });
+
+interface TrackSheetProps {
+  tabletId: string;
+  track: TrackRead;
+  onClose: () => void;
+}
+
+export function TrackSheet({ tabletId, track, onClose }: TrackSheetProps): ReactElement {
+  const { renameTrack, removeTrack } = useTrackActions(tabletId, track.id);
+  const requestConfirmation = useConfirmation();
+  const showToast = useShowToast();
+  const form = useAppForm({
+    schema: titleFormSchema,
+    defaultValues: { title: track.title },
+    onSubmit: ({ title }) => renameTrack(title).then(onClose),
+  });
+  const confirmDiscard = useConfirmDiscard(form);
+  const deletion = useMutation({
+    mutationFn: removeTrack,
+    onSuccess: onClose,
+    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this song?',
+      message: `"${track.title}" will no longer play on the tablet.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return (
+    <Sheet
+      title="Song"
+      icon={Music}
+      iconColor="yellow"
+      onClose={() => confirmDiscard(onClose)}
+      footer={<SubmitButton form={form} label="Save title" />}
+    >
+      <form.AppField name="title">
+        {(field) => (
+          <field.Text
+            label="Title"
+            hint="Shown on the tablet, and used to ask Sunny for this song."
+            characterLimit={MAX_TRACK_TITLE_LENGTH}
+          />
+        )}
+      </form.AppField>
+      <ActionButton
+        isCompact
+        label="Delete song"
+        icon={Trash}
+        variant="dangerOutline"
+        isLoading={deletion.isPending}
+        onPress={() => void confirmDeletion()}
+      />
+    </Sheet>
+  );
+}

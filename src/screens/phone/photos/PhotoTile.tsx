@@ -1,0 +1,52 @@
+import Captions from 'lucide-react-native/icons/captions';
+import Check from 'lucide-react-native/icons/check';
+import Move from 'lucide-react-native/icons/move';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { PhotoRead } from '@/apis/generated';
+import { IconBox } from '@/components/IconBox';
+import { MediaImage } from '@/components/media/MediaImage';
+import { Touchable } from '@/components/Touchable';
+
+import type { GridController } from './useGridMode';
+
+interface PhotoTileProps {
+  photo: PhotoRead;
+  index: number;
+  controller: GridController;
+}
+
+export function PhotoTile({ photo, index, controller }: PhotoTileProps): ReactElement {
+  const { mode } = controller;
+  const isSelecting = mode.name === 'select';
+  const isSelected = isSelecting && mode.photoIds.includes(photo.id);
+  const isMoving = mode.name === 'move' && mode.photo.id === photo.id;
+  const label = `Photo ${index + 1}${photo.caption ? `, ${photo.caption}` : ''}`;
+  const startSelection = (): void => controller.setMode({ name: 'select', photoIds: [photo.id] });
+
+  return (
+    <View className="p-1">
+      <Touchable
+        accessibilityLabel={label}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        className="aspect-square overflow-hidden rounded-control border-2 border-ink bg-divider"
+        onPress={() => controller.handlePhotoPress(photo)}
+        onLongPress={mode.name === 'browse' ? startSelection : undefined}
+      >
+        <MediaImage mediaKey={photo.media_key} variant="thumbnail" accessibilityLabel="" />
+        {(isSelected || isMoving) && (
+          <View className="flex-1 items-center justify-center bg-scrim">
+            <IconBox icon={isMoving ? Move : Check} color={isMoving ? 'yellow' : 'green'} />
+          </View>
+        )}
+        {photo.caption ? (
+          <View className="absolute bottom-1.5 left-1.5">
+            <IconBox icon={Captions} size={28} />
+          </View>
+        ) : null}
+      </Touchable>
+    </View>
+  );
+}
