@@ -6,6 +6,7 @@ export const COLORS = {
   surface: '#FFFFFF',
   ink: '#000000',
   muted: '#4B5563',
+  dimText: '#9A9A9A',
   divider: '#E5E1EA',
   scrim: 'rgba(0, 0, 0, 0.5)',
   transparent: 'transparent',

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useStore, type AnyFormApi } from '@tanstack/react-form';
 
 import { useConfirmation } from '../useConfirmation';
@@ -26,8 +26,12 @@ export function useConfirmDiscard(form: GuardedForm): (close: () => void) => voi
 /** Asks before Back, a swipe or Android's back button leaves a screen with unsaved edits. */
 export function useDiscardGuard(form: GuardedForm): void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const confirmDiscard = useConfirmDiscard(form);
   const hasEdits = useStore(form.store, (state) => !state.isDefaultValue);
 
-  usePreventRemove(hasEdits, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
+  // A form under another screen is an earlier step of a flow, which closes it on completion.
+  usePreventRemove(hasEdits && isFocused, ({ data }) =>
+    confirmDiscard(() => navigation.dispatch(data.action)),
+  );
 }

@@ -1,3 +1,7 @@
+import { SubscriptionPlanScreen } from '../subscription/SubscriptionPlanScreen';
 import { AccountOverviewScreen } from './AccountOverviewScreen';
 
-export const accountRoutes = { tabbed: { AccountOverview: AccountOverviewScreen }, fullScreen: {} };
+export const accountRoutes = {
+  tabbed: { AccountOverview: AccountOverviewScreen },
+  fullScreen: { Subscription: SubscriptionPlanScreen },
+};

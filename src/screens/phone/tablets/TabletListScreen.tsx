@@ -1,5 +1,78 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Tablet from 'lucide-react-native/icons/tablet';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-export function TabletListScreen(): ReactNode {
-  return null;
+import { EmptyState } from '@/components/EmptyState';
+import { LIST_CONTENT_STYLE, PhonePage } from '@/components/PhonePage';
+import { QueryState } from '@/components/QueryState';
+import { SearchField } from '@/components/SearchField';
+import { SectionLabel } from '@/components/SectionLabel';
+import { groupTabletsByAttention } from '@/domain/tablets/attention';
+import { useTabletList } from '@/hooks/tablets/useTabletList';
+
+import { TabletListCard } from './list/TabletListCard';
+import { TabletListHeader } from './list/TabletListHeader';
+
+const MIN_SEARCHABLE_TABLET_COUNT = 5;
+
+function EmptyTabletList({ isFiltered }: { isFiltered: boolean }): ReactElement {
+  const navigation = useNavigation();
+  if (isFiltered) return <EmptyState icon={SearchX} message="No tablet matches your search." />;
+  return (
+    <EmptyState
+      icon={Tablet}
+      message="Turn any tablet into a simple screen for calls, reminders and family photos."
+      action={{ label: 'Add your first tablet', onPress: () => navigation.navigate('TabletSetup') }}
+    />
+  );
+}
+
+export function TabletListScreen(): ReactElement {
+  const tabletsQuery = useTabletList();
+  const [searchText, setSearchText] = useState('');
+  const tablets = tabletsQuery.data ?? [];
+  const isSearchable = tablets.length >= MIN_SEARCHABLE_TABLET_COUNT || searchText !== '';
+  const rows = groupTabletsByAttention(tablets, undefined, searchText).flatMap((section) => [
+    section.title,
+    ...section.entries,
+  ]);
+
+  return (
+    <PhonePage isScrollable={false}>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.tablet.id)}
+        getItemType={(row) => typeof row}
+        // A tablet that moves to the top must come into view instead of extending the list upward.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <View className="gap-3.5 pb-3">
+            <TabletListHeader />
+            {isSearchable && (
+              <SearchField label="Search tablets" value={searchText} onChangeText={setSearchText} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState query={tabletsQuery}>
+            {() => <EmptyTabletList isFiltered={tablets.length > 0} />}
+          </QueryState>
+        }
+        renderItem={({ item: row }) =>
+          typeof row === 'string' ? (
+            <SectionLabel className="pb-2.5">{row}</SectionLabel>
+          ) : (
+            <View className="pb-3.5 pr-1">
+              <TabletListCard entry={row} />
+            </View>
+          )
+        }
+      />
+    </PhonePage>
+  );
 }

@@ -1,3 +1,14 @@
+import { TabletHomeScreen } from './home/TabletHomeScreen';
+import { PairTabletScreen } from './setup/PairTabletScreen';
+import { TabletSetupScreen } from './setup/TabletSetupScreen';
 import { TabletListScreen } from './TabletListScreen';
 
-export const tabletRoutes = { tabbed: { TabletList: TabletListScreen }, fullScreen: {} };
+export const tabletRoutes = {
+  tabbed: {
+    TabletList: TabletListScreen,
+    TabletHome: TabletHomeScreen,
+    TabletSetup: TabletSetupScreen,
+    PairTablet: PairTabletScreen,
+  },
+  fullScreen: {},
+};

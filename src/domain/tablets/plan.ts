@@ -1,0 +1,22 @@
+import type { TabletRead } from '@/apis/generated';
+
+import { DAY_MS, formatLocalDate, getLocalDate } from '../time';
+
+const EXPIRY_WARNING_MS = 7 * DAY_MS;
+
+export type PlanState =
+  | { status: 'free' | 'unlimited' }
+  | { status: 'active' | 'expiring' | 'expired'; endDateText: string };
+
+type PlanFields = Pick<TabletRead, 'tier' | 'plus_expires_at' | 'timezone'>;
+
+export function getPlanState(tablet: PlanFields, now: number): PlanState {
+  const { tier, plus_expires_at: expiresAt, timezone } = tablet;
+  if (expiresAt === null) return { status: tier === 'plus' ? 'unlimited' : 'free' };
+
+  const endDateText = formatLocalDate(getLocalDate(expiresAt, timezone), 'MMMM D, YYYY');
+  const remainingMs = Date.parse(expiresAt) - now;
+  if (remainingMs <= 0) return { status: 'expired', endDateText };
+  if (tier === 'free') return { status: 'free' };
+  return { status: remainingMs <= EXPIRY_WARNING_MS ? 'expiring' : 'active', endDateText };
+}

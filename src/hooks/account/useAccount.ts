@@ -1,0 +1,41 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useSetAtom } from 'jotai';
+
+import {
+  revokeOtherSessions,
+  revokeSession,
+  updateAccount,
+  type AccountRead,
+} from '@/apis/generated';
+import { getAccountOptions, getAccountQueryKey } from '@/apis/generated/@tanstack/react-query.gen';
+import { endSessionAtom } from '@/stores/session';
+
+export function useAccount(): UseQueryResult<AccountRead, unknown> {
+  return useQuery(getAccountOptions());
+}
+
+interface AccountActions {
+  renameAccount: (displayName: string) => Promise<void>;
+  signOut: () => Promise<void>;
+  signOutOtherPhones: () => Promise<void>;
+}
+
+export function useAccountActions(): AccountActions {
+  const queryClient = useQueryClient();
+  const endSession = useSetAtom(endSessionAtom);
+  return {
+    async renameAccount(displayName) {
+      const body = { display_name: displayName };
+      const { data } = await updateAccount({ body, throwOnError: true });
+      queryClient.setQueryData(getAccountQueryKey(), data);
+    },
+    async signOut() {
+      // Signing out must work offline; the token is deleted from the phone either way.
+      await revokeSession({ throwOnError: false, 'axios-retry': { retries: 0 } });
+      await endSession();
+    },
+    async signOutOtherPhones() {
+      await revokeOtherSessions({ throwOnError: true });
+    },
+  };
+}
