@@ -1,9 +1,25 @@
+"""Keeps one alert for the missed reminders of one tablet and due time."""
+
+from collections import defaultdict
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
-from kinlight.reminders.models import ReminderEvent
+from sqlalchemy import select, update
+
+from kinlight.accounts.models import Account
+from kinlight.alerts.models import AlertKind
+from kinlight.alerts.service import AlertDraft, find_offline_tablet_ids, raise_alerts, resolve_alert
+from kinlight.alerts.wording import format_local_datetime
+from kinlight.database import match_ids
+from kinlight.reminders.models import EventState, MissedReason, ReminderEvent, ReminderKind
+from kinlight.reminders.queries import get_caregiver_name
 from kinlight.reminders.schedule import TabletSchedule
+from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
+
+# A tablet's ID and a due time.
+GroupKey = tuple[UUID, datetime]
 
 
 async def update_alerts(
@@ -12,4 +28,111 @@ async def update_alerts(
     missed_events: Sequence[ReminderEvent] = (),
     changed_events: Sequence[ReminderEvent] = (),
 ) -> None:
-    """Raises alerts for `missed_events`, and updates or resolves those of `changed_events`."""
+    """Raises alerts for `missed_events`, and rewrites or resolves those of `changed_events`."""
+    new_events = await flag_alerted_events(transaction, missed_events)
+    new_group_keys = {get_group_key(event) for event in new_events}
+    alerted_events = [*new_events, *(event for event in changed_events if event.is_alerted)]
+    drafts = []
+    for group_key, events in (await load_groups(transaction, alerted_events)).items():
+        tablet_id, due_at = group_key
+        tablet, kind, key = (
+            schedules[tablet_id].tablet,
+            AlertKind.REMINDER_MISSED,
+            due_at.isoformat(),
+        )
+        done_sentences = [
+            await describe_done(transaction, tablet, event)
+            for event in events
+            if event.state is EventState.DONE
+        ]
+        undone_events = [event for event in events if event.state is not EventState.DONE]
+        if not undone_events:
+            await resolve_alert(transaction, tablet_id, kind, key, " ".join(done_sentences))
+            continue
+        title = format_title(undone_events)
+        body = " ".join([*describe_undone(tablet, undone_events), *done_sentences])
+        is_new = group_key in new_group_keys
+        drafts.append(AlertDraft(tablet_id, kind, key, title, body, notify_again=is_new))
+    if drafts:
+        await raise_alerts(transaction, drafts)
+
+
+def get_group_key(event: ReminderEvent) -> GroupKey:
+    return event.tablet_id, event.due_at
+
+
+async def flag_alerted_events(
+    transaction: Transaction, missed_events: Sequence[ReminderEvent]
+) -> list[ReminderEvent]:
+    """Returns the events that caregivers must now be told of."""
+    candidates = [event for event in missed_events if not event.is_alerted]
+    if not candidates:
+        return []
+    offline_ids = await find_offline_tablet_ids(
+        transaction, {item.tablet_id for item in candidates}
+    )
+    events = [
+        event
+        for event in candidates
+        if event.kind is ReminderKind.MEDICATION or event.tablet_id not in offline_ids
+    ]
+    await transaction.session.flush()
+    await transaction.session.execute(
+        update(ReminderEvent)
+        .where(match_ids(ReminderEvent.id, [event.id for event in events]))
+        .values(is_alerted=True)
+        .execution_options(synchronize_session=False)
+    )
+    return events
+
+
+async def load_groups(
+    transaction: Transaction, events: Sequence[ReminderEvent]
+) -> dict[GroupKey, list[ReminderEvent]]:
+    """Returns every alerted event that shares an alert with one of `events`."""
+    if not events:
+        return {}
+    group_keys = {get_group_key(event) for event in events}
+    candidates = await transaction.session.scalars(
+        select(ReminderEvent)
+        .where(
+            match_ids(ReminderEvent.tablet_id, {event.tablet_id for event in events}),
+            ReminderEvent.local_date.in_({event.local_date for event in events}),
+            ReminderEvent.is_alerted,
+        )
+        .order_by(ReminderEvent.title)
+    )
+    groups = defaultdict(list)
+    for event in candidates:
+        if get_group_key(event) in group_keys:
+            groups[get_group_key(event)].append(event)
+    return groups
+
+
+def format_title(events: Sequence[ReminderEvent]) -> str:
+    subject = events[0].title if len(events) == 1 else f"{len(events)} reminders"
+    is_missed = all(event.missed_reason is MissedReason.NO_ANSWER for event in events)
+    return f"{subject} missed" if is_missed else f"{subject} not confirmed"
+
+
+def describe_undone(tablet: Tablet, events: Sequence[ReminderEvent]) -> list[str]:
+    outcomes = {
+        MissedReason.NO_ANSWER: f"Missed: nobody answered on {tablet.recipient_name}'s tablet.",
+        MissedReason.NOT_CONFIRMED: "Not confirmed: the tablet was offline.",
+        None: "The tablet is back online, and has had no answer yet.",
+    }
+    due_time = format_local_datetime(events[0].due_at, tablet.timezone)
+    return [
+        f"{titles}, due {due_time}. {outcome}"
+        for reason, outcome in outcomes.items()
+        if (titles := ", ".join(event.title for event in events if event.missed_reason is reason))
+    ]
+
+
+async def describe_done(transaction: Transaction, tablet: Tablet, event: ReminderEvent) -> str:
+    name = tablet.recipient_name
+    if event.is_done_by_caregiver:
+        account = await transaction.session.get(Account, event.done_by) if event.done_by else None
+        name = get_caregiver_name(account.display_name if account else None)
+    done_time = format_local_datetime(event.acted_at or event.due_at, tablet.timezone)
+    return f"{name} marked {event.title} done on {done_time}."

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, or_, select
 from kinlight.accounts.models import Account
 from kinlight.reminders.models import Reminder, ReminderEvent
 from kinlight.reminders.recurrence import to_local_date
-from kinlight.reminders.schedule import get_reminder_content, load_schedule
+from kinlight.reminders.schedule import get_reminder_content, is_in_tier, load_schedule
 from kinlight.reminders.schemas import (
     OccurrenceRead,
     OccurrenceTimeRead,
@@ -23,7 +23,6 @@ from kinlight.transaction import Transaction
 SCHEDULE_LOOKBACK = timedelta(days=2)
 SCHEDULE_LOOKAHEAD = timedelta(days=90)
 ENDED_REMINDER_VISIBILITY = timedelta(days=30)
-DELETED_ACCOUNT_NAME = "A caregiver"
 
 
 async def list_reminders(transaction: Transaction, tablet: Tablet) -> Sequence[Reminder]:
@@ -55,10 +54,15 @@ async def list_events(
     return [convert_event(event, display_name) for event, display_name in rows]
 
 
+def get_caregiver_name(display_name: str | None) -> str:
+    """`display_name` is None once the account has been deleted."""
+    return display_name or "A caregiver"
+
+
 def convert_event(event: ReminderEvent, display_name: str | None) -> OccurrenceRead:
     occurrence = OccurrenceRead.model_validate(event)
     if event.is_done_by_caregiver:
-        occurrence.done_by_name = display_name or DELETED_ACCOUNT_NAME
+        occurrence.done_by_name = get_caregiver_name(display_name)
     return occurrence
 
 
@@ -74,7 +78,7 @@ async def list_day_occurrences(
         remaining = state.find_remaining(reminder, local_date)
         if reminder.id in recorded_ids or not remaining:
             continue
-        if state.is_in_tier(reminder.kind, remaining.due_at):
+        if is_in_tier(tablet, reminder.kind, remaining.due_at):
             event = ReminderEvent(**state.build_event_values(reminder, remaining))
             occurrences.append(OccurrenceRead.model_validate(event))
     return sorted(occurrences, key=lambda occurrence: (occurrence.due_at, occurrence.title))
@@ -97,7 +101,7 @@ async def get_schedule(transaction: Transaction, tablet: Tablet) -> ReminderSche
                 if occurrence.local_date >= start_date
                 and (reminder.id, occurrence.local_date) not in event_keys
                 and not state.schedule.is_paused(occurrence.local_date)
-                and state.is_in_tier(reminder.kind, occurrence.due_at)
+                and is_in_tier(tablet, reminder.kind, occurrence.due_at)
             ],
             **get_reminder_content(reminder),
         )

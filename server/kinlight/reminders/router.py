@@ -2,12 +2,12 @@ from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Query
 
-from kinlight.access.dependencies import get_principal, require_access
+from kinlight.access.dependencies import CurrentAccount, get_principal, require_access
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
-from kinlight.reminders import answers, queries, service
+from kinlight.reminders import answers, export, queries, service, summary
 from kinlight.reminders.models import Reminder
 from kinlight.reminders.schedule import REMINDERS_RESOURCE, SCHEDULE_RESOURCE
 from kinlight.reminders.schemas import (
@@ -20,6 +20,7 @@ from kinlight.reminders.schemas import (
     ReminderRead,
     ReminderScheduleRead,
     ReminderStatusRead,
+    ReminderSummaryRead,
     ReminderUpdate,
 )
 from kinlight.schemas import LocalDate
@@ -30,6 +31,7 @@ CreateAccess = Annotated[TabletAccess, require_access(Action.CREATE_REMINDER)]
 ManageAccess = Annotated[TabletAccess, require_access(Action.MANAGE_REMINDERS)]
 ReportAccess = Annotated[TabletAccess, require_access(Action.REPORT_REMINDERS)]
 HistoryAccess = Annotated[TabletAccess, require_access(Action.VIEW_HISTORY)]
+DayCount = Annotated[int, Query(ge=1, le=export.MAX_DAY_COUNT, description="Ending today.")]
 
 reminders_router = APIRouter(tags=[REMINDERS_RESOURCE])
 # A separate resource, so that a tablet's own reports do not make it fetch its schedule again.
@@ -90,6 +92,29 @@ async def get_reminder_status(
     transaction: RequestTransaction, access: ViewAccess
 ) -> ReminderStatusRead:
     return await queries.get_status(transaction, access.tablet)
+
+
+@reminders_router.get("/reminder-summaries")
+async def list_reminder_summaries(
+    transaction: RequestTransaction, account: CurrentAccount
+) -> list[ReminderSummaryRead]:
+    tablets = await summary.list_history_tablets(transaction, account)
+    return await summary.summarize_reminders(transaction, tablets)
+
+
+@reminders_router.get("/tablets/{tablet_id}/history-export", response_class=export.CsvResponse)
+async def export_tablet_history(
+    transaction: RequestTransaction, access: HistoryAccess, day_count: DayCount = 30
+) -> str:
+    return await export.export_history(transaction, [access.tablet], day_count)
+
+
+@reminders_router.get("/history-export", response_class=export.CsvResponse)
+async def export_account_history(
+    transaction: RequestTransaction, account: CurrentAccount, day_count: DayCount = 30
+) -> str:
+    tablets = await summary.list_history_tablets(transaction, account)
+    return await export.export_history(transaction, tablets, day_count)
 
 
 @reminders_router.put("/tablets/{tablet_id}/reminder-pause", status_code=204)

@@ -36,9 +36,6 @@ class TabletSchedule:
     def get_local_date(self, instant: datetime) -> date:
         return to_local_date(instant, self.tablet.timezone)
 
-    def is_in_tier(self, kind: ReminderKind, at: datetime) -> bool:
-        return kind is not ReminderKind.CHECKIN or has_feature(self.tablet, Feature.CHECK_INS, at)
-
     def iterate_remaining(
         self, reminder: Reminder, last_date: date = date.max
     ) -> Iterator[Occurrence]:
@@ -70,6 +67,10 @@ class TabletSchedule:
             "snooze_count": 0,
             **get_reminder_content(reminder),
         }
+
+
+def is_in_tier(tablet: Tablet, kind: ReminderKind, at: datetime) -> bool:
+    return kind is not ReminderKind.CHECKIN or has_feature(tablet, Feature.CHECK_INS, at)
 
 
 def get_reminder_content(reminder: Reminder) -> dict[str, Any]:
@@ -126,7 +127,7 @@ async def create_due_events(
             if occurrence.due_at > transaction.now:
                 next_occurrence = occurrence
                 break
-            if locked.is_in_tier(reminder.kind, occurrence.due_at):
+            if is_in_tier(locked.tablet, reminder.kind, occurrence.due_at):
                 event_values.append(locked.build_event_values(reminder, occurrence))
         reminder.set_next_occurrence(next_occurrence)
     if event_values:

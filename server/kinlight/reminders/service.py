@@ -27,6 +27,7 @@ from kinlight.reminders.models import (
 from kinlight.reminders.schedule import (
     TabletSchedule,
     get_reminder_content,
+    is_in_tier,
     lock_schedule,
     publish_revision,
 )
@@ -139,7 +140,7 @@ async def reschedule_tablet_reminders(transaction: Transaction, tablet: Tablet) 
     )
     for reminder in reminders.all():
         await reschedule_reminder(transaction, locked, reminder)
-    if not locked.is_in_tier(ReminderKind.CHECKIN, transaction.now):
+    if not is_in_tier(tablet, ReminderKind.CHECKIN, transaction.now):
         is_check_in = ReminderEvent.kind == ReminderKind.CHECKIN
         await update_open_events(transaction, locked, is_check_in, state=EventState.CANCELED)
     await publish_revision(transaction, locked)

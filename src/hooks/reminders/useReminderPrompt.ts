@@ -8,6 +8,7 @@ import { nowAtom } from '@/stores/clock';
 import { recipientNameAtom } from '@/stores/tablet';
 
 import { useAnnouncement, useAnnouncer } from '../useAnnouncer';
+import { useVoiceAnswer } from '../voice/useVoiceAnswer';
 import { useOccurrenceActions } from './useOccurrenceActions';
 
 const REPEAT_INTERVAL_MS = 3 * MINUTE_MS;
@@ -46,7 +47,12 @@ export function useReminderPrompt(
     if (isLast) void announce({ text: "I'll remind you again in ten minutes." });
   }
 
-  const isVoiceAvailable = false;
+  const isVoiceAvailable = useVoiceAnswer((transcript) => {
+    const answer = parseSpokenAnswer(transcript);
+    if (answer === null || (answer === 'later' && !canSnooze(occurrence))) return false;
+    void (answer === 'done' ? answerDone() : answerLater());
+    return true;
+  });
 
   return { answerDone, answerLater, isVoiceAvailable };
 }
