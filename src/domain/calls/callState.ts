@@ -36,6 +36,7 @@ export interface MediaFlags {
 
 export interface CallIdentity {
   id: string;
+  tabletId: string;
   side: CallSide;
   direction: 'outgoing' | 'incoming';
   peerName: string;

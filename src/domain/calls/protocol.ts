@@ -15,6 +15,7 @@ export const ringReplySchema = callStatusSchema.extend({ ice_servers: z.array(ic
 
 export const incomingRingSchema = z.object({
   call_id: z.string(),
+  tablet_id: z.string(),
   caller_name: z.string(),
   ice_servers: z.array(iceServerSchema),
 });

@@ -24,11 +24,15 @@ export interface CallDependencies {
 }
 
 const OUTCOME_BY_ERROR_CODE: Record<string, CallOutcome> = {
-  plus_required: 'plus_required',
+  upgrade_required: 'plus_required',
   forbidden: 'access_revoked',
   not_found: 'access_revoked',
   call_already_answered: 'answered_elsewhere',
 };
+
+function findRefusalOutcome(error: unknown): CallOutcome | undefined {
+  return OUTCOME_BY_ERROR_CODE[getErrorCode(error) ?? ''];
+}
 
 /** Runs one call on either device, from its first ring to the release of its media. */
 export class ActiveCall {
@@ -199,14 +203,13 @@ export class ActiveCall {
     request.then(
       (status) => this.applyStatus(status),
       (error: unknown) => {
-        const outcome = OUTCOME_BY_ERROR_CODE[getErrorCode(error) ?? ''];
-        if (outcome) this.dispatchEvent({ type: 'ended', outcome });
+        if (findRefusalOutcome(error)) this.handleRequestFailure(error);
       },
     );
   }
 
   private handleRequestFailure(error: unknown): void {
-    const outcome = OUTCOME_BY_ERROR_CODE[getErrorCode(error) ?? ''];
+    const outcome = findRefusalOutcome(error);
     if (outcome) this.dispatchEvent({ type: 'ended', outcome });
     else this.end('connection_failed', 'server_unreachable');
     this.updateState({ isCallRequestSent: false });

@@ -40,7 +40,7 @@ function createCall(side: CallSide, direction: CallIdentity['direction']) {
   };
   const dependencies = { videoCall, signaling, getTime: Date.now, reportError: jest.fn() };
   const call = new ActiveCall(
-    { id: 'call-1', side, direction, peerName: 'Dana' },
+    { id: 'call-1', tabletId: 'tablet-1', side, direction, peerName: 'Dana' },
     dependencies,
     jest.fn(),
   );

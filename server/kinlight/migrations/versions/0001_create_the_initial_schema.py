@@ -255,6 +255,74 @@ def upgrade() -> None:
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "direction",
+            sa.Enum("to_tablet", "from_tablet", name="calldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "connected",
+                "ended",
+                "missed",
+                "failed",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "hung_up",
+                "declined",
+                "no_answer",
+                "unreachable",
+                "busy",
+                "connection_failed",
+                "permission_denied",
+                "access_revoked",
+                name="callendreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tablet_reported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["caller_id"], ["accounts.id"], name=op.f("fk_calls_caller_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_calls_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(op.f("ix_calls_caller_id"), "calls", ["caller_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_tablet_id_started_at_id"),
+        "calls",
+        ["tablet_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_calls_live_tablet_id",
+        "calls",
+        ["tablet_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "check_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tablet_id", sa.Uuid(), nullable=False),
@@ -700,6 +768,7 @@ def downgrade() -> None:
     op.drop_table("invitations")
     op.drop_table("family_answers")
     op.drop_table("check_ins")
+    op.drop_table("calls")
     op.drop_table("alerts")
     op.drop_table("tablets")
     op.drop_table("muted_alert_kinds")

@@ -1,1 +1,7 @@
-export const callRoutes = { tabbed: {}, fullScreen: {} };
+import { CallLogScreen } from './CallLogScreen';
+import { StartCallScreen } from './StartCallScreen';
+
+export const callRoutes = {
+  tabbed: { CallLog: CallLogScreen },
+  fullScreen: { Call: StartCallScreen },
+};

@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+
+import {
+  addApprovedCaller,
+  callFromTablet,
+  connectCall,
+  pressButton,
+  test,
+} from '../support/callFixtures';
+import { getTabletScreen } from '../support/device';
+import { expect } from '../support/fixtures';
+import { captureScreen } from './capture';
+
+const LONGEST_NAME = 'Maria Guadalupe Fernández-Wojciechowski de la Santa Cruz III';
+
+/** Suspends the timers that would end the current state while it is being captured. */
+function suspendLongTimers(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const startTimer = window.setTimeout.bind(window);
+    const setShortTimeout = (handler: TimerHandler, delayMs = 0) =>
+      startTimer(handler, delayMs >= 2000 ? 600_000 : delayMs);
+    Object.assign(window, { setTimeout: setShortTimeout });
+  });
+}
+
+async function captureText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await captureScreen(page, `call-${name}`);
+}
+
+test('a ring that is declined', async ({ phone, tablet }) => {
+  await Promise.all([phone, tablet].map(suspendLongTimers));
+  await pressButton(phone, 'Call');
+  await captureText(phone, 'Ringing…', 'ringing');
+  await captureText(tablet, 'Dana is calling', 'incoming');
+  await pressButton(tablet, 'Not now');
+  await captureText(phone, "can't talk right now", 'declined');
+  await captureText(tablet, 'Call ended', 'ended');
+});
+
+test('a connected call and its log entry', async ({ phone, tablet }) => {
+  await connectCall(phone, tablet);
+  await captureText(phone, /^Connected/, 'connected');
+  await captureText(tablet, 'Talking with Dana', 'connected');
+  await pressButton(phone, 'Mute');
+  await pressButton(phone, 'Turn camera off');
+  await captureText(tablet, 'camera and microphone are off', 'camera-off');
+  await suspendLongTimers(phone);
+  await tablet.close();
+  await captureText(phone, 'Reconnecting…', 'reconnecting');
+  await pressButton(phone, 'End call');
+  await captureText(phone, 'Call ended', 'ended');
+  await pressButton(phone, 'Call again');
+  await captureText(phone, 'Tablet offline', 'offline');
+  await pressButton(phone, 'Close');
+  await phone.getByRole('button', { name: /^Call log/ }).click();
+  await captureText(phone, 'Dana called', 'log');
+});
+
+test('Call family', async ({ family, tablet, createAccount, openMemberPhone }) => {
+  const caller = await createAccount(LONGEST_NAME);
+  await addApprovedCaller(family, await createAccount('Marcus'));
+  await addApprovedCaller(family, caller);
+  const phone = await openMemberPhone(caller);
+  await pressButton(tablet, 'Call family');
+  await captureText(tablet, 'Marcus', 'family');
+  for (const name of ['Lily', 'Pastor Jim', 'Grace', 'Tomás']) {
+    await addApprovedCaller(family, await createAccount(name));
+  }
+  await captureText(tablet, 'More people', 'family-many');
+  await pressButton(tablet, 'Home');
+  await expect(getTabletScreen(tablet, 'home')).toBeVisible();
+
+  await Promise.all([phone, tablet].map(suspendLongTimers));
+  await callFromTablet(tablet, LONGEST_NAME);
+  await captureText(tablet, 'Calling Maria', 'outgoing');
+  await captureText(phone, 'Ruth is calling', 'incoming');
+  await pressButton(phone, 'Decline');
+  await captureText(tablet, "I've told Maria", 'request-sent');
+});
+
+test('the empty log, the night warning and a denied permission', async ({ phone, setTime }) => {
+  await phone.getByRole('button', { name: /^Call log/ }).click();
+  await captureText(phone, 'No calls yet', 'log-empty');
+  await pressButton(phone, 'Back');
+  await setTime('2027-03-01T23:00:00-05:00');
+  await expect(phone.getByText(/11:0\d PM/)).toBeVisible();
+  await pressButton(phone, 'Call');
+  await captureText(phone, 'may be asleep', 'night');
+  await phone.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  await pressButton(phone, 'Call anyway');
+  await captureText(phone, 'Allow your camera', 'permission-denied');
+});
