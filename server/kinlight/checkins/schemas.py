@@ -1,11 +1,10 @@
 import datetime as dt
-from typing import Annotated, Literal
+from typing import Annotated
 
 from pydantic import Field
 
+from kinlight.reminders.models import CheckInQuestion
 from kinlight.schemas import ApiModel, Instant, Line
-
-Question = Literal["medication", "meals", "mood", "pain", "activity"]
 
 
 class CheckInUpdate(ApiModel):
@@ -16,7 +15,7 @@ class CheckInUpdate(ApiModel):
     mood: Annotated[int, Field(ge=1, le=5)] | None = None
     pain: Annotated[int, Field(ge=0, le=10)] | None = None
     activity: Annotated[Line, Field(min_length=1, max_length=80)] | None = None
-    unsure_questions: list[Question] = Field(default_factory=list, max_length=5)
+    unsure_questions: list[CheckInQuestion] = Field(default_factory=list, max_length=5)
     started_at: Instant
     answered_at: Instant
 
@@ -28,5 +27,5 @@ class CheckInRead(ApiModel):
     mood: int | None
     pain: int | None
     activity: str | None
-    unsure_questions: list[Question]
+    unsure_questions: list[CheckInQuestion]
     answered_at: dt.datetime

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export const checkInQuestionSchema = z.enum(['medication', 'meals', 'mood', 'pain', 'activity']);
+import { CHECK_IN_QUESTIONS } from '../reminders/occurrences';
+
+export const checkInQuestionSchema = z.enum(CHECK_IN_QUESTIONS);
 
 /** A missing key is a question that was not reached; null is "Not sure". */
 export const checkInAnswersSchema = z

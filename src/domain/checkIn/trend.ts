@@ -1,6 +1,5 @@
 import { addDays, formatLocalDate } from '../time';
-import { getMoodLabel } from './answerLabels';
-import { MAX_PAIN_SCORE } from './questions';
+import { formatPain, getMoodLabel } from './answerLabels';
 
 export const TREND_DAY_COUNT = 14;
 
@@ -29,10 +28,6 @@ export function buildTrend(checkIns: TrendDay[], endDate: string): TrendDay[] {
     const checkIn = checkIns.find((candidate) => candidate.date === date);
     return { date, mood: checkIn?.mood ?? null, pain: checkIn?.pain ?? null };
   });
-}
-
-export function formatPain(pain: number): string {
-  return `${pain} of ${MAX_PAIN_SCORE}`;
 }
 
 /** The chart's text alternative for one day. */

@@ -1,3 +1,5 @@
+import { useAlertSummary } from './useAlertSummary';
+
 export function useOpenAlertCount(): number {
-  return 0;
+  return useAlertSummary().data?.open_count ?? 0;
 }

@@ -1,3 +1,7 @@
 import { AlertListScreen } from './AlertListScreen';
+import { AlertPreferencesScreen } from './AlertPreferencesScreen';
 
-export const alertRoutes = { tabbed: { AlertList: AlertListScreen }, fullScreen: {} };
+export const alertRoutes = {
+  tabbed: { AlertList: AlertListScreen, AlertPreferences: AlertPreferencesScreen },
+  fullScreen: {},
+};

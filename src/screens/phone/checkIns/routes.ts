@@ -1,1 +1,3 @@
-export const checkInRoutes = { tabbed: {}, fullScreen: {} };
+import { CheckInsScreen } from './CheckInsScreen';
+
+export const checkInRoutes = { tabbed: { CheckIns: CheckInsScreen }, fullScreen: {} };

@@ -12,11 +12,12 @@ const PORTRAIT_COLUMN_COUNT = 3;
 
 interface AnswerGridProps {
   options: AnswerOption[];
+  isDisabled: boolean;
   onAnswer: (answer: CheckInAnswers) => void;
 }
 
 /** One row of answers in landscape, and rows of three in portrait. */
-export function AnswerGrid({ options, onAnswer }: AnswerGridProps): ReactElement {
+export function AnswerGrid({ options, isDisabled, onAnswer }: AnswerGridProps): ReactElement {
   const { scale, isPortrait } = useTabletScale();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const gap = scale(18);
@@ -36,6 +37,7 @@ export function AnswerGrid({ options, onAnswer }: AnswerGridProps): ReactElement
           <TabletPressableCard
             key={label}
             accessibilityLabel={label}
+            isDisabled={isDisabled}
             onPress={() => onAnswer(answer)}
             className="items-center justify-center"
             style={{ width: cardWidth, height: cardHeight, padding: 0, gap: scale(16) }}

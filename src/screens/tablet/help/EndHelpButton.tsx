@@ -16,7 +16,8 @@ export function EndHelpButton({ size }: Pick<TabletButtonProps, 'size'>): ReactE
       icon={Check}
       color="green"
       size={size}
-      onPress={() => isTapAllowed && endHelp()}
+      isDisabled={!isTapAllowed}
+      onPress={endHelp}
     />
   );
 }

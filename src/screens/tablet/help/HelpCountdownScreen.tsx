@@ -42,7 +42,8 @@ export function HelpCountdownScreen(): ReactElement {
         label="Cancel"
         icon={X}
         size="huge"
-        onPress={() => isTapAllowed && cancelHelp()}
+        isDisabled={!isTapAllowed}
+        onPress={cancelHelp}
       />
     </TabletPage>
   );
