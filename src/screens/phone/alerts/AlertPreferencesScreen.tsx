@@ -10,8 +10,9 @@ import { QueryState } from '@/components/QueryState';
 import { SettingsCard, SettingsRow } from '@/components/SettingsCard';
 import { StatusPill } from '@/components/StatusPill';
 import { SwitchRow } from '@/components/SwitchRow';
+import { isCaregiver } from '@/domain/tablets/status';
 import { useAlertPreferences, useTestAlert } from '@/hooks/alerts/useAlertPreferences';
-import { useTablets } from '@/hooks/tablets/useTablets';
+import { useTabletList } from '@/hooks/tablets/useTabletList';
 
 import { ALERT_KIND_STYLES } from './alertKindStyles';
 
@@ -31,7 +32,7 @@ const OPTIONAL_KINDS: { kind: AlertKind; label: string; description: string }[] 
 
 function TestAlertCard(): ReactNode {
   const { requestTestAlert, isPending } = useTestAlert();
-  const tablet = useTablets().data?.find(({ role }) => role !== 'caller');
+  const tablet = useTabletList().data?.find(isCaregiver);
   if (!tablet) return null;
   return (
     <Card color="blue" className="gap-3">

@@ -14,7 +14,7 @@ import { IconBox } from '@/components/IconBox';
 import { Notice } from '@/components/Notice';
 import { useAlertAcknowledgement } from '@/hooks/alerts/useAlerts';
 import { useHelpAlarm } from '@/hooks/alerts/useHelpAlarm';
-import { useTablet } from '@/hooks/tablets/useTablets';
+import { useTablet } from '@/hooks/tablets/useTablet';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
 interface HelpAlertPromptProps {

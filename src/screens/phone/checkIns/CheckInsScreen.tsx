@@ -14,7 +14,7 @@ import { WeekStrip } from '@/components/WeekStrip';
 import { buildTrend, getTrendEndDate } from '@/domain/checkIn/trend';
 import { formatLocalDate, getLocalDate } from '@/domain/time';
 import { useCheckIns } from '@/hooks/checkIns/useCheckIns';
-import { useTablet } from '@/hooks/tablets/useTablets';
+import { useTablet } from '@/hooks/tablets/useTablet';
 import { currentMinuteAtom } from '@/stores/clock';
 
 import { CheckInDay } from './CheckInDay';
