@@ -38,7 +38,10 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       // tsc checks the same facts, in a fraction of the time.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',
@@ -52,8 +55,11 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  // Playwright's fixture callback is not a React hook.
-  { files: ['e2e/**/*.ts'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not a React hook.
+  {
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}']),
   restrictImports(['src/{screens,components}/**/*.{ts,tsx}'], API_IMPORTS),
   restrictImports(['src/domain/**/*.{ts,tsx}'], IMPURE_IMPORTS),

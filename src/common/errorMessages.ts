@@ -31,4 +31,5 @@ export const ERROR_MESSAGES: Record<string, string> = {
   mail_unavailable: "We couldn't send the e-mail. Try again in a few minutes.",
   too_many_tablets: 'This account has as many tablets as it can hold.',
   family_answer_limit: 'Sunny can keep up to 50 answers. Delete one to add another.',
+  too_many_tracks: 'A tablet can hold 500 songs. Delete some to add more.',
 };

@@ -9,8 +9,11 @@ import type { MeetingScheduleRead, MeetingUpdate } from '@/apis/generated/types.
 
 import { useInvalidateResources } from '../useInvalidateResources';
 
-export function useMeetingSchedule(tabletId: string): UseQueryResult<MeetingScheduleRead, unknown> {
-  return useQuery(getMeetingScheduleOptions({ path: { tablet_id: tabletId } }));
+export function useMeetingSchedule(
+  tabletId: string,
+  enabled: boolean,
+): UseQueryResult<MeetingScheduleRead, unknown> {
+  return useQuery({ ...getMeetingScheduleOptions({ path: { tablet_id: tabletId } }), enabled });
 }
 
 interface MeetingActions {

@@ -1,1 +1,7 @@
-export const meetingRoutes = { tabbed: {}, fullScreen: {} };
+import { MeetingFormScreen } from './MeetingFormScreen';
+import { MeetingListScreen } from './MeetingListScreen';
+
+export const meetingRoutes = {
+  tabbed: { Meetings: MeetingListScreen },
+  fullScreen: { MeetingForm: MeetingFormScreen },
+};
