@@ -613,6 +613,65 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tablet_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("addressee_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "photo", "video", name="messagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column(
+            "quick_reply",
+            sa.Enum(
+                "heart", "thank_you", "call_me", name="quickreply", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("media_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["addressee_id"],
+            ["accounts.id"],
+            name=op.f("fk_messages_addressee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.key"], name=op.f("fk_messages_media_key"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["accounts.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["tablet_id"], ["tablets.id"], name=op.f("fk_messages_tablet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(op.f("ix_messages_addressee_id"), "messages", ["addressee_id"], unique=False)
+    op.create_index(op.f("ix_messages_media_key"), "messages", ["media_key"], unique=False)
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_index(
+        "ix_messages_thread", "messages", ["tablet_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_messages_unseen",
+        "messages",
+        ["tablet_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("seen_at IS NULL AND sender_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_videos",
+        "messages",
+        ["tablet_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("kind = 'video'"),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("tablet_id", sa.Uuid(), nullable=False),
@@ -758,6 +817,7 @@ def downgrade() -> None:
     op.drop_table("tracks")
     op.drop_table("reminder_events")
     op.drop_table("photos")
+    op.drop_table("messages")
     op.drop_table("tablet_settings")
     op.drop_table("tablet_members")
     op.drop_table("reminders")
