@@ -67,7 +67,11 @@ async def create_reminder(
     if body.id and (existing := await transaction.session.get(Reminder, body.id)):
         if existing.tablet_id != access.tablet.id:
             raise NotFoundError("Reminder")
-        return existing
+        if access.account is None or existing.deleted_at:
+            return existing
+        # After a lost reply, the caregiver may have edited the form before saving it again.
+        changes = ReminderUpdate(**body.model_dump(exclude={"id"}, exclude_none=True))
+        return await update_reminder(transaction, access, existing.id, changes)
 
     reminder = Reminder(
         **body.model_dump(exclude={"id", "start_date"}),
