@@ -92,18 +92,19 @@ export const test = base.extend<Fixtures, { workerApi: ApiServer }>({
       const localStorage = credentials
         ? [{ name: 'device/credentials', value: JSON.stringify(credentials) }]
         : [];
-      const page = await browser.newPage({
+      const context = await browser.newContext({
         timezoneId: TIMEZONE,
         permissions: ['camera', 'microphone'],
         storageState: { cookies: [], origins: [{ origin: String(baseURL), localStorage }] },
         ...options,
       });
+      const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => console.error(error));
       await page.goto(`/?${new URLSearchParams({ device: 'device', api: api.url })}`);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => page.context().close()));
   },
 
   openPhone: ({ openDevice }, use) =>
