@@ -16,7 +16,7 @@ from sqlalchemy.exc import DBAPIError
 from kinlight.config import Config, DatabaseConfig
 from kinlight.errors import NotFoundError
 from kinlight.main import create_api, create_app
-from kinlight.migrate import migrate_database
+from kinlight.migrate import is_schema_current, migrate_database
 from kinlight.runtime import Runtime
 from kinlight.serve import create_http_server
 from kinlight.services import create_production_services
@@ -75,6 +75,13 @@ def run_server(
 ) -> None:
     """Serve the API and the sockets, and run the scheduled jobs."""
     config = load_config(Config)
+    with report_database_errors(config):
+        if not asyncio.run(is_schema_current(config)):
+            exit_with_error("The database schema is not current; run `kinlight migrate`.")
+    try:
+        config.media_directory.mkdir(parents=True, exist_ok=True)
+    except OSError as error:
+        exit_with_error(f"Cannot create MEDIA_DIRECTORY: {error}")
     app = create_app(config, create_production_services(config))
     typer.echo(f"Serving on http://{host}:{port}")
     create_http_server(app, host, port).run()

@@ -10,16 +10,23 @@ MIN_SECRET_KEY_DISTINCT_CHARACTERS = 8
 PLACEHOLDER_MARKERS = ("changeme", "changethis", "replaceme", "placeholder", "yoursecret")
 
 
-def require_scheme(*schemes: str) -> AfterValidator:
-    def validate_scheme(url: str) -> str:
-        if urlsplit(url).scheme not in schemes:
+def require_url(*schemes: str, is_host_required: bool = True) -> AfterValidator:
+    def validate_url(url: str) -> str:
+        parts = urlsplit(url)
+        if parts.scheme not in schemes:
             raise ValueError(f"URL scheme must be one of: {', '.join(schemes)}")
+        # Reading `port` raises ValueError unless it is a number in range.
+        if parts.port == 0 or (is_host_required and not parts.hostname):
+            raise ValueError("URL must have a host, and a port other than 0")
         return url
 
-    return AfterValidator(validate_scheme)
+    return AfterValidator(validate_url)
 
 
-HttpUrl = Annotated[str, require_scheme("http", "https")]
+HttpUrl = Annotated[str, require_url("http", "https")]
+# Both may name a Unix socket instead of a host.
+PostgresUrl = Annotated[str, require_url("postgresql", "postgres", is_host_required=False)]
+RedisUrl = Annotated[str, require_url("redis", "rediss", "unix", is_host_required=False)]
 
 
 class DatabaseConfig(BaseSettings):
@@ -27,7 +34,7 @@ class DatabaseConfig(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: Annotated[str, require_scheme("postgresql", "postgres")] = Field(repr=False)
+    database_url: PostgresUrl = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
 
 
@@ -35,13 +42,11 @@ class Config(DatabaseConfig):
     """Each field is read from the environment variable of the same name in upper case."""
 
     secret_key: SecretStr
-    smtp_url: Annotated[str, require_scheme("smtp", "smtps")] = Field(repr=False)
+    smtp_url: Annotated[str, require_url("smtp", "smtps")] = Field(repr=False)
     mail_from: str = Field(pattern=r"^[^\r\n]+@[^\r\n]+$")
     media_directory: Path
     media_quota_mb: int = Field(default=10240, ge=1)
-    redis_url: Annotated[str, require_scheme("redis", "rediss", "unix")] | None = Field(
-        default=None, repr=False
-    )
+    redis_url: RedisUrl | None = Field(default=None, repr=False)
     weather_forecast_url: HttpUrl | None = None
     weather_geocoding_url: HttpUrl | None = None
     turn_urls: Annotated[list[str], NoDecode] = []

@@ -21,6 +21,7 @@ from kinlight.meetings.jobs import jobs as meetings_jobs
 from kinlight.meetings.router import router as meetings_router
 from kinlight.messages.router import router as messages_router
 from kinlight.music.router import router as music_router
+from kinlight.overview.router import router as overview_router
 from kinlight.pairing.jobs import jobs as pairing_jobs
 from kinlight.pairing.router import router as pairing_router
 from kinlight.photos.router import router as photos_router
@@ -36,6 +37,7 @@ from kinlight.weather.router import router as weather_router
 ROUTERS = (
     health_router,
     timezones_router,
+    overview_router,
     accounts_router,
     alerts_router,
     auth_router,

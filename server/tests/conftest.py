@@ -149,3 +149,23 @@ async def connect_socket(server_url):
     yield connect_socket
     for socket in sockets:
         await socket.disconnect()
+
+
+@pytest.fixture
+def set_environment(config, monkeypatch):
+    """Sets the required environment variables, and clears the optional ones."""
+
+    def set_environment(**overrides):
+        for name in Config.model_fields:
+            monkeypatch.delenv(name.upper(), raising=False)
+        required_variables = {
+            "DATABASE_URL": config.database_url,
+            "SECRET_KEY": config.secret_key.get_secret_value(),
+            "SMTP_URL": config.smtp_url,
+            "MAIL_FROM": config.mail_from,
+            "MEDIA_DIRECTORY": str(config.media_directory),
+        }
+        for name, value in (required_variables | overrides).items():
+            monkeypatch.setenv(name, value)
+
+    return set_environment

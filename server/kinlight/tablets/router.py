@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter
 
-from kinlight.access.dependencies import CurrentAccount, CurrentDevice, require_access
+from kinlight.access.dependencies import CurrentDevice, require_access
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
 from kinlight.tablets import ownership, service, views
@@ -19,13 +19,6 @@ ManagerAccess = Annotated[TabletAccess, require_access(Action.MANAGE_TABLET)]
 async def get_device(transaction: RequestTransaction, tablet: CurrentDevice) -> DeviceRead:
     """The tablet that the device token belongs to."""
     return await views.load_device_read(transaction, tablet)
-
-
-@router.get("/tablets")
-async def list_tablets(
-    transaction: RequestTransaction, account: CurrentAccount
-) -> list[TabletRead]:
-    return await views.list_tablets(transaction, account)
 
 
 @router.get("/tablets/{tablet_id}")

@@ -2,16 +2,13 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
-
-from kinlight.access.rules import Action, Role, list_features
+from kinlight.access.rules import Action, list_features
 from kinlight.access.service import TabletAccess
-from kinlight.accounts.models import Account
 from kinlight.contacts.members import list_members
 from kinlight.presence.schemas import DevicePermissions
 from kinlight.settings.models import TabletSettings
 from kinlight.settings.service import get_settings
-from kinlight.tablets.models import Tablet, TabletMember, Tier
+from kinlight.tablets.models import Tablet, Tier
 from kinlight.tablets.schemas import (
     DeviceContactRead,
     DeviceRead,
@@ -83,20 +80,3 @@ async def load_device_read(transaction: Transaction, tablet: Tablet) -> DeviceRe
         free_features=list_features(Tier.FREE),
         contacts=contacts,
     )
-
-
-async def list_tablets(transaction: Transaction, account: Account) -> list[TabletRead]:
-    rows = await transaction.session.execute(
-        select(Tablet, TabletMember, TabletSettings)
-        .select_from(Tablet)
-        .join(TabletMember)
-        .join(TabletSettings)
-        .where(TabletMember.account_id == account.id)
-        .order_by(Tablet.recipient_name, Tablet.id)
-    )
-    return [
-        build_tablet_read(
-            TabletAccess(tablet, Role(member.role), transaction.now, account, member), settings
-        )
-        for tablet, member, settings in rows
-    ]

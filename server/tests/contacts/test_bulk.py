@@ -1,0 +1,59 @@
+import pytest
+
+from kinlight.contacts.models import Invitation
+from kinlight.mail.jobs import deliver_outbox_mails
+
+
+@pytest.fixture
+async def tablets(builder, family):
+    return [family.tablet] + [await builder.create_tablet(family.owner) for _ in range(2)]
+
+
+@pytest.fixture
+def post_bulk(client, family):
+    def post_bulk(operation, person, tablets, actor=family.owner):
+        tablet_ids = [str(tablet.id) for tablet in tablets]
+        body = {"email": person.row.email, "role": "caregiver", "tablet_ids": tablet_ids}
+        return client.post(f"/contacts/bulk-{operation}", json=body, headers=actor.headers)
+
+    return post_bulk
+
+
+async def test_invitation_skips_tablets_already_joined(family, tablets, post_bulk):
+    response = await post_bulk("invitations", family.caregiver, tablets)
+
+    assert response.json() == {"changed_count": 2, "unchanged_count": 1}
+
+
+async def test_invitations_share_one_mail(family, tablets, post_bulk, mailer, run_job):
+    await post_bulk("invitations", family.caregiver, tablets)
+
+    await run_job(deliver_outbox_mails)
+
+    [mail] = mailer.sent
+    assert "2 tablets" in mail.body
+
+
+async def test_removal_covers_memberships_and_invitations(client, family, tablets, post_bulk):
+    await post_bulk("invitations", family.caregiver, tablets)
+
+    response = await post_bulk("removals", family.caregiver, tablets)
+
+    assert response.json() == {"changed_count": 3, "unchanged_count": 0}
+    for path in ("/tablets", "/invitations"):
+        assert (await client.get(path, headers=family.caregiver.headers)).json() == []
+
+
+async def test_removal_skips_the_owner(family, post_bulk):
+    response = await post_bulk("removals", family.owner, [family.tablet], family.caregiver)
+
+    assert response.json() == {"changed_count": 0, "unchanged_count": 1}
+
+
+async def test_one_foreign_tablet_refuses_the_whole_request(builder, family, tablets, post_bulk):
+    other_family = await builder.create_family()
+
+    response = await post_bulk("invitations", family.caller, [*tablets, other_family.tablet])
+
+    assert response.status_code == 404
+    assert await builder.list_rows(Invitation) == []
