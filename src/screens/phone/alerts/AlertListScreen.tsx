@@ -83,7 +83,10 @@ export function AlertListScreen(): ReactNode {
       <QueryState query={openQuery} isInset>
         {(openAlerts) => (
           <FlashList
-            data={buildAlertRows(openAlerts, earlierAlerts)}
+            // "No new alerts" would be a guess while the list cannot be refreshed.
+            data={buildAlertRows(openAlerts, earlierAlerts).filter(
+              (row) => row !== 'none' || !hasFailed,
+            )}
             renderItem={renderRow}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
             getItemType={(row) => (typeof row === 'string' ? row : 'alert')}

@@ -1,0 +1,146 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+
+import type { AlertRead } from '@/apis/generated';
+import { invalidateResource } from '@/apis/queryClient';
+import { HelpAlertOverlay } from '@/screens/phone/alerts/HelpAlertOverlay';
+
+import { apiServer, buildApiUrl, buildErrorResponse, mockRoute } from '../../api/server';
+import { buildAlert } from '../../builders/alerts';
+import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { ACCOUNT_SESSION, createTestApp } from '../../support/render';
+import { renderPhoneScreen } from '../../support/renderPhoneScreen';
+
+const ACKNOWLEDGEMENT_PATH = '/alerts/:alertId/acknowledgement';
+const ACKNOWLEDGED = { acknowledged_at: '2027-01-11T14:20:00Z', acknowledged_by_name: 'Marcus' };
+const HELP_ALERT = buildAlert({ kind: 'help', title: 'Ruth asked for help' });
+const REFUSAL = buildErrorResponse(429, 'rate_limited');
+
+function mockAlerts(openAlerts: AlertRead[], earlierAlerts: AlertRead[] = []) {
+  mockRoute('get', '/alerts/summary', { open_count: openAlerts.length, top_alerts: openAlerts });
+  apiServer.use(
+    http.get(buildApiUrl('/alerts'), ({ request }) => {
+      const items = request.url.includes('is_open=true') ? openAlerts : earlierAlerts;
+      return HttpResponse.json({ items, next_cursor: null });
+    }),
+  );
+}
+
+describe('the Alerts tab', () => {
+  it('says when there is nothing new', async () => {
+    mockAlerts([]);
+
+    await renderPhoneScreen('AlertList', undefined);
+
+    expect(await screen.findByText('No new alerts')).toBeOnTheScreen();
+  });
+
+  it('lists Help above a newer alert', async () => {
+    mockAlerts([buildAlert(), HELP_ALERT]);
+
+    await renderPhoneScreen('AlertList', undefined);
+
+    await waitFor(() => expect(screen.getAllByTestId(/^alert-/)).toHaveLength(2));
+    expect(screen.getAllByTestId(/^alert-/)[0]).toHaveTextContent(/Ruth asked for help/);
+  });
+
+  it('shows who is on it after an acknowledgement', async () => {
+    const alert = buildAlert();
+    mockAlerts([alert]);
+    await renderPhoneScreen('AlertList', undefined);
+    await screen.findByText(alert.title);
+    mockRoute('post', ACKNOWLEDGEMENT_PATH, { ...alert, ...ACKNOWLEDGED });
+    mockAlerts([], [{ ...alert, ...ACKNOWLEDGED }]);
+
+    await pressWhenEnabled("I'm on it");
+
+    expect(await screen.findByText('Marcus is on it')).toBeOnTheScreen();
+  });
+
+  it('warns that the list may be stale when a refresh fails', async () => {
+    mockAlerts([]);
+    const app = await renderPhoneScreen('AlertList', undefined);
+    await screen.findByText('No new alerts');
+
+    mockRoute('get', '/alerts', REFUSAL);
+    await act(() => invalidateResource(app.queryClient, 'alerts'));
+
+    expect(await screen.findByText(/can't check for new alerts/)).toBeOnTheScreen();
+    expect(screen.queryByText('No new alerts')).toBeNull();
+  });
+});
+
+describe('alert settings', () => {
+  async function toggleBatterySwitch() {
+    mockRoute('get', '/alert-preferences', { muted_email_kinds: ['plus_ending'] });
+    await renderPhoneScreen('AlertPreferences', undefined);
+    fireEvent.press(await screen.findByRole('switch', { name: 'Battery low' }));
+  }
+
+  it('mutes one kind and keeps the others', async () => {
+    const expectedBody = { muted_email_kinds: ['plus_ending', 'battery_low'] };
+    const updates = mockRoute('put', '/alert-preferences', expectedBody);
+
+    await toggleBatterySwitch();
+
+    await waitFor(() => expect(updates).toEqual([expectedBody]));
+  });
+
+  it('puts the switch back when the save fails', async () => {
+    mockRoute('put', '/alert-preferences', REFUSAL);
+
+    await toggleBatterySwitch();
+
+    await screen.findByText(/Too many/);
+    await waitFor(() => expect(screen.getByRole('switch', { name: 'Battery low' })).toBeChecked());
+  });
+});
+
+describe('a Help alert while the app is open', () => {
+  async function showOverlay() {
+    mockAlerts([HELP_ALERT]);
+    const app = await createTestApp(ACCOUNT_SESSION);
+    app.render(
+      <NavigationContainer>
+        <HelpAlertOverlay />
+      </NavigationContainer>,
+    );
+    await screen.findByTestId('help-alert');
+    return app;
+  }
+
+  it('covers the screen and sounds', async () => {
+    const { services } = await showOverlay();
+
+    await waitFor(() => expect(services.sounds.playSound).toHaveBeenCalledWith('chime'));
+  });
+
+  it('closes when another caregiver is on it', async () => {
+    const app = await showOverlay();
+
+    mockAlerts([]);
+    await act(() => invalidateResource(app.queryClient, 'alerts'));
+
+    await waitFor(() => expect(screen.queryByTestId('help-alert')).toBeNull());
+  });
+
+  it('stays and says why when the acknowledgement fails', async () => {
+    mockRoute('post', ACKNOWLEDGEMENT_PATH, REFUSAL);
+    await showOverlay();
+
+    await pressWhenEnabled("I'm on it");
+
+    expect(await screen.findByText(/Too many/)).toBeOnTheScreen();
+  });
+
+  it('returns two minutes after it is put off', async () => {
+    const app = await showOverlay();
+    await pressWhenEnabled('Remind me in 2 minutes');
+    expect(screen.queryByTestId('help-alert')).toBeNull();
+
+    await app.setTime('2027-01-11T14:43:00Z');
+
+    expect(screen.getByTestId('help-alert')).toBeOnTheScreen();
+  });
+});
