@@ -6,7 +6,7 @@ from kinlight.transaction import Transaction
 
 CHECK_IN_TIME = time(9, 16)
 PAINFUL_DAY_AGE = 9
-# By age in days: meds_taken, meals, mood, pain, activity. Day 4 has no check-in.
+# By age in days: meds_taken, meals, mood, pain, activity. Day 4 was left unfinished.
 ANSWERS = {
     13: (True, 1, 3, 4, "Resting"),
     12: (True, 1, 4, 2, "A walk"),
@@ -17,6 +17,7 @@ ANSWERS = {
     7: (None, 1, 4, 4, "A hobby"),
     6: (True, 1, 5, 2, "A visit"),
     5: (True, 1, 4, 0, "A walk"),
+    4: (True, 1, None, None, None),
     3: (True, 1, 3, 4, "Resting"),
     2: (True, 1, 4, 2, "Exercise"),
     1: (True, 1, 4, 2, "A hobby"),

@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select, tuple_
@@ -15,6 +14,16 @@ from kinlight.realtime.emit import publish_account_change, publish_changes
 from kinlight.transaction import Transaction
 
 RESOURCE = "alerts"
+TEXT_COLUMNS = ["title", "body"]
+STATE_COLUMNS = [
+    "raised_at",
+    "notify_at",
+    "notification_count",
+    "acknowledged_at",
+    "acknowledged_by_id",
+    "resolved_at",
+    "resolution",
+]
 
 
 @dataclass(frozen=True)
@@ -32,20 +41,11 @@ class AlertDraft:
 def build_upsert(notify_again: bool) -> Insert:
     statement = insert(Alert)
     draft = statement.excluded
-    changes: dict[str, Any] = {"title": draft.title, "body": draft.body}
-    if notify_again:
-        changes |= {
-            "raised_at": draft.raised_at,
-            "notify_at": draft.notify_at,
-            "notification_count": 0,
-            "acknowledged_at": None,
-            "acknowledged_by_id": None,
-            "resolved_at": None,
-            "resolution": None,
-        }
+    column_names = TEXT_COLUMNS + STATE_COLUMNS if notify_again else TEXT_COLUMNS
     return statement.on_conflict_do_update(
         index_elements=[Alert.tablet_id, Alert.kind, Alert.key],
-        set_=changes,
+        # A bound parameter here would make SQLAlchemy send one statement per row.
+        set_={name: draft[name] for name in column_names},
         where=tuple_(Alert.title, Alert.body) != tuple_(draft.title, draft.body),
     )
 

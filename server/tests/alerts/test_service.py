@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from kinlight.alerts.models import Alert
 from tests.alerts.support import (
     acknowledge_newest_alert,
@@ -55,8 +57,9 @@ async def test_first_resolution_stands(runtime, client, family):
     assert (await fetch_alerts(client, family.owner))[0]["resolution"] == "First"
 
 
+@pytest.mark.parametrize("notify_again", [False, True])
 async def test_statement_count_does_not_grow_with_the_batch(
-    runtime, builder, family, executed_statements
+    runtime, builder, family, executed_statements, notify_again
 ):
     tablets = [await builder.create_tablet(family.owner) for _ in range(20)]
     executed_statements.clear()
@@ -64,7 +67,7 @@ async def test_statement_count_does_not_grow_with_the_batch(
     expected_count = len(executed_statements)
     executed_statements.clear()
 
-    await store_alerts(runtime, *tablets)
+    await store_alerts(runtime, *tablets, notify_again=notify_again)
 
     assert len(executed_statements) == expected_count
 

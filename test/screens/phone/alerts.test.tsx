@@ -67,7 +67,7 @@ describe('the Alerts tab', () => {
     await act(() => invalidateResource(app.queryClient, 'alerts'));
 
     expect(await screen.findByText(/can't check for new alerts/)).toBeOnTheScreen();
-    expect(screen.queryByText('No new alerts')).toBeNull();
+    expect(screen.queryByText('No new alerts')).not.toBeOnTheScreen();
   });
 });
 
@@ -122,7 +122,7 @@ describe('a Help alert while the app is open', () => {
     mockAlerts([]);
     await act(() => invalidateResource(app.queryClient, 'alerts'));
 
-    await waitFor(() => expect(screen.queryByTestId('help-alert')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('help-alert')).not.toBeOnTheScreen());
   });
 
   it('stays and says why when the acknowledgement fails', async () => {
@@ -137,7 +137,7 @@ describe('a Help alert while the app is open', () => {
   it('returns two minutes after it is put off', async () => {
     const app = await showOverlay();
     await pressWhenEnabled('Remind me in 2 minutes');
-    expect(screen.queryByTestId('help-alert')).toBeNull();
+    expect(screen.queryByTestId('help-alert')).not.toBeOnTheScreen();
 
     await app.setTime('2027-01-11T14:43:00Z');
 
