@@ -13,7 +13,7 @@ async def send_text(client, family, actor, body="Hello"):
 
 
 async def send_photo(client, family, actor):
-    media_key = (await upload_file(client, family, actor=actor)).json()["media_key"]
+    media_key = await upload_file(client, family, actor=actor)
     return await post_message(client, family, actor, kind="photo", media_key=media_key)
 
 

@@ -55,13 +55,14 @@ async def test_caregiver_sees_every_message(client, family):
     }
 
 
-async def test_caller_is_told_only_of_changes_to_own_messages(client, family, connect_socket):
+@pytest.mark.parametrize(("sender", "expected_count"), [("caller", 1), ("owner", 0)])
+async def test_caller_is_told_only_of_own_messages(
+    client, family, connect_socket, sender, expected_count
+):
     socket = await connect_socket(family.caller.token)
-    await send_text(client, family, family.owner)
-    await send_text(client, family, family.caller)
-    await socket.wait_for_event("resource:changed", resource="messages")
-    changes = socket.list_payloads("resource:changed")
-    assert [change["resource"] for change in changes].count("messages") == 1
+    await send_text(client, family, getattr(family, sender))
+    changes = await socket.list_payloads("resource:changed")
+    assert [change["resource"] for change in changes].count("messages") == expected_count
 
 
 async def test_pages_list_each_message_once_newest_first(client, family, insert_history):

@@ -1,1 +1,1 @@
-export function usePhoneMessageRuntime(): void {}
+export { useOutboxDelivery as usePhoneMessageRuntime } from './useOutboxDelivery';

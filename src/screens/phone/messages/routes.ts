@@ -1,1 +1,3 @@
-export const messageRoutes = { tabbed: {}, fullScreen: {} };
+import { MessageThreadScreen } from './MessageThreadScreen';
+
+export const messageRoutes = { tabbed: {}, fullScreen: { Messages: MessageThreadScreen } };

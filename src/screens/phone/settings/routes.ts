@@ -1,1 +1,3 @@
-export const settingsRoutes = { tabbed: {}, fullScreen: {} };
+import { TabletSettingsScreen } from './TabletSettingsScreen';
+
+export const settingsRoutes = { tabbed: { TabletSettings: TabletSettingsScreen }, fullScreen: {} };

@@ -2,7 +2,6 @@ import { useAtom, useSetAtom } from 'jotai';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +15,7 @@ import { useServices } from '@/hooks/useServices';
 import { isSetupFinishedAtom, setupStepIndexAtom } from '@/stores/setupChecklist';
 
 import { HelpButton } from '../help/HelpButton';
+import { HomeButton } from '../HomeButton';
 import { PermissionsStep } from './PermissionsStep';
 import { SoundTestStep } from './SoundTestStep';
 import { SpeechLanguageStep } from './SpeechLanguageStep';
@@ -47,7 +47,7 @@ export function SetupChecklistScreen(): ReactElement {
       color="purpleTint"
       header={
         <>
-          <TabletButton label="Home" icon={House} onPress={() => chooseScreen(null)} />
+          <HomeButton />
           <TabletText className="flex-1 text-center">
             <StrongText>Caregiver setup</StrongText>
             {'\n'}Step {stepIndex + 1} of {steps.length}

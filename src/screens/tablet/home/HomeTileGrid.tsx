@@ -15,6 +15,7 @@ import { buildTileRows, type HomeTileName } from '@/domain/home/tiles';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
 import { useStartHelp } from '@/hooks/useStartHelp';
 import { tileAvailabilityAtom } from '@/stores/home';
+import { hasUnseenMessagesAtom } from '@/stores/tabletMessages';
 
 import { HomeTile, type TileAppearance } from './HomeTile';
 
@@ -34,6 +35,7 @@ export function HomeTileGrid(): ReactElement {
   const chooseScreen = useChooseScreen();
   const startHelp = useStartHelp();
   const rows = buildTileRows(useAtomValue(tileAvailabilityAtom));
+  const hasUnseenMessages = useAtomValue(hasUnseenMessagesAtom);
   const [gridHeight, setGridHeight] = useState(scale(728));
 
   // Alone under two columns, Help spans both and needs less height.
@@ -62,6 +64,7 @@ export function HomeTileGrid(): ReactElement {
                 {...TILES[name]}
                 height={isHelpBar ? helpBarHeight : rowHeight}
                 isWide={row.length === 1}
+                badge={name === 'recentMessages' && hasUnseenMessages ? 'New' : undefined}
                 onPress={() => (name === 'help' ? startHelp() : chooseScreen(name))}
               />
             ))}

@@ -1,5 +1,33 @@
-import type { ReactNode } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
 
-export function NewMessageScreen(): ReactNode {
-  return null;
+import type { MessageRead } from '@/apis/generated';
+import { MINUTE_MS } from '@/domain/time';
+import { useClockTimeout } from '@/hooks/useClockTimeout';
+import { newMessageAtom, recordReceiptAtom } from '@/stores/tabletMessages';
+
+import { MessagePage } from './MessagePage';
+
+/** Long enough for the longest text to be read aloud and the longest video to play. */
+const UNATTENDED_TIMEOUT_MS = 3 * MINUTE_MS;
+
+function NewMessage({ message }: { message: MessageRead }): ReactElement {
+  const recordReceipt = useSetAtom(recordReceiptAtom);
+  const markSeen = (): void => void recordReceipt(message.id, 'seen');
+  useClockTimeout(() => void recordReceipt(message.id, 'presented'), UNATTENDED_TIMEOUT_MS);
+
+  return (
+    <MessagePage
+      message={message}
+      hasChime
+      action={{ label: 'Close', icon: Check, onPress: markSeen }}
+      onReplied={markSeen}
+    />
+  );
+}
+
+export function NewMessageScreen(): ReactElement | null {
+  const message = useAtomValue(newMessageAtom);
+  return message && <NewMessage key={message.id} message={message} />;
 }

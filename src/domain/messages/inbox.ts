@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import type { MessageRead } from '@/apis/generated';
+
+/**
+ * What the tablet knows before the server does, by message ID. `presented` timed out on screen with
+ * no touch, so the sender is not told that it was seen. `seen` becomes `reported` once the server
+ * has acknowledged it.
+ */
+export const receiptsSchema = z.record(z.string(), z.enum(['presented', 'seen', 'reported']));
+
+export type Receipts = z.infer<typeof receiptsSchema>;
+
+export function isUnseen(message: MessageRead, receipts: Receipts): boolean {
+  return message.seen_at === null && (receipts[message.id] ?? 'presented') === 'presented';
+}
+
+/** Returns the oldest message of `inbox` (newest first) that has not been on screen yet. */
+export function selectNewMessage(inbox: MessageRead[], receipts: Receipts): MessageRead | null {
+  return inbox.findLast(({ id, seen_at }) => seen_at === null && !(id in receipts)) ?? null;
+}
+
+export function selectUnreportedIds(receipts: Receipts): string[] {
+  return Object.keys(receipts).filter((id) => receipts[id] === 'seen');
+}
+
+/** Drops the receipts of messages that the server has marked seen or no longer lists. */
+export function pruneReceipts(inbox: MessageRead[], receipts: Receipts): Receipts {
+  const unseenIds = new Set(inbox.filter(({ seen_at }) => seen_at === null).map(({ id }) => id));
+  return Object.fromEntries(Object.entries(receipts).filter(([id]) => unseenIds.has(id)));
+}
+
+const KIND_PHRASES: Record<MessageRead['kind'], string> = {
+  text: 'A message',
+  photo: 'A photo',
+  video: 'A video',
+};
+
+export function buildAnnouncement({ kind, sender_name, body }: MessageRead): string {
+  return `${KIND_PHRASES[kind]} from ${sender_name}. ${body ?? ''}`.trim();
+}
+
+/** The tablet does not scroll, so line breaks could push the end of a text off its screen. */
+export function flattenLines(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}

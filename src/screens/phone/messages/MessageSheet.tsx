@@ -1,0 +1,78 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { MessageRead } from '@/apis/generated';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { MediaImage } from '@/components/media/MediaImage';
+import { MediaVideo } from '@/components/media/MediaVideo';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { useConfirmation } from '@/components/useConfirmation';
+import { useDeleteMessage } from '@/hooks/messages/useMessageThread';
+import { useAction } from '@/hooks/useAction';
+
+interface MessageSheetProps {
+  tabletId: string;
+  message: MessageRead;
+  onClose: () => void;
+}
+
+export function MessageSheet({ tabletId, message, onClose }: MessageSheetProps): ReactElement {
+  const requestConfirmation = useConfirmation();
+  const deleteMessage = useDeleteMessage(tabletId);
+  const deletion = useAction((messageId: string) => deleteMessage(messageId).then(onClose));
+  const [hasMediaFailed, setHasMediaFailed] = useState(false);
+  const { kind, media_key: mediaKey, sender_name: senderName } = message;
+  const onError = (): void => setHasMediaFailed(true);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this message?',
+      message: "It will be removed from the tablet and from everyone's phone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.run(message.id);
+  }
+
+  return (
+    <Sheet
+      title={`From ${senderName}`}
+      icon={MessageSquare}
+      iconColor="blue"
+      onClose={onClose}
+      footer={
+        <ActionButton
+          label="Delete message"
+          icon={Trash}
+          variant="dangerOutline"
+          isLoading={deletion.isPending}
+          onPress={() => void confirmDeletion()}
+        />
+      }
+    >
+      {hasMediaFailed && (
+        <Notice tone="unknown" message={`This ${kind} didn't load. Check your connection.`} />
+      )}
+      {mediaKey && !hasMediaFailed ? (
+        <View className="aspect-square overflow-hidden rounded-card border-2 border-ink bg-ink">
+          {kind === 'video' ? (
+            <MediaVideo mediaKey={mediaKey} hasControls onError={onError} />
+          ) : (
+            <MediaImage
+              mediaKey={mediaKey}
+              variant="full"
+              contentFit="contain"
+              accessibilityLabel={`Photo from ${senderName}`}
+              onError={onError}
+            />
+          )}
+        </View>
+      ) : null}
+      {message.body ? <AppText selectable>{message.body}</AppText> : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import type { MessageRead, QuickReply } from '@/apis/generated';
+import { TabletPage } from '@/components/tablet/TabletPage';
+import { buildAnnouncement } from '@/domain/messages/inbox';
+import { formatRelativeDate, formatTime, getLocalDate } from '@/domain/time';
+import { useAnnouncer } from '@/hooks/useAnnouncer';
+import { currentMinuteAtom } from '@/stores/clock';
+import { enqueueMessageAtom } from '@/stores/outbox';
+import { pairedTabletIdAtom } from '@/stores/session';
+import { timezoneAtom } from '@/stores/tablet';
+
+import { HelpButton } from '../help/HelpButton';
+import { MessageContent } from './MessageContent';
+import { MessageFooter, type FooterAction } from './MessageFooter';
+import { ReplyConfirmation } from './ReplyConfirmation';
+import { SenderHeading } from './SenderHeading';
+
+interface MessagePageProps {
+  message: MessageRead;
+  hasChime?: boolean;
+  headerStart?: ReactNode;
+  /** Shown after the reply buttons. */
+  action?: FooterAction;
+  /** Called after the confirmation of a reply has been shown. */
+  onReplied: () => void;
+  onVideoEnd?: () => void;
+}
+
+/** Shows one message and reads it aloud. Give it `key={message.id}`. */
+export function MessagePage({
+  message,
+  hasChime = false,
+  headerStart,
+  action,
+  onReplied,
+  onVideoEnd,
+}: MessagePageProps): ReactElement {
+  const { announce, stopAnnouncement } = useAnnouncer();
+  const tabletId = useAtomValue(pairedTabletIdAtom);
+  const timezone = useAtomValue(timezoneAtom);
+  const today = getLocalDate(useAtomValue(currentMinuteAtom), timezone);
+  const enqueueMessage = useSetAtom(enqueueMessageAtom);
+  const [isAnnounced, setIsAnnounced] = useState(false);
+  const [hasReplied, setHasReplied] = useState(false);
+  const text = buildAnnouncement(message);
+  const senderName = message.sender_name;
+  const sentDay = formatRelativeDate(getLocalDate(message.created_at, timezone), today);
+
+  useEffect(() => {
+    const announcement = { text, hasChime };
+    void announce(announcement).then(() => setIsAnnounced(true));
+    return () => stopAnnouncement(announcement);
+  }, [announce, stopAnnouncement, text, hasChime]);
+
+  function sendReply(kind: QuickReply): void {
+    setHasReplied(true);
+    void enqueueMessage({ tabletId, reply: { messageId: message.id, kind } });
+  }
+
+  if (hasReplied) return <ReplyConfirmation senderName={senderName} onClose={onReplied} />;
+  return (
+    <TabletPage
+      color="blueTint"
+      header={
+        <>
+          {headerStart}
+          <SenderHeading
+            prefix="From"
+            name={senderName}
+            detail={`${sentDay}, ${formatTime(message.created_at, timezone)}`}
+          />
+        </>
+      }
+      headerEnd={<HelpButton />}
+    >
+      <MessageContent message={message} isVideoReady={isAnnounced} onVideoEnd={onVideoEnd} />
+      <MessageFooter messageId={message.id} action={action} onReply={sendReply} />
+    </TabletPage>
+  );
+}
