@@ -12,20 +12,13 @@ from kinlight.contacts.models import Invitation
 from kinlight.contacts.schemas import ContactRead
 from kinlight.mail.models import OutboxMail
 from kinlight.media import service as media_service
+from kinlight.messages.models import Message
 from kinlight.realtime.emit import close_sockets, publish_changes
 from kinlight.realtime.rooms import get_account_room
 from kinlight.settings.models import TabletSettings
 from kinlight.tablets.models import Tablet, TabletMember
 from kinlight.tablets.ownership import delete_owned_tablets
 from kinlight.transaction import Transaction
-
-# The resources of other people's tablets that can hold the account's content.
-AFFECTED_RESOURCES = {
-    "settings": Action.VIEW_SETTINGS,
-    "messages": Action.VIEW_OWN_MESSAGES,
-    "photos": Action.VIEW_PHOTOS,
-    "music": Action.VIEW_MUSIC,
-}
 
 
 async def list_joined_tablets(transaction: Transaction, account: Account) -> list[Tablet]:
@@ -63,6 +56,23 @@ async def preview_deletion(transaction: Transaction, account: Account) -> Deleti
     )
 
 
+async def delete_written_content(transaction: Transaction, account: Account) -> None:
+    """Delete the account's messages and home messages, also on tablets that it has left."""
+    message_tablet_ids = await transaction.session.scalars(
+        delete(Message).filter_by(sender_id=account.id).returning(Message.tablet_id)
+    )
+    await publish_changes(
+        transaction, "messages", set(message_tablet_ids), Action.VIEW_OWN_MESSAGES
+    )
+    settings_tablet_ids = await transaction.session.scalars(
+        update(TabletSettings)
+        .filter_by(home_message_author_id=account.id)
+        .values(home_message="", home_message_ends_on=None)
+        .returning(TabletSettings.tablet_id)
+    )
+    await publish_changes(transaction, "settings", set(settings_tablet_ids), Action.VIEW_SETTINGS)
+
+
 async def delete_account(transaction: Transaction, account: Account) -> None:
     session = transaction.session
     # The lock blocks inserts that reference the account, so that no upload is left behind.
@@ -72,13 +82,7 @@ async def delete_account(transaction: Transaction, account: Account) -> None:
 
     joined_ids = [tablet.id for tablet in await list_joined_tablets(transaction, account)]
     await remove_memberships(transaction, account, joined_ids)
-    await session.execute(
-        update(TabletSettings)
-        .filter_by(home_message_author_id=account.id)
-        .values(home_message="", home_message_ends_on=None)
-    )
-    for resource, audience in AFFECTED_RESOURCES.items():
-        await publish_changes(transaction, resource, joined_ids, audience)
+    await delete_written_content(transaction, account)
 
     # These rows refer to the address, so no foreign key removes them.
     await session.execute(delete(SignInCode).filter_by(email=account.email))

@@ -17,6 +17,11 @@ class LastCheckInRead(ApiModel):
     mood: int | None
 
 
+class LastMessageRead(ApiModel):
+    created_at: datetime
+    seen_at: datetime | None
+
+
 class TabletSummaryRead(ApiModel):
     open_alert_count: int = 0
     top_alert: TopAlertRead | None = Field(default=None, description="The most urgent open alert.")
@@ -33,6 +38,7 @@ class TabletListItemRead(TabletRead):
 
 class TabletOverviewRead(ApiModel):
     summary: TabletSummaryRead | None = Field(description="Null for a caller.")
+    last_message: LastMessageRead | None = Field(description="The requester's latest message.")
     contact_count: int
     photo_count: int
     track_count: int

@@ -5,8 +5,9 @@ from kinlight.access.service import TabletAccess
 from kinlight.accounts.models import Account
 from kinlight.alerts.models import AlertKind
 from kinlight.meetings.models import Meeting
+from kinlight.messages.models import Message
 from kinlight.music.models import Track
-from kinlight.overview.schemas import TabletListItemRead, TabletOverviewRead
+from kinlight.overview.schemas import LastMessageRead, TabletListItemRead, TabletOverviewRead
 from kinlight.overview.summaries import summarize_tablets
 from kinlight.photos.models import Photo
 from kinlight.settings.models import TabletSettings
@@ -57,6 +58,13 @@ async def get_overview(transaction: Transaction, access: TabletAccess) -> Tablet
     tablet, account = access.tablet, access.require_account()
     summarized_tablets = [tablet] if access.is_allowed(Action.VIEW_HISTORY) else []
     summaries = await summarize_tablets(transaction, account, summarized_tablets)
+    messages = await transaction.session.execute(
+        select(Message.created_at, Message.seen_at)
+        .where(Message.tablet_id == tablet.id, Message.sender_id == account.id)
+        .order_by(Message.created_at.desc())
+        .limit(1)
+    )
+    last_message = messages.first()
     result = await transaction.session.execute(
         select(
             select(func.count()).where(TabletMember.tablet_id == tablet.id).scalar_subquery(),
@@ -75,6 +83,7 @@ async def get_overview(transaction: Transaction, access: TabletAccess) -> Tablet
     )
     return TabletOverviewRead(
         summary=summaries.get(tablet.id),
+        last_message=LastMessageRead.model_validate(last_message) if last_message else None,
         contact_count=contact_count,
         photo_count=photo_count,
         track_count=track_count,

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -117,6 +118,18 @@ async def test_overview_counts_only_its_own_tablet(client, builder, family):
     overview = (await client.get(f"{family.url}/overview", headers=family.owner.headers)).json()
 
     assert overview["contact_count"] == 3
+
+
+async def test_overview_shows_only_the_requesters_last_message(client, family):
+    body = {"id": str(uuid4()), "kind": "text", "body": "Hello"}
+    await client.post(f"{family.url}/messages", json=body, headers=family.owner.headers)
+
+    last_messages = [
+        (await client.get(f"{family.url}/overview", headers=actor.headers)).json()["last_message"]
+        for actor in (family.owner, family.caller)
+    ]
+
+    assert last_messages == [{"created_at": "2027-01-11T14:00:00Z", "seen_at": None}, None]
 
 
 async def test_query_count_is_the_same_at_40_and_400_tablets(
