@@ -1,4 +1,4 @@
-/** Formats a count with a noun whose plural adds "s": "1 photo", "5,000 photos". */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+/** Formats "1 photo" or "3 photos". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
 }

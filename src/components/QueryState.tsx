@@ -3,10 +3,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getErrorCode } from '@/common/errors';
+
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { LIST_CONTENT_STYLE } from './PhonePage';
 import { SkeletonList } from './Skeleton';
+
+const REVOCATION_CODES = ['not_found', 'forbidden'];
 
 interface QueryStateProps<TData> {
   query: Pick<UseQueryResult<TData, unknown>, 'data' | 'error' | 'fetchStatus'> & {
@@ -25,7 +29,9 @@ export function QueryState<TData>({
   skeleton = <SkeletonList />,
   isInset = false,
 }: QueryStateProps<TData>): ReactElement {
-  if (query.data !== undefined) return <>{children(query.data)}</>;
+  // Cached data outlives a failed refetch, unless the API says that access to it has ended.
+  const isRevoked = REVOCATION_CODES.includes(getErrorCode(query.error) ?? '');
+  if (query.data !== undefined && !isRevoked) return <>{children(query.data)}</>;
 
   let placeholder = skeleton;
   if (query.error) {

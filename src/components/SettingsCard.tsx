@@ -45,6 +45,7 @@ interface SettingsRowProps extends RowProps {
   /** Shown at the end of the row, in place of the chevron. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isLoading?: boolean;
   onPress?: () => void;
 }
 
@@ -56,6 +57,7 @@ export function SettingsRow({
   value,
   trailing,
   isDestructive = false,
+  isLoading = false,
   onPress,
   testID,
 }: SettingsRowProps): ReactElement {
@@ -82,6 +84,8 @@ export function SettingsRow({
     <Touchable
       accessibilityLabel={value ? `${label}, ${value}` : label}
       accessibilityHint={description}
+      aria-busy={isLoading}
+      isDisabled={isLoading}
       onPress={onPress}
     >
       {content}

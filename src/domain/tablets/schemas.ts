@@ -10,6 +10,11 @@ export const tabletDetailsSchema = z.object({
 
 export type TabletDetails = z.infer<typeof tabletDetailsSchema>;
 
+export function pickTabletDetails(tablet: TabletDetails): TabletDetails {
+  const { recipient_name, timezone, weather_city } = tablet;
+  return { recipient_name, timezone, weather_city };
+}
+
 /** Accepts a code in any case, with spaces or hyphens. */
 export const pairingCodeSchema = z
   .string()

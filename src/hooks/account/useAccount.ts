@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useSetAtom } from 'jotai';
 
 import {
+  deleteAccount,
   revokeOtherSessions,
   revokeSession,
   updateAccount,
@@ -18,6 +19,7 @@ interface AccountActions {
   renameAccount: (displayName: string) => Promise<void>;
   signOut: () => Promise<void>;
   signOutOtherPhones: () => Promise<void>;
+  eraseAccount: () => Promise<void>;
 }
 
 export function useAccountActions(): AccountActions {
@@ -32,6 +34,10 @@ export function useAccountActions(): AccountActions {
     async signOut() {
       // Signing out must work offline; the token is deleted from the phone either way.
       await revokeSession({ throwOnError: false, 'axios-retry': { retries: 0 } });
+      await endSession();
+    },
+    async eraseAccount() {
+      await deleteAccount({ throwOnError: true });
       await endSession();
     },
     async signOutOtherPhones() {

@@ -1,4 +1,10 @@
-import { claimTablet, unlinkDevice, updateTablet, type ClaimCreate } from '@/apis/generated';
+import {
+  claimTablet,
+  deleteTablet,
+  unlinkDevice,
+  updateTablet,
+  type ClaimCreate,
+} from '@/apis/generated';
 import type { TabletDetails } from '@/domain/tablets/schemas';
 
 import { useInvalidateResources } from '../useInvalidateResources';
@@ -8,6 +14,7 @@ interface TabletActions {
   pairTablet: (claim: ClaimCreate) => Promise<string>;
   saveDetails: (tabletId: string, details: TabletDetails) => Promise<void>;
   unlinkTablet: (tabletId: string) => Promise<void>;
+  eraseTablet: (tabletId: string) => Promise<void>;
 }
 
 export function useTabletActions(): TabletActions {
@@ -20,6 +27,10 @@ export function useTabletActions(): TabletActions {
     },
     async saveDetails(tabletId, body) {
       await updateTablet({ path: { tablet_id: tabletId }, body, throwOnError: true });
+      await invalidateResources('tablets');
+    },
+    async eraseTablet(tabletId) {
+      await deleteTablet({ path: { tablet_id: tabletId }, throwOnError: true });
       await invalidateResources('tablets');
     },
     async unlinkTablet(tabletId) {

@@ -1,1 +1,7 @@
-export const contactRoutes = { tabbed: {}, fullScreen: {} };
+import { BulkContactsScreen } from './BulkContactsScreen';
+import { ContactsScreen } from './ContactsScreen';
+
+export const contactRoutes = {
+  tabbed: { Contacts: ContactsScreen },
+  fullScreen: { BulkContacts: BulkContactsScreen },
+};

@@ -1,4 +1,5 @@
 import { TabletHomeScreen } from './home/TabletHomeScreen';
+import { TabletDetailsScreen } from './management/TabletDetailsScreen';
 import { PairTabletScreen } from './setup/PairTabletScreen';
 import { TabletSetupScreen } from './setup/TabletSetupScreen';
 import { TabletListScreen } from './TabletListScreen';
@@ -10,5 +11,5 @@ export const tabletRoutes = {
     TabletSetup: TabletSetupScreen,
     PairTablet: PairTabletScreen,
   },
-  fullScreen: {},
+  fullScreen: { TabletDetails: TabletDetailsScreen },
 };

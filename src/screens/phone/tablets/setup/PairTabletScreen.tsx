@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { DetailPage } from '@/components/DetailPage';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
+import { Notice } from '@/components/Notice';
 import { StrongText } from '@/components/StrongText';
 import {
   formatPairingCode,
@@ -53,6 +54,9 @@ export function PairTabletScreen({ route }: PairTabletProps): ReactElement {
         {`Open Kinlight on ${details.recipient_name}'s tablet and tap `}
         <StrongText>Set up this tablet</StrongText>.
       </AppText>
+      {replacedTabletId && (
+        <Notice message="Everything moves to the new tablet. The previous one is unlinked and erased." />
+      )}
       <QrScanCard onScan={submitScannedText} />
       <form.AppField name="code">
         {(field) => (

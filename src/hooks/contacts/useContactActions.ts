@@ -1,0 +1,69 @@
+import {
+  acceptInvitation,
+  createInvitation,
+  declineInvitation,
+  deleteContact,
+  inviteToTablets,
+  leaveTablet,
+  removeFromTablets,
+  transferTablet,
+  updateContact,
+  withdrawInvitation,
+  type BulkResultRead,
+  type ContactUpdate,
+  type InvitationCreate,
+} from '@/apis/generated';
+import type { BulkChange } from '@/domain/contacts/schemas';
+
+import { useInvalidateResources } from '../useInvalidateResources';
+
+/** Returns a function that awaits a membership request, then refetches what it changed. */
+function useMembershipRequest(): <TData>(request: Promise<{ data: TData }>) => Promise<TData> {
+  const invalidateResources = useInvalidateResources();
+  return async (request) => {
+    const { data } = await request;
+    await invalidateResources('contacts', 'tablets', 'accounts');
+    return data;
+  };
+}
+
+interface ContactActions {
+  invite: (invitation: InvitationCreate) => Promise<unknown>;
+  withdraw: (invitationId: string) => Promise<unknown>;
+  update: (accountId: string, changes: ContactUpdate) => Promise<unknown>;
+  remove: (accountId: string) => Promise<unknown>;
+  transferOwnership: (accountId: string) => Promise<unknown>;
+  leave: () => Promise<unknown>;
+}
+
+export function useContactActions(tabletId: string): ContactActions {
+  const send = useMembershipRequest();
+  const path = { tablet_id: tabletId };
+  return {
+    invite: (body) => send(createInvitation({ path, body, throwOnError: true })),
+    withdraw: (id) =>
+      send(withdrawInvitation({ path: { ...path, invitation_id: id }, throwOnError: true })),
+    update: (id, body) =>
+      send(updateContact({ path: { ...path, account_id: id }, body, throwOnError: true })),
+    remove: (id) => send(deleteContact({ path: { ...path, account_id: id }, throwOnError: true })),
+    transferOwnership: (id) =>
+      send(transferTablet({ path, body: { account_id: id }, throwOnError: true })),
+    leave: () => send(leaveTablet({ path, throwOnError: true })),
+  };
+}
+
+export function useAnswerInvitation(
+  invitationId: string,
+): (isAccepted: boolean) => Promise<unknown> {
+  const send = useMembershipRequest();
+  const options = { path: { invitation_id: invitationId }, throwOnError: true } as const;
+  return (isAccepted) => send(isAccepted ? acceptInvitation(options) : declineInvitation(options));
+}
+
+export function useApplyBulkChange(): (change: BulkChange) => Promise<BulkResultRead> {
+  const send = useMembershipRequest();
+  return ({ operation, role, ...body }) =>
+    operation === 'invite'
+      ? send(inviteToTablets({ body: { ...body, role }, throwOnError: true }))
+      : send(removeFromTablets({ body, throwOnError: true }));
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+
+import type { TabletRead } from '@/apis/generated';
+import { AppText } from '@/components/AppText';
+import { FieldFrame } from '@/components/FieldFrame';
+import { useFieldBinding } from '@/components/form/useFieldBinding';
+import { SearchField } from '@/components/SearchField';
+import { SettingsCard } from '@/components/SettingsCard';
+import { SwitchRow } from '@/components/SwitchRow';
+import { MIN_SEARCHABLE_TABLET_COUNT, searchTablets } from '@/domain/tablets/attention';
+
+export function TabletChecklistField({ tablets }: { tablets: TabletRead[] }): ReactElement {
+  const { value: selectedIds, onChange, error } = useFieldBinding<string[]>();
+  const [searchText, setSearchText] = useState('');
+  const matches = searchTablets(tablets, searchText);
+  const matchIds = matches.map((tablet) => tablet.id);
+
+  function setSelected(tabletIds: string[], isSelected: boolean): void {
+    const otherIds = selectedIds.filter((id) => !tabletIds.includes(id));
+    onChange(isSelected ? [...otherIds, ...tabletIds] : otherIds);
+  }
+
+  return (
+    // The error precedes the list, which can be many screens long.
+    <>
+      <FieldFrame label={`Tablets (${selectedIds.length} chosen)`} error={error}>
+        {tablets.length >= MIN_SEARCHABLE_TABLET_COUNT && (
+          <SearchField label="Search tablets" value={searchText} onChangeText={setSearchText} />
+        )}
+      </FieldFrame>
+      {matches.length === 0 ? (
+        <AppText color="muted">No tablet matches your search.</AppText>
+      ) : (
+        <SettingsCard>
+          <SwitchRow
+            role="checkbox"
+            label={searchText ? 'All matching tablets' : 'All tablets'}
+            value={matchIds.every((id) => selectedIds.includes(id))}
+            onChange={(isSelected) => setSelected(matchIds, isSelected)}
+          />
+          {matches.map((tablet) => (
+            <SwitchRow
+              key={tablet.id}
+              role="checkbox"
+              label={tablet.recipient_name}
+              description={tablet.weather_city}
+              value={selectedIds.includes(tablet.id)}
+              onChange={(isSelected) => setSelected([tablet.id], isSelected)}
+            />
+          ))}
+        </SettingsCard>
+      )}
+    </>
+  );
+}
