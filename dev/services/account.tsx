@@ -5,13 +5,7 @@ import { COLORS, FONT_FAMILIES } from '@/config/tokens';
 import type { AccountServices, DateTimeInputProps } from '@/services/account/types';
 
 import { createFakeQrScanner, FakeBilling, FakeQrCamera } from '../../test/services/account';
-
-declare global {
-  interface Window {
-    /** Try `fakeQrCamera.scanCode('ABCD2345')` in the console, with the tablet's code. */
-    fakeQrCamera: FakeQrCamera;
-  }
-}
+import { exposeControls } from '../controls';
 
 function BrowserDateTimeInput({
   mode,
@@ -40,12 +34,13 @@ function BrowserDateTimeInput({
 }
 
 export function createDevAccountServices({ apiUrl }: { apiUrl: string }): AccountServices {
-  window.fakeQrCamera = new FakeQrCamera();
+  const qrCamera = new FakeQrCamera();
+  exposeControls('qrCamera', qrCamera);
   return {
     billing: new FakeBilling((tabletId) =>
       axios.post(`${apiUrl}/dev/tablets/${tabletId}/tier`, { tier: 'plus' }),
     ),
-    QrScanner: createFakeQrScanner(window.fakeQrCamera),
+    QrScanner: createFakeQrScanner(qrCamera),
     DateTimeInput: BrowserDateTimeInput,
   };
 }

@@ -1,65 +1,38 @@
-import type { TabletRead } from '@/apis/generated';
+import type { TabletListItemRead, TabletRead } from '@/apis/generated';
 
 import { matchesSearch } from '../search';
 import { isCaregiver } from './status';
 
-export interface OpenAlert {
-  tablet_id: string;
-  kind: string;
-  title: string;
-}
+export const MIN_SEARCHABLE_TABLET_COUNT = 5;
 
-export interface TabletEntry {
-  tablet: TabletRead;
-  alerts: OpenAlert[];
-  needsAttention: boolean;
-}
+const SECTION_TITLES = ['Needs attention', 'No alerts', 'Family and friends'] as const;
 
-export interface TabletSection {
-  title: string;
-  entries: TabletEntry[];
-}
+type SectionTitle = (typeof SECTION_TITLES)[number];
 
-/** Lower is more urgent: Help, another alert, an unreachable tablet, then the rest. */
-function getUrgencyRank({ alerts, needsAttention }: TabletEntry): number {
-  if (alerts.some((alert) => alert.kind === 'help')) return 0;
-  if (alerts.length > 0) return 1;
-  return needsAttention ? 2 : 3;
-}
-
-function compareEntries(first: TabletEntry, second: TabletEntry): number {
-  return (
-    getUrgencyRank(first) - getUrgencyRank(second) ||
-    first.tablet.recipient_name.localeCompare(second.tablet.recipient_name)
+export function searchTablets<TTablet extends TabletRead>(
+  tablets: TTablet[],
+  searchText: string,
+): TTablet[] {
+  return tablets.filter((tablet) =>
+    matchesSearch(`${tablet.recipient_name} ${tablet.weather_city}`, searchText),
   );
 }
 
-/**
- * Returns the non-empty sections of the tablet list. `openAlerts` is undefined while unknown, and
- * no section then claims that there are no alerts.
- */
-export function groupTabletsByAttention(
-  tablets: TabletRead[],
-  openAlerts: OpenAlert[] | undefined,
-  searchText: string,
-): TabletSection[] {
-  const entries = tablets
-    .filter((tablet) =>
-      matchesSearch(`${tablet.recipient_name} ${tablet.weather_city}`, searchText),
-    )
-    .map((tablet) => {
-      const alerts = (openAlerts ?? []).filter((alert) => alert.tablet_id === tablet.id);
-      const needsAttention = isCaregiver(tablet) && (alerts.length > 0 || !tablet.is_online);
-      return { tablet, alerts, needsAttention };
-    })
-    .sort(compareEntries);
+export function needsAttention(tablet: TabletListItemRead): boolean {
+  return isCaregiver(tablet) && (Boolean(tablet.summary?.top_alert) || !tablet.is_online);
+}
 
-  return [
-    { title: 'Needs attention', entries: entries.filter((entry) => entry.needsAttention) },
-    {
-      title: openAlerts ? 'No alerts' : 'Online',
-      entries: entries.filter((entry) => !entry.needsAttention && isCaregiver(entry.tablet)),
-    },
-    { title: 'Family and friends', entries: entries.filter((entry) => !isCaregiver(entry.tablet)) },
-  ].filter((section) => section.entries.length > 0);
+function getSectionTitle(tablet: TabletListItemRead): SectionTitle {
+  if (!isCaregiver(tablet)) return 'Family and friends';
+  return needsAttention(tablet) ? 'Needs attention' : 'No alerts';
+}
+
+/** Returns each non-empty section's title followed by its tablets, in the server's urgency order. */
+export function buildTabletListRows(
+  tablets: TabletListItemRead[],
+): (SectionTitle | TabletListItemRead)[] {
+  return SECTION_TITLES.flatMap((title) => {
+    const sectionTablets = tablets.filter((tablet) => getSectionTitle(tablet) === title);
+    return sectionTablets.length > 0 ? [title, ...sectionTablets] : [];
+  });
 }

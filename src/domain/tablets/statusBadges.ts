@@ -1,10 +1,39 @@
-import type { TabletEntry } from './attention';
+import type { AlertKind, TabletListItemRead } from '@/apis/generated';
+
+import { getPlanState } from './plan';
+import { formatPastInstant } from './status';
 
 export interface StatusBadge {
   label: string;
-  tone: 'done' | 'missed' | 'unknown' | 'upcoming';
+  tone: 'done' | 'missed' | 'unknown' | 'upcoming' | 'neutral';
 }
 
-export function listStatusBadges({ alerts }: TabletEntry, _now: number): StatusBadge[] {
-  return alerts.slice(0, 1).map((alert) => ({ label: alert.title, tone: 'unknown' }));
+const URGENT_ALERT_KINDS: AlertKind[] = ['help', 'check_in_concern'];
+
+/** Returns the pills of a tablet's card in the list. A caller's card has none. */
+export function listStatusBadges(tablet: TabletListItemRead, now: number): StatusBadge[] {
+  if (!tablet.summary) return [];
+  const { top_alert, last_check_in, reminders_resume_date } = tablet.summary;
+  const { open_alert_count = 0, done_count = 0, due_count = 0 } = tablet.summary;
+  const badges: StatusBadge[] = [];
+
+  if (top_alert) {
+    const tone = URGENT_ALERT_KINDS.includes(top_alert.kind) ? 'missed' : 'unknown';
+    badges.push({ label: top_alert.title, tone });
+  }
+  if (open_alert_count > 1)
+    badges.push({ label: `+${open_alert_count - 1} more`, tone: 'unknown' });
+  if (reminders_resume_date) badges.push({ label: 'Reminders paused', tone: 'neutral' });
+  if (due_count > 0) {
+    const tone = done_count === due_count ? 'done' : 'neutral';
+    badges.push({ label: `${done_count} of ${due_count} done`, tone });
+  }
+  if (last_check_in) {
+    const answeredText = formatPastInstant(last_check_in.answered_at, tablet.timezone, now);
+    badges.push({ label: `Checked in ${answeredText}`, tone: 'upcoming' });
+  }
+  if (getPlanState(tablet, now).status === 'expiring' && top_alert?.kind !== 'plus_ending') {
+    badges.push({ label: 'Plus ends soon', tone: 'unknown' });
+  }
+  return badges;
 }

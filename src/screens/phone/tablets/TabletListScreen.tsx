@@ -10,13 +10,18 @@ import { LIST_CONTENT_STYLE, PhonePage } from '@/components/PhonePage';
 import { QueryState } from '@/components/QueryState';
 import { SearchField } from '@/components/SearchField';
 import { SectionLabel } from '@/components/SectionLabel';
-import { groupTabletsByAttention } from '@/domain/tablets/attention';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
+import {
+  buildTabletListRows,
+  MIN_SEARCHABLE_TABLET_COUNT,
+  searchTablets,
+} from '@/domain/tablets/attention';
+import { useReceivedInvitations } from '@/hooks/contacts/useContacts';
 import { useTabletList } from '@/hooks/tablets/useTabletList';
 
+import { ReceivedInvitationCard } from '../contacts/ReceivedInvitationCard';
 import { TabletListCard } from './list/TabletListCard';
 import { TabletListHeader } from './list/TabletListHeader';
-
-const MIN_SEARCHABLE_TABLET_COUNT = 5;
 
 function EmptyTabletList({ isFiltered }: { isFiltered: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -35,16 +40,14 @@ export function TabletListScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const tablets = tabletsQuery.data ?? [];
   const isSearchable = tablets.length >= MIN_SEARCHABLE_TABLET_COUNT || searchText !== '';
-  const rows = groupTabletsByAttention(tablets, undefined, searchText).flatMap((section) => [
-    section.title,
-    ...section.entries,
-  ]);
+  const rows = buildTabletListRows(searchTablets(tablets, searchText));
+  const invitations = useReceivedInvitations().data ?? [];
 
   return (
     <PhonePage isScrollable={false}>
       <FlashList
         data={rows}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.tablet.id)}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
         // A tablet that moves to the top must come into view instead of extending the list upward.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -53,6 +56,10 @@ export function TabletListScreen(): ReactElement {
         ListHeaderComponent={
           <View className="gap-3.5 pb-3">
             <TabletListHeader />
+            <StaleDataNotice query={tabletsQuery} />
+            {invitations.map((invitation) => (
+              <ReceivedInvitationCard key={invitation.id} invitation={invitation} />
+            ))}
             {isSearchable && (
               <SearchField label="Search tablets" value={searchText} onChangeText={setSearchText} />
             )}
@@ -67,8 +74,8 @@ export function TabletListScreen(): ReactElement {
           typeof row === 'string' ? (
             <SectionLabel className="pb-2.5">{row}</SectionLabel>
           ) : (
-            <View className="pb-3.5 pr-1">
-              <TabletListCard entry={row} />
+            <View className="pb-3.5">
+              <TabletListCard tablet={row} />
             </View>
           )
         }

@@ -1,21 +1,34 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useAtomValue } from 'jotai';
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TabletRead } from '@/apis/generated';
 import { DetailPage } from '@/components/DetailPage';
+import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
+import { Skeleton } from '@/components/Skeleton';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useUpgradePrompt } from '@/components/UpgradePrompt';
+import { getPlanState } from '@/domain/tablets/plan';
 import { isCaregiver } from '@/domain/tablets/status';
 import { useTablet } from '@/hooks/tablets/useTablet';
+import { useTabletOverview } from '@/hooks/tablets/useTabletOverview';
+import { currentMinuteAtom } from '@/stores/clock';
 
+import { LeaveTabletButton } from '../../contacts/LeaveTabletButton';
+import { DeviceWarnings } from '../../settings/DeviceWarnings';
 import { FeatureTile } from './FeatureTile';
 import { TabletHeroCard } from './TabletHeroCard';
 import { CALLER_TILES, CAREGIVER_TILES } from './tileDefinitions';
+import { getTileDetails } from './tileDetails';
 
 function TileGrid({ tablet }: { tablet: TabletRead }): ReactElement {
   const navigation = useNavigation();
   const showUpgradePrompt = useUpgradePrompt(tablet.id);
+  const now = useAtomValue(currentMinuteAtom);
+  const details = getTileDetails(tablet, useTabletOverview(tablet.id).data, now);
   const tiles = isCaregiver(tablet) ? CAREGIVER_TILES : CALLER_TILES;
 
   return (
@@ -26,7 +39,7 @@ function TileGrid({ tablet }: { tablet: TabletRead }): ReactElement {
         return (
           <FeatureTile
             key={route}
-            detail={undefined}
+            detail={details[route]}
             isLocked={isLocked}
             onPress={() =>
               isLocked
@@ -41,15 +54,37 @@ function TileGrid({ tablet }: { tablet: TabletRead }): ReactElement {
   );
 }
 
+function PlusExpiryNotice({ tablet }: { tablet: TabletRead }): ReactNode {
+  const plan = getPlanState(tablet, useAtomValue(currentMinuteAtom));
+  if (plan.status !== 'expiring' || !isCaregiver(tablet)) return null;
+  const message = `Plus ends on ${plan.endDateText}. Renew it in Subscription to keep calls and check-ins.`;
+  return <Notice tone="unknown" icon={Crown} message={message} />;
+}
+
+function TabletHomeSkeleton(): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" className="flex-row flex-wrap gap-3">
+      <Skeleton className="h-44 w-full rounded-card" />
+      {CAREGIVER_TILES.slice(0, 6).map(({ route }) => (
+        <Skeleton key={route} className="h-24 grow basis-[45%] rounded-card" />
+      ))}
+    </View>
+  );
+}
+
 export function TabletHomeScreen({ route }: StaticScreenProps<{ tabletId: string }>): ReactElement {
   const tabletQuery = useTablet(route.params.tabletId);
   return (
     <DetailPage title={tabletQuery.data?.recipient_name ?? 'Tablet'}>
-      <QueryState query={tabletQuery}>
+      <QueryState query={tabletQuery} skeleton={<TabletHomeSkeleton />}>
         {(tablet) => (
           <>
+            <StaleDataNotice query={tabletQuery} />
             <TabletHeroCard tablet={tablet} />
+            <PlusExpiryNotice tablet={tablet} />
+            <DeviceWarnings tablet={tablet} />
             <TileGrid tablet={tablet} />
+            {!isCaregiver(tablet) && <LeaveTabletButton tablet={tablet} />}
           </>
         )}
       </QueryState>

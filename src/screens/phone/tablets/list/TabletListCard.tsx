@@ -4,23 +4,23 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { TabletListItemRead } from '@/apis/generated';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { PressableCard } from '@/components/Card';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { StatusPill } from '@/components/StatusPill';
-import type { TabletEntry } from '@/domain/tablets/attention';
+import { needsAttention } from '@/domain/tablets/attention';
 import { describePresence } from '@/domain/tablets/status';
 import { listStatusBadges } from '@/domain/tablets/statusBadges';
 import { currentMinuteAtom } from '@/stores/clock';
 
-export function TabletListCard({ entry }: { entry: TabletEntry }): ReactElement {
-  const { tablet, needsAttention } = entry;
+export function TabletListCard({ tablet }: { tablet: TabletListItemRead }): ReactElement {
   const navigation = useNavigation();
   const now = useAtomValue(currentMinuteAtom);
   const presence = describePresence(tablet, now);
-  const badges = listStatusBadges(entry, now);
+  const badges = listStatusBadges(tablet, now);
 
   return (
     <PressableCard
@@ -29,7 +29,7 @@ export function TabletListCard({ entry }: { entry: TabletEntry }): ReactElement 
         presence,
         ...badges.map(({ label }) => label),
       ].join(', ')}
-      isFeatured={needsAttention}
+      isFeatured={needsAttention(tablet)}
       onPress={() => navigation.navigate('TabletHome', { tabletId: tablet.id })}
       className="gap-3"
     >

@@ -7,15 +7,17 @@ import type { ReactElement } from 'react';
 import type { TabletRead } from '@/apis/generated';
 import { SettingsCard, SettingsRow } from '@/components/SettingsCard';
 import { useConfirmedAction } from '@/components/useConfirmedAction';
-import { pickTabletDetails } from '@/domain/tablets/schemas';
 import { formatTimezoneName } from '@/domain/tablets/timezones';
 import { useTabletActions } from '@/hooks/tablets/useTabletActions';
 import { useShowToast } from '@/stores/toasts';
+
+import { useOpenReplacement } from './useOpenReplacement';
 
 export function DeviceSettingsCard({ tablet }: { tablet: TabletRead }): ReactElement {
   const navigation = useNavigation();
   const { unlinkTablet } = useTabletActions();
   const showToast = useShowToast();
+  const openReplacement = useOpenReplacement(tablet);
   const isLinked = tablet.paired_at !== null;
   const unlink = useConfirmedAction(
     {
@@ -44,12 +46,7 @@ export function DeviceSettingsCard({ tablet }: { tablet: TabletRead }): ReactEle
         description="Moves everything to a new tablet"
         icon={QrCode}
         iconColor="green"
-        onPress={() =>
-          navigation.navigate('PairTablet', {
-            details: pickTabletDetails(tablet),
-            replacedTabletId: tablet.id,
-          })
-        }
+        onPress={openReplacement}
       />
       {isLinked && (
         <SettingsRow
