@@ -13,7 +13,7 @@ const URGENT_ALERT_KINDS: AlertKind[] = ['help', 'check_in_concern'];
 /** Returns the pills of a tablet's card in the list. A caller's card has none. */
 export function listStatusBadges(tablet: TabletListItemRead, now: number): StatusBadge[] {
   if (!tablet.summary) return [];
-  const { top_alert, last_check_in, reminders_resume_date } = tablet.summary;
+  const { top_alert, last_check_in, are_reminders_paused } = tablet.summary;
   const { open_alert_count = 0, done_count = 0, due_count = 0 } = tablet.summary;
   const badges: StatusBadge[] = [];
 
@@ -23,7 +23,7 @@ export function listStatusBadges(tablet: TabletListItemRead, now: number): Statu
   }
   if (open_alert_count > 1)
     badges.push({ label: `+${open_alert_count - 1} more`, tone: 'unknown' });
-  if (reminders_resume_date) badges.push({ label: 'Reminders paused', tone: 'neutral' });
+  if (are_reminders_paused) badges.push({ label: 'Reminders paused', tone: 'neutral' });
   if (due_count > 0) {
     const tone = done_count === due_count ? 'done' : 'neutral';
     badges.push({ label: `${done_count} of ${due_count} done`, tone });

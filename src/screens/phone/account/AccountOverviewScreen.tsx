@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -18,6 +19,7 @@ import { isCaregiver } from '@/domain/tablets/status';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useTabletList } from '@/hooks/tablets/useTabletList';
 
+import { HistoryExportSheet } from '../reminders/HistoryExportSheet';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { RenameSheet } from './RenameSheet';
 import { SessionsCard } from './SessionsCard';
@@ -41,6 +43,7 @@ function ProfileCard({ account }: { account: AccountRead }): ReactElement {
 
 export function AccountOverviewScreen(): ReactElement {
   const navigation = useNavigation();
+  const [isExporting, setIsExporting] = useState(false);
   const accountQuery = useAccount();
   const managedTabletCount = useTabletList().data?.filter(isCaregiver).length ?? 0;
 
@@ -57,6 +60,13 @@ export function AccountOverviewScreen(): ReactElement {
             iconColor="yellow"
             onPress={() => navigation.navigate('AlertPreferences')}
           />
+          <SettingsRow
+            label="Export history"
+            description="Reminders and check-ins, as a spreadsheet"
+            icon={FileSpreadsheet}
+            iconColor="green"
+            onPress={() => setIsExporting(true)}
+          />
           {managedTabletCount > 1 && (
             <SettingsRow
               label="People on many tablets"
@@ -72,6 +82,9 @@ export function AccountOverviewScreen(): ReactElement {
       <SettingsCard title="Your data">
         <DeleteAccountRow />
       </SettingsCard>
+      {isExporting && (
+        <HistoryExportSheet tabletId={undefined} onClose={() => setIsExporting(false)} />
+      )}
     </ListPage>
   );
 }

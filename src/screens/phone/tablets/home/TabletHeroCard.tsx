@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { TabActions, useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Video from 'lucide-react-native/icons/video';
@@ -81,7 +81,7 @@ export function TabletHeroCard({ tablet }: { tablet: TabletRead }): ReactElement
           label={`See ${formatCount(alertCount, 'alert')}`}
           variant="secondary"
           isCompact
-          onPress={() => navigation.navigate('AlertList')}
+          onPress={() => navigation.dispatch(TabActions.jumpTo('Alerts'))}
         />
       )}
       {tablet.paired_at === null && isCaregiver(tablet) ? (

@@ -42,7 +42,7 @@ export function getTileDetails(
   const nightStart = formatLocalTime(tablet.night_start).replace(':00', '').replace(' ', '\u00a0');
 
   return {
-    Reminders: summary.reminders_resume_date
+    Reminders: summary.are_reminders_paused
       ? 'Paused'
       : formatNextInstant(summary.next_reminder_at, zonedNow),
     CheckIns: describeCheckIn(summary.last_check_in, zonedNow),
