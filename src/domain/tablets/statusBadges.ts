@@ -14,7 +14,7 @@ const URGENT_ALERT_KINDS: AlertKind[] = ['help', 'check_in_concern'];
 export function listStatusBadges(tablet: TabletListItemRead, now: number): StatusBadge[] {
   if (!tablet.summary) return [];
   const { top_alert, last_check_in, are_reminders_paused } = tablet.summary;
-  const { open_alert_count = 0, done_count = 0, due_count = 0 } = tablet.summary;
+  const { open_alert_count, done_count, due_count } = tablet.summary;
   const badges: StatusBadge[] = [];
 
   if (top_alert) {
