@@ -1,5 +1,6 @@
 import type { MediaServices } from '@/services/media/types';
 
+import { exposeControls } from '../controls';
 import { BlobStore } from './media/blobStore';
 import { createBrowserFileCache } from './media/browserFileCache';
 import { browserMediaPicker } from './media/browserMediaPicker';
@@ -9,6 +10,7 @@ import { BrowserVideoPlayer, createBrowserTrackPlayer } from './media/browserPla
 export function createDevMediaServices({ deviceName }: { deviceName: string }): MediaServices {
   const stagingStore = new BlobStore(`${deviceName}:uploads`);
   const cacheStore = new BlobStore(`${deviceName}:photos`);
+  exposeControls('media', { countCachedPhotos: async () => (await cacheStore.listKeys()).length });
   return {
     mediaPicker: browserMediaPicker,
     mediaStaging: createBrowserMediaStaging(stagingStore),

@@ -1,17 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { deleteTrack, type TrackRead, updateTrack } from '@/apis/generated';
-import { getTabletOptions, listTracksOptions } from '@/apis/generated/@tanstack/react-query.gen';
+import { listTracksOptions } from '@/apis/generated/@tanstack/react-query.gen';
 
 import { useInvalidateResources } from '../useInvalidateResources';
 
 export function useTrackList(tabletId: string): UseQueryResult<TrackRead[], unknown> {
   return useQuery(listTracksOptions({ path: { tablet_id: tabletId } }));
-}
-
-export function useIsMusicLocked(tabletId: string): boolean {
-  const { data: tablet } = useQuery(getTabletOptions({ path: { tablet_id: tabletId } }));
-  return tablet !== undefined && !tablet.features.includes('music');
 }
 
 interface TrackActions {

@@ -10,7 +10,7 @@ import { type Slides, useSlides } from './useSlides';
 
 type Direction = 1 | -1;
 
-interface PhotoBrowser {
+export interface PhotoBrowser {
   photos: PhotoRead[];
   slides: Slides;
   stepPhoto(direction: Direction): void;

@@ -17,7 +17,8 @@ import { QueryState } from '@/components/QueryState';
 import { UpgradeCard } from '@/components/UpgradePrompt';
 import { useMediaPicker } from '@/hooks/media/useMediaPicker';
 import { useUploadQueue } from '@/hooks/media/useUploadQueue';
-import { useIsMusicLocked, useTrackList } from '@/hooks/music/useTracks';
+import { useTrackList } from '@/hooks/music/useTracks';
+import { useTablet } from '@/hooks/tablets/useTablet';
 
 import { TrackRow } from './TrackRow';
 import { TrackSheet } from './TrackSheet';
@@ -26,7 +27,7 @@ export function MusicLibraryScreen({
   route,
 }: StaticScreenProps<{ tabletId: string }>): ReactElement {
   const { tabletId } = route.params;
-  const isLocked = useIsMusicLocked(tabletId);
+  const isLocked = useTablet(tabletId).data?.features.includes('music') === false;
   const query = useTrackList(tabletId);
   const queue = useUploadQueue(tabletId, 'audio');
   const { pickAudio } = useMediaPicker();

@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import Music from 'lucide-react-native/icons/music';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import type { TrackRead } from '@/apis/generated';
-import { getErrorMessage } from '@/common/errors';
 import { ActionButton } from '@/components/ActionButton';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
@@ -14,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { useConfirmation } from '@/components/useConfirmation';
 import { MAX_TRACK_TITLE_LENGTH } from '@/domain/music/tracks';
 import { useTrackActions } from '@/hooks/music/useTracks';
-import { useShowToast } from '@/stores/toasts';
+import { useAction } from '@/hooks/useAction';
 
 const titleFormSchema = z.object({ title: z.string().trim().min(1, 'Enter a title.') });
 
@@ -27,18 +25,13 @@ interface TrackSheetProps {
 export function TrackSheet({ tabletId, track, onClose }: TrackSheetProps): ReactElement {
   const { renameTrack, removeTrack } = useTrackActions(tabletId, track.id);
   const requestConfirmation = useConfirmation();
-  const showToast = useShowToast();
   const form = useAppForm({
     schema: titleFormSchema,
     defaultValues: { title: track.title },
     onSubmit: ({ title }) => renameTrack(title).then(onClose),
   });
   const confirmDiscard = useConfirmDiscard(form);
-  const deletion = useMutation({
-    mutationFn: removeTrack,
-    onSuccess: onClose,
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
-  });
+  const deletion = useAction(() => removeTrack().then(onClose));
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -47,7 +40,7 @@ export function TrackSheet({ tabletId, track, onClose }: TrackSheetProps): React
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deletion.run();
   }
 
   return (

@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { PhotoRead } from '@/apis/generated';
-import { getErrorMessage } from '@/common/errors';
 import { formatCount } from '@/common/formatCount';
 import { useConfirmation } from '@/components/useConfirmation';
 import { usePhotoActions } from '@/hooks/photos/usePhotos';
-import { useShowToast } from '@/stores/toasts';
+import { useAction } from '@/hooks/useAction';
 
 /** Decides what a tap on a photo does. */
 export type GridMode =
@@ -28,18 +26,13 @@ export function useGridMode(tabletId: string): GridController {
   const [mode, setMode] = useState<GridMode>({ name: 'browse' });
   const { savePhoto, removePhotos } = usePhotoActions(tabletId);
   const requestConfirmation = useConfirmation();
-  const showToast = useShowToast();
   const resetMode = (): void => setMode({ name: 'browse' });
-  const change = useMutation({
-    mutationFn: (applyChange: () => Promise<void>) => applyChange(),
-    onSuccess: resetMode,
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
-  });
+  const change = useAction((applyChange: () => Promise<void>) => applyChange().then(resetMode));
 
   function handlePhotoPress(photo: PhotoRead): void {
     if (change.isPending) return;
     if (mode.name === 'move') {
-      change.mutate(() => savePhoto(mode.photo.id, { position: photo.position }));
+      change.run(() => savePhoto(mode.photo.id, { position: photo.position }));
     } else if (mode.name === 'select') {
       const otherIds = mode.photoIds.filter((id) => id !== photo.id);
       const wasSelected = otherIds.length < mode.photoIds.length;
@@ -56,7 +49,7 @@ export function useGridMode(tabletId: string): GridController {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) change.mutate(() => removePhotos(photoIds));
+    if (isConfirmed) change.run(() => removePhotos(photoIds));
   }
 
   return {

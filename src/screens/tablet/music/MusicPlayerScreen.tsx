@@ -55,12 +55,7 @@ function PlaybackButtons(): ReactElement {
 export function MusicPlayerScreen(): ReactElement {
   const track = useAtomValue(currentTrackAtom);
   return (
-    <TabletPage
-      testID="tablet-music"
-      color="yellowTint"
-      header={<HomeButton />}
-      headerEnd={<HelpButton />}
-    >
+    <TabletPage color="yellowTint" header={<HomeButton />} headerEnd={<HelpButton />}>
       {track ? (
         <>
           <NowPlayingCard track={track} />

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 
 import { EmptyMediaCard } from '@/components/media/EmptyMediaCard';
 import { FittedText } from '@/components/tablet/FittedText';
-import { TabletButton } from '@/components/tablet/TabletButton';
+import { TabletButton, type TabletButtonProps } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { usePhotoBrowser } from '@/hooks/photos/usePhotoBrowser';
+import { type PhotoBrowser, usePhotoBrowser } from '@/hooks/photos/usePhotoBrowser';
 
 import { HelpButton } from '../help/HelpButton';
 import { HomeButton } from '../HomeButton';
@@ -18,77 +18,89 @@ import { PhotoCrossfade } from './PhotoCrossfade';
 
 const FADE_DURATION_MS = 300;
 
-export function PhotoViewerScreen(): ReactElement {
+function StepButton(props: TabletButtonProps): ReactElement {
   const { scale, isPortrait } = useTabletScale();
-  const { photos, slides, stepPhoto } = usePhotoBrowser();
-  const gap = scale(24);
-  const hasPhotos = photos.length > 0 && !slides.hasFailed;
+  return (
+    <TabletButton
+      size="huge"
+      fontSize={isPortrait ? 52 : 40}
+      isStacked={!isPortrait}
+      style={isPortrait ? { flex: 1 } : { width: scale(160) }}
+      {...props}
+    />
+  );
+}
 
-  const caption = (
-    <FittedText variant="tile" isCentered maxHeight={scale(isPortrait ? 160 : 100)}>
-      {slides.current?.caption ?? ''}
+function PhotoCaption({ caption = '' }: { caption?: string }): ReactElement {
+  return (
+    <FittedText variant="tile" isCentered isFilling>
+      {caption}
     </FittedText>
   );
-  const frame = (
-    <TabletCard className="flex-1 overflow-hidden">
-      <PhotoCrossfade slides={slides} fadeDurationMs={FADE_DURATION_MS} />
-    </TabletCard>
-  );
-  const buttonProps = {
-    isStacked: !isPortrait,
-    size: 'huge',
-    fontSize: isPortrait ? 46 : 38,
-    style: isPortrait ? { flex: 1 } : { width: scale(150), alignSelf: 'center', height: '55%' },
-  } as const;
+}
+
+/** The buttons are beside the photo in landscape, and below it in portrait. */
+function PhotoFrame({ photos, slides, stepPhoto }: PhotoBrowser): ReactElement {
+  const { scale, isPortrait } = useTabletScale();
+  const gap = scale(24);
   const canStep = photos.length > 1;
-  const previousButton = canStep && (
-    <TabletButton label="Back" icon={ChevronLeft} onPress={() => stepPhoto(-1)} {...buttonProps} />
+  const backButton = canStep && (
+    <StepButton label="Back" icon={ChevronLeft} onPress={() => stepPhoto(-1)} />
   );
   const nextButton = canStep && (
-    <TabletButton
-      label="Next"
-      icon={ChevronRight}
-      color="green"
-      onPress={() => stepPhoto(1)}
-      {...buttonProps}
-    />
+    <StepButton label="Next" icon={ChevronRight} color="green" onPress={() => stepPhoto(1)} />
   );
 
   return (
+    <>
+      <View className="flex-1 flex-row" style={{ gap }}>
+        {!isPortrait && backButton}
+        <TabletCard color="ink" className="flex-1 overflow-hidden">
+          <PhotoCrossfade slides={slides} fadeDurationMs={FADE_DURATION_MS} />
+        </TabletCard>
+        {!isPortrait && nextButton}
+      </View>
+      {isPortrait && (
+        <>
+          <View style={{ height: scale(120) }}>
+            <PhotoCaption caption={slides.current?.caption} />
+          </View>
+          <View className="flex-row" style={{ gap }}>
+            {backButton}
+            {nextButton}
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+export function PhotoViewerScreen(): ReactElement {
+  const { isPortrait } = useTabletScale();
+  const browser = usePhotoBrowser();
+  const { photos, slides } = browser;
+
+  return (
     <TabletPage
-      testID="tablet-photos"
       color="blueTint"
       header={
         <>
           <HomeButton />
-          <View className="flex-1">{!isPortrait && hasPhotos && caption}</View>
+          <View className="flex-1 self-stretch">
+            {!isPortrait && <PhotoCaption caption={slides.current?.caption} />}
+          </View>
         </>
       }
       headerEnd={<HelpButton />}
     >
-      {!hasPhotos && (
+      {photos.length > 0 && !slides.hasFailed ? (
+        <PhotoFrame {...browser} />
+      ) : (
         <EmptyMediaCard
           icon={ImageIcon}
           color="blue"
           message="Photos from your family will show here."
         />
-      )}
-      {hasPhotos && isPortrait && (
-        <>
-          {frame}
-          {caption}
-          <View className="flex-row" style={{ gap }}>
-            {previousButton}
-            {nextButton}
-          </View>
-        </>
-      )}
-      {hasPhotos && !isPortrait && (
-        <View className="flex-1 flex-row" style={{ gap }}>
-          {previousButton}
-          {frame}
-          {nextButton}
-        </View>
       )}
     </TabletPage>
   );

@@ -52,7 +52,6 @@ export function SlideshowScreen(): ReactElement {
 
   return (
     <Pressable
-      testID="slideshow"
       role="button"
       accessibilityLabel="Slideshow. Tap to go home."
       className="flex-1"
@@ -68,7 +67,7 @@ export function SlideshowScreen(): ReactElement {
         style={{ padding: margin, gap: scale(16) }}
       >
         <View className="max-w-full">
-          <OfflineBanner />
+          <OfflineBanner isBrief />
         </View>
         {hasClock && <SlideshowClock />}
       </View>
