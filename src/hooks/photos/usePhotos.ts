@@ -32,7 +32,7 @@ export function usePhotoList(
 ): UseInfiniteQueryResult<PhotoList, unknown> {
   return useInfiniteQuery({
     ...listPhotosInfiniteOptions({ path: { tablet_id: tabletId }, query: { limit: PAGE_SIZE } }),
-    initialPageParam: null,
+    initialPageParam: {},
     getNextPageParam: (page) => page.next_cursor,
     select: flattenPages,
     enabled: isEnabled,

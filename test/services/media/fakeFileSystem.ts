@@ -1,0 +1,59 @@
+/** The documented behavior of expo-file-system, over a map of file sizes by URI. */
+
+export const fileSizes = new Map<string, number>();
+
+export const Paths = {
+  document: 'file:///document',
+  cache: 'file:///cache',
+  availableDiskSpace: 0,
+};
+export const UploadType = { MULTIPART: 1 };
+
+class Entry {
+  uri: string;
+
+  constructor(...parts: (string | Entry)[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+
+  get name() {
+    return this.uri.slice(this.uri.lastIndexOf('/') + 1);
+  }
+}
+
+export class File extends Entry {
+  static downloadFileAsync = jest.fn();
+
+  get exists() {
+    return fileSizes.has(this.uri);
+  }
+
+  get size() {
+    return fileSizes.get(this.uri) ?? 0;
+  }
+
+  get extension() {
+    return this.name.slice(this.name.lastIndexOf('.'));
+  }
+
+  delete() {
+    if (!fileSizes.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
+  }
+
+  async move(destination: File) {
+    const { size } = this;
+    this.delete();
+    this.uri = destination.uri;
+    fileSizes.set(this.uri, size);
+  }
+}
+
+export class Directory extends Entry {
+  create() {}
+
+  list() {
+    return [...fileSizes.keys()]
+      .filter((uri) => uri.startsWith(this.uri))
+      .map((uri) => new File(uri));
+  }
+}
