@@ -115,7 +115,7 @@ def build_unused_conditions() -> list[ColumnElement[bool]]:
         ~exists().where(foreign_key.parent == Media.key)
         for table in Base.metadata.tables.values()
         for foreign_key in table.foreign_keys
-        if foreign_key.references(Media.__table__)
+        if foreign_key.column.table is Media.__table__
     ]
 
 

@@ -1,6 +1,6 @@
 """A file is visible to its uploader, and to whoever may see a row that uses it."""
 
-from sqlalchemy import exists, false, or_, select
+from sqlalchemy import exists, or_, select
 
 from kinlight.access.credentials import Credential
 from kinlight.access.rules import Action
@@ -8,6 +8,8 @@ from kinlight.access.service import TabletAccess, authenticate, authorize
 from kinlight.errors import NotFoundError
 from kinlight.media.models import Media
 from kinlight.media.service import get_uploader_id
+from kinlight.messages.models import Message
+from kinlight.messages.visibility import build_message_filter
 from kinlight.music.models import Track
 from kinlight.photos.models import Photo
 from kinlight.transaction import Transaction
@@ -30,9 +32,9 @@ async def get_visible_media(transaction: Transaction, credential: Credential, ke
 
 
 async def has_visible_reference(transaction: Transaction, access: TabletAccess, key: str) -> bool:
-    references = []
+    references = [exists().where(Message.media_key == key, build_message_filter(access))]
     if access.is_allowed(Action.VIEW_PHOTOS):
         references.append(exists().where(Photo.media_key == key))
     if access.is_allowed(Action.VIEW_MUSIC):
         references.append(exists().where(Track.media_key == key))
-    return bool(await transaction.session.scalar(select(or_(false(), *references))))
+    return bool(await transaction.session.scalar(select(or_(*references))))

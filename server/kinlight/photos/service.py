@@ -102,7 +102,7 @@ async def move_photo(transaction: Transaction, photo: Photo, requested_position:
         .where(
             Photo.tablet_id == photo.tablet_id,
             Photo.id != photo.id,
-            Photo.position.between(*sorted((photo.position, position))),
+            Photo.position.between(photo.position, position, symmetric=True),
         )
         .values(position=Photo.position + (1 if position < photo.position else -1))
     )

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.media.files import add_photo, create_image, create_video, post_file, upload_file
@@ -70,3 +72,16 @@ async def test_another_family_cannot_upload_to_the_tablet(client, family, builde
     outsider = await builder.create_account()
 
     assert (await post_file(client, family, create_image(), outsider)).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_status"), [("caregiver", 200), ("tablet", 200), ("caller", 404)]
+)
+async def test_message_file_is_visible_to_those_who_see_the_message(
+    client, family, role, expected_status
+):
+    key = await upload_file(client, family)
+    body = {"id": str(uuid4()), "kind": "photo", "media_key": key}
+    await client.post(f"{family.url}/messages", json=body, headers=family.owner.headers)
+
+    assert await fetch_status(client, key, getattr(family, role)) == expected_status

@@ -81,6 +81,5 @@ test.each(['timerCount', 'listenerCount', 'cachedFileCount', 'storedItemCount'] 
 
     // A day's minimum leaves out requests and fades in progress, but not anything leaked.
     expect(Math.min(...values.slice(-24))).toBeLessThanOrEqual(Math.min(...values.slice(0, 24)));
-    if (process.env.SHOW) process.stderr.write(`${measure} ${values.join(' ')}\n`);
   },
 );

@@ -106,10 +106,10 @@ def copy_streams(
                 # Apple's players refuse FFmpeg's default tag, hev1.
                 output_stream.codec_context.codec_tag = "hvc1"
             output_streams[stream.index] = output_stream
-        for packet in source.demux(streams):
+        for packet in source.demux(tuple(streams)):
             if packet.is_corrupt and file_format is FileFormat.MP4:
                 raise CorruptMediaError
-            if packet.size > 0:
+            if packet.size > 0 and packet.stream is not None:
                 packet.stream = output_streams[packet.stream.index]
                 output.mux(packet)
 
