@@ -40,7 +40,7 @@ const TENS_PATTERN = new RegExp(
 );
 const SMALL_NUMBER_PATTERN = new RegExp(`\\b(${SMALL_NUMBERS.join('|')})\\b`, 'g');
 
-function convertNumberWords(text: string): string {
+export function convertNumberWords(text: string): string {
   return text
     .replace(TENS_PATTERN, (_match, tens: string, ones: string = 'zero') =>
       String((TENS.indexOf(tens) + 2) * 10 + SMALL_NUMBERS.indexOf(ones)),

@@ -93,7 +93,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
         '(?:coughing|throwing|vomiting)(?: up)? blood',
         '(?:going to|about to|might) (?:faint|pass out|collapse)',
         'i (?:am|feel|am feeling)(?: very| so| really)* (?:dizzy|faint)',
-        'in (?:a lot of|so much|terrible|severe|awful|bad) pain',
+        'in (?:so much|terrible|severe|awful) pain',
       ),
     ],
   },

@@ -1,0 +1,46 @@
+import { containsPhrase, formatSpokenList } from './phrases';
+import type { Contact, DialogContext, Reply } from './types';
+
+const MAX_SUGGESTION_COUNT = 3;
+
+/** Reduces a name to its sound, since a recognizer may write "Dayna" for Dana or "Sara" for Sarah. */
+function toPhoneticKey(name: string): string {
+  return name
+    .toLowerCase()
+    .replace(/['’]s\b|[^\p{L}]/gu, '')
+    .replace(/ph/g, 'f')
+    .replace(/ch?(?=[aoulr]|$)|ck/g, 'k')
+    .replace(/(?<=[aeiou])(h$|y(?=[^aeiou]))|(?<=o)h(?=n)/g, '')
+    .replace(/(ie|ey|ee|y)$/, 'i')
+    .replace(/(.)\1/g, '$1');
+}
+
+function findContacts(utterance: string, contacts: Contact[]): Contact[] {
+  const exactMatches = contacts.filter(({ display_name }) => containsPhrase(utterance, display_name));
+  if (exactMatches.length > 0) return exactMatches;
+  const spokenKeys = utterance.split(/\s+/).map(toPhoneticKey).filter(Boolean);
+  return contacts.filter(({ display_name }) =>
+    display_name.split(/\s+/).some((name) => spokenKeys.includes(toPhoneticKey(name))),
+  );
+}
+
+/** Returns null unless `utterance` names exactly one contact: a guess would ring the wrong person. */
+export function replyToContactName(utterance: string, context: DialogContext): Reply | null {
+  const [contact, ...otherContacts] = findContacts(utterance, context.contacts);
+  return contact && otherContacts.length === 0 ? { effect: { type: 'start_call', contact } } : null;
+}
+
+export function replyToStartCall(utterance: string, context: DialogContext): Reply {
+  if (context.contacts.length === 0) return { text: "I can't make calls from this tablet yet." };
+  const matches = findContacts(utterance, context.contacts);
+  const names = (matches.length > 0 ? matches : context.contacts)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ display_name }) => display_name);
+  return (
+    replyToContactName(utterance, context) ?? {
+      text: `I can call ${formatSpokenList(names, 'or')}. Who would you like to call?`,
+      question: { kind: 'contact_name' },
+      suggestions: names,
+    }
+  );
+}

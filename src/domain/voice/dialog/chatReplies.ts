@@ -1,0 +1,83 @@
+import { normalizeUtterance } from '../normalizeUtterance';
+import { matchAny, matchRequest, matchWhole } from '../patterns';
+import type { DialogContext, Reply } from './types';
+
+const FAMILY_SUGGESTIONS = ['Call my family', 'I need help'];
+const MODEL_REPLY_SUGGESTIONS = ['Tell me more', 'New topic'];
+const CHOICE_ACKNOWLEDGMENTS = ['Good choice.', 'I can see why.', "That's a fine answer.", 'Lovely.'];
+
+const NEW_TOPIC = matchWhole('(?:a )?new topic|change the subject|(?:have a )?(?:chat|talk)(?: to me| with me)?');
+const QUESTION = matchRequest('what|when|where|who|why|how|which|is|are|was|do|does|did|tell me (?!more)');
+const REQUEST = matchAny(
+  '^(?:please|can you|could you|will you|would you)',
+  matchRequest('turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add').source,
+);
+
+/** Replies that must not depend on a model: who Sunny is, and a person who is unwell or unhappy. */
+const FIXED_REPLIES: readonly (readonly [RegExp, (context: DialogContext) => Reply])[] = [
+  [
+    matchAny(
+      '(?:are you|you are) (?:an? |really |my )*(?:real|person|human|alive|robot|bot|computer|machine|ai|nurse|doctor|daughter|son)',
+      '(?:who|what) are you$|your name|who is (?:this|speaking|talking)|who am i (?:talking|speaking)',
+    ),
+    () => ({ text: "I'm Sunny, a computer helper in your tablet. I'm not a person, but I'm glad to chat." }),
+  ],
+  [
+    matchAny(
+      'i (?:am|feel|am feeling)(?: so| very| really| a bit| a little)* (?:sad|lonely|scared|afraid|frightened|worried|confused|lost|sick|ill|unwell|depressed|awful|terrible)',
+      'not (?:feel|feeling) (?:so |very |too )?(?:well|good|right)',
+      'in (?:a lot of |some )?pain|hurts|i have a (?:headache|fever)',
+    ),
+    ({ recipientName }) => ({
+      text: `I'm sorry to hear that, ${recipientName}. Would you like to call your family, or ask for help?`,
+      suggestions: FAMILY_SUGGESTIONS,
+    }),
+  ],
+  [
+    matchAny('what (?:else )?can (?:you do|i (?:say|ask))', 'how can you help'),
+    () => ({
+      text: "I can set timers and reminders, tell you the day's plans and the weather, call your family, and play music.",
+      suggestions: ['Set a reminder', "What's the weather?", 'Did I take my pills?'],
+    }),
+  ],
+  [matchWhole('thanks?(?: you)?(?: very much| so much| a lot)?'), () => ({ text: "You're welcome." })],
+  [
+    matchWhole('(?:good ?)?bye(?: bye)?|good night|see you(?: later)?'),
+    ({ recipientName }) => ({ text: `Goodbye for now, ${recipientName}.` }),
+  ],
+];
+
+export function findFixedReply(utterance: string, context: DialogContext): Reply | null {
+  const text = normalizeUtterance(utterance);
+  return FIXED_REPLIES.find(([pattern]) => pattern.test(text))?.[1](context) ?? null;
+}
+
+export function replyToChat(utterance: string): Reply {
+  return NEW_TOPIC.test(normalizeUtterance(utterance))
+    ? { effect: { type: 'present_item', setName: 'chat' } }
+    : { effect: { type: 'chat', utterance } };
+}
+
+export function buildModelReply(text: string): Reply {
+  return { text, question: { kind: 'chat', replies: [] }, suggestions: MODEL_REPLY_SUGGESTIONS };
+}
+
+/** Carries on without a model. It never pretends to have understood a question or a request. */
+export function buildBundledReply(utterance: string, isSuggestedReply: boolean): Reply {
+  const text = normalizeUtterance(utterance);
+  const continueWith = (introduction: string): Reply => ({
+    effect: { type: 'present_item', setName: 'chat', introduction },
+  });
+  if (isSuggestedReply) {
+    return continueWith(String(CHOICE_ACKNOWLEDGMENTS[text.length % CHOICE_ACKNOWLEDGMENTS.length]));
+  }
+  if (/\bhow (are you|is it going|have you been)\b/.test(text)) {
+    return continueWith("I'm doing well, thank you.");
+  }
+  if (/^(hello|hi|hey|good (morning|afternoon|evening))( sunny| there)?$/.test(text)) {
+    return continueWith("Hello! It's good to hear from you.");
+  }
+  if (REQUEST.test(text)) return { text: "I can't do that.", suggestions: ['What can you do?'] };
+  if (QUESTION.test(text)) return continueWith("I can't answer that one, but I have one for you.");
+  return continueWith('Thank you for telling me.');
+}
