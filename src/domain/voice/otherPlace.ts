@@ -1,7 +1,7 @@
 import { normalizeUtterance } from './normalizeUtterance';
 import { DAY_REFERENCE, matchAny } from './patterns';
 
-const NOT_A_PLACE = `(?:${DAY_REFERENCE}|the (?:forecast|moment|clock|rest|next|world is)|here|town|store|my|our|this|me|us|now|later|an?|\\d+\\w*|rain|snow|present|next|noon|night|fahrenheit|celsius|degrees|outside|going|walking)\\b`;
+const NOT_A_PLACE = `(?:${DAY_REFERENCE}|the (?:forecast|moment|clock|rest|next|weather|time|temperature)|here|town|store|my|our|this|me|us|now|later|an?|\\d+\\w*|rain|snow|present|next|noon|night|fahrenheit|celsius|degrees|outside|going|walking)\\b`;
 const NOT_A_NAME =
   '(?:the|today|tonight|tomorrow|current|local|exact|present|my|our|this|that|your|outside|\\w+day)\\b';
 

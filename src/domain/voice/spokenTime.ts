@@ -22,7 +22,20 @@ const DAY_OF_MONTH = new RegExp(
   `(?<!${MONTH} )\\b(?:on )?the (\\d\\d?)(?:st|nd|rd|th)\\b(?! (?:of )?${MONTH}| (?:floor|time))`,
   'i',
 );
-const PERIOD_OF_DAYS = matchAny('week|weeks|weekend|month|months|year|\\d+ days|last night');
+const DEFINITE_COMPONENTS = ['day', 'weekday', 'hour'] as const;
+/** chrono reads "the day" as "in one day", and a duration as the time at which it ends. */
+const NOT_A_POINT_IN_TIME = /^(right )?now$|^for |^the (day|week|month|year)$|\b(sec|min|hour)/i;
+const PART_OF_DAY = /\b(?:in the|this|at) (?:morning|afternoon|evening|night)\b|\btonight\b/gi;
+const PERIOD_OF_DAYS = matchAny(
+  '(?:this|next|last|the|my) (?:\\w+ )?(?:weeks?|weekend|months?|year)',
+  '\\d+ day|(?:few|couple of|next \\d+) days',
+);
+const UNRESOLVED_DAY = matchAny(
+  '\\d+(?:st|nd|rd|th|/\\d+)|\\d+ (?:days|weeks|months|years)',
+  `(?:in|for) ${MONTH}`,
+  'christmas|easter|thanksgiving|halloween|hanukkah|passover|new years?|birthday|anniversary|holidays?',
+  '(?:valentine|mother|father|memorial|labor|veteran|patrick|president|independence)s? day',
+);
 const EVENING_OR_AFTERNOON = /\b(afternoon|evening|tonight|night)\b/i;
 
 /** Rewrites the spoken forms that chrono does not read. */
@@ -74,7 +87,8 @@ export function parseSpokenTime(utterance: string, { now, timezone }: Moment): S
   const textWithoutDay = text.replace(DAY_OF_MONTH, '');
   const results = chrono
     .parse(textWithoutDay, reference, { forwardDate: !/\b(last|ago|yesterday|did|was)\b/i.test(text) })
-    .filter((result) => !/^(right )?now$|^for |\b(sec|min|hour)/i.test(result.text));
+    .filter(({ start }) => DEFINITE_COMPONENTS.some((component) => start.isCertain(component)))
+    .filter((result) => !NOT_A_POINT_IN_TIME.test(result.text));
   const day = results.find(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
   const clockTime = results.find(({ start }) => start.isCertain('hour'));
   const date =
@@ -88,7 +102,7 @@ export function parseSpokenTime(utterance: string, { now, timezone }: Moment): S
     remainder: results.reduce(
       (remainder, result) => remainder.replace(result.text, '\0'),
       textWithoutDay,
-    ).replace(/(?:\b(?:on|at|for|by|in the|this|around)\s+)*\0/gi, ''),
+    ).replace(/(?:\b(?:on|at|for|by|in the|this|around)\s+)*\0/gi, '').replace(PART_OF_DAY, ''),
   };
 }
 
@@ -100,12 +114,12 @@ export function findNextInstant(dates: string[], times: string[], moment: Moment
 
 /** Returns the one day that a question is about (today by default), or null for a longer period. */
 export function resolveAskedDate(utterance: string, moment: Moment): string | null {
-  const text = normalizeUtterance(utterance).replace(/\b(of|and) (the )?(week|month|year)\b/g, '');
+  const text = normalizeUtterance(utterance).replace(/\b(of|and|date) (the )?(week|month|year)\b/g, '');
   const today = getLocalDate(moment.now, moment.timezone);
   if (/\blast night\b/.test(text)) return addDays(today, -1);
-  if (/\b(this|next|last|the|my) (week|weekend|month|year)\b|\b\d+ day\b/.test(text)) return null;
+  if (PERIOD_OF_DAYS.test(text)) return null;
   const { date } = parseSpokenTime(utterance, moment);
-  return date ?? (PERIOD_OF_DAYS.test(text) || /\d(st|nd|rd|th|\/)/.test(text) ? null : today);
+  return date ?? (UNRESOLVED_DAY.test(text) ? null : today);
 }
 
 /** Returns "today", "tomorrow", "yesterday" or "on Friday, March 5". */

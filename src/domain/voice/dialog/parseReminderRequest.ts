@@ -10,7 +10,7 @@ const MAX_TITLE_LENGTH = 80;
 
 const RELATIVE_TIME =
   /\b(?:in|after) (?:about )?(?:(?:[\d.]+|an?|half|quarter|couple|of|and)[ -]+)+(?:hours?|minutes?|mins?)(?: and (?:a half|\d+ minutes?))?|\b(?:\d+|an?) (?:hours?|minutes?) from now/i;
-const DAILY_REPEAT = /\b(?:daily|(?:every|each) ?(?:day|(?=morning|afternoon|evening|night)))/i;
+const DAILY_REPEAT = /\b(?:daily|(?:every|each) ?(?:day|(morning|afternoon|evening|night)))\b/i;
 const WEEKLY_REPEAT = new RegExp(
   `\\b(?:(?:every|each) ${WEEKDAY}|(?:on )?\\w+days(?<=${WEEKDAY}))(?:(?:,|,? and|) ${WEEKDAY})*|\\b(?:every weekday|on weekdays)`,
   'i',
@@ -19,7 +19,7 @@ const OTHER_REPEAT = /\b(?:every(?!one|thing|body)|each|weekly|monthly|hourly|tw
 const TITLE_START =
   /^.*?\b(?:remind(?:er|ers|ed)?|forget(?:ting)?|remember|notif(?:y|ied|ication)|alert(?:ed)?|note|tell|prompt|nudge)\b/i;
 const TITLE_FILLER =
-  /^(?:[\s,:.]|(?:me|myself|us|to|that|about|of|for|later|please|again|set|remind|alert|so i don'?t forget|when it'?s time|i (?:need|have) to)\b)+/i;
+  /^(?:[\s,:.]|(?:me|myself|us|to|that|about|of|for|later|please|again|set(?= to| for)|remind|alert|so i don'?t forget|when it'?s time|i (?:need|have) to)\b)+/i;
 const CALENDAR_ENTRY = /\b(?:add|put) (.+?) (?:to|on|in) my (?:calendar|schedule|(?:list of )?reminders?)/i;
 const VAGUE_TITLE = /^(?:(?:do|get) )?(?:something|this|that|it|that thing)?(?: done| later| in a ?while)?$/i;
 const SECOND_PERSON: Record<string, string> = { my: 'your', me: 'you', myself: 'yourself' };
@@ -63,7 +63,7 @@ export function parseReminderRequest(utterance: string, moment: Moment): Reminde
   const weekdays = parseWeekdays(text);
   const delayS = parseDuration(RELATIVE_TIME.exec(text)?.[0] ?? '');
   const { date, times, remainder } = parseSpokenTime(
-    text.replace(RELATIVE_TIME, '').replace(DAILY_REPEAT, '').replace(WEEKLY_REPEAT, ''),
+    text.replace(RELATIVE_TIME, '').replace(DAILY_REPEAT, (_match, partOfDay) => (partOfDay ? `in the ${partOfDay}` : '')).replace(WEEKLY_REPEAT, ''),
     moment,
   );
   const dates =

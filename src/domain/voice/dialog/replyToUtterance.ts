@@ -129,7 +129,11 @@ function replyToAnswer(utterance: string, question: Question, isCommand: boolean
 /** Decides what Sunny says and does. `question` is the one that Sunny asked last, if any. */
 export function replyToUtterance(utterance: string, question: Question | undefined, context: DialogContext): Reply {
   const intent = classifyUtterance(utterance);
-  if (intent === 'request_help') return INTENT_HANDLERS[intent](utterance, context);
+  // A reminder's title may mention medication, and is read back before it is saved.
+  const isDosingQuestion = intent === 'ask_dosing_advice' && question?.kind !== 'reminder_title';
+  if (intent === 'request_help' || isDosingQuestion) {
+    return INTENT_HANDLERS[intent](utterance, context);
+  }
   if (GO_HOME.test(normalizeUtterance(utterance))) return { effect: { type: 'go_home' } };
   if (isDismissal(utterance)) return { text: 'Okay.' };
 

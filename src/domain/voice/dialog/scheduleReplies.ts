@@ -16,7 +16,7 @@ interface ScheduleItem {
 
 export function askForDay(intent: 'get_schedule' | 'get_weather'): Reply {
   return {
-    text: 'I can tell you one day at a time. Which day?',
+    text: 'I need one day of the week, or a date. Which day do you mean?',
     question: { kind: 'day', intent },
     suggestions: ['Today', 'Tomorrow'],
   };
