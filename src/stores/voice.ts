@@ -84,6 +84,7 @@ export const setCommandWindowOpenAtom = atom(null, (get, set, isOpen: boolean) =
 /** Music is the only sound that may play over an open microphone, so that it can be stopped. */
 export const shouldOpenMicrophoneAtom = atom((get) => {
   const audioOwner = get(audioOwnerAtom);
-  const isAudioAvailable = (audioOwner === null || audioOwner === 'music') && !get(isCallActiveAtom);
+  const isAudioAvailable =
+    (audioOwner === null || audioOwner === 'music') && !get(isCallActiveAtom);
   return isAudioAvailable && (get(isHandsFreeAtom) || get(isCommandWindowOpenAtom));
 });

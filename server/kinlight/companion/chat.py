@@ -1,12 +1,12 @@
 from datetime import timedelta
 
+from kinlight.accounts.models import Account
 from kinlight.companion.chat_model import request_completion
 from kinlight.companion.reply_filter import MAX_WORD_COUNT, filter_reply
 from kinlight.companion.schemas import ChatTurn
-from kinlight.companion.service import get_caregiver_name
 from kinlight.errors import ForbiddenError
 from kinlight.rate_limits.service import RateLimit, enforce_rate_limit
-from kinlight.settings.models import TabletSettings
+from kinlight.settings.service import get_settings
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
 
@@ -26,12 +26,13 @@ never state or promise any of those."""
 async def create_chat_reply(
     transaction: Transaction, tablet: Tablet, turns: list[ChatTurn]
 ) -> str | None:
-    settings = await transaction.session.get_one(TabletSettings, tablet.id)
+    settings = await get_settings(transaction, tablet.id)
     if not settings.companion_enabled:
         raise ForbiddenError("companion_enabled is false for this tablet")
     if transaction.config.chat_model_url is None:
         return None
-    caregiver_name = await get_caregiver_name(transaction, tablet)
+    owner = await transaction.session.get_one(Account, tablet.owner_id)
+    caregiver_name = owner.display_name or "your caregiver"
     # This commits, so no database connection is held while the model runs.
     await enforce_rate_limit(transaction, CHAT_RATE_LIMIT, tablet.id)
     completion = await request_completion(transaction.runtime, SYSTEM_PROMPT, turns)

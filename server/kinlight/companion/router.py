@@ -10,7 +10,6 @@ from kinlight.companion import chat, service
 from kinlight.companion.schemas import (
     ChatReplyCreate,
     ChatReplyRead,
-    FamilyAnswerListRead,
     FamilyAnswerRead,
     FamilyAnswerUpdate,
 )
@@ -23,12 +22,9 @@ router = APIRouter(tags=[service.RESOURCE])
 async def list_family_answers(
     transaction: RequestTransaction,
     access: Annotated[TabletAccess, require_access(Action.VIEW_FAMILY_ANSWERS)],
-) -> FamilyAnswerListRead:
+) -> list[FamilyAnswerRead]:
     answers = await service.list_family_answers(transaction, access.tablet)
-    return FamilyAnswerListRead(
-        items=[FamilyAnswerRead.model_validate(answer) for answer in answers],
-        caregiver_name=await service.get_caregiver_name(transaction, access.tablet),
-    )
+    return [FamilyAnswerRead.model_validate(answer) for answer in answers]
 
 
 @router.put("/tablets/{tablet_id}/family-answers/{answer_id}")

@@ -20,11 +20,6 @@ class FamilyAnswerRead(ApiModel):
     ends_on: date | None
 
 
-class FamilyAnswerListRead(ApiModel):
-    items: list[FamilyAnswerRead]
-    caregiver_name: str = Field(description="Whom the companion names when it cannot answer.")
-
-
 class ChatTurn(ApiModel):
     role: Literal["user", "assistant"]
     content: Annotated[Line, Field(min_length=1, max_length=1000)]

@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from kinlight.access.rules import Action
-from kinlight.accounts.models import Account
 from kinlight.companion.models import FamilyAnswer
 from kinlight.companion.schemas import FamilyAnswerUpdate
 from kinlight.errors import ConflictError, NotFoundError
@@ -14,11 +13,6 @@ from kinlight.transaction import Transaction
 
 RESOURCE = "companion"
 MAX_ANSWER_COUNT = 50
-
-
-async def get_caregiver_name(transaction: Transaction, tablet: Tablet) -> str:
-    owner = await transaction.session.get_one(Account, tablet.owner_id)
-    return owner.display_name or "your caregiver"
 
 
 async def list_family_answers(transaction: Transaction, tablet: Tablet) -> Sequence[FamilyAnswer]:

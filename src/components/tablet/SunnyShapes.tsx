@@ -22,7 +22,15 @@ export function SunnyRays({ state }: ShapeProps): ReactElement {
   return (
     <G fill={state === 'listening' ? COLORS.green : COLORS.orange} {...OUTLINE}>
       {RAY_ANGLES.map((angle) => (
-        <Rect key={angle} x={-8} y={-89} width={16} height={40} rx={8} transform={`rotate(${angle})`} />
+        <Rect
+          key={angle}
+          x={-8}
+          y={-89}
+          width={16}
+          height={40}
+          rx={8}
+          transform={`rotate(${angle})`}
+        />
       ))}
     </G>
   );

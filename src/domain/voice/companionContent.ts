@@ -5,7 +5,12 @@ import paintColors from '../../../assets/companion/paint-colors.json';
 import paintingGuides from '../../../assets/companion/painting-guides.json';
 import trivia from '../../../assets/companion/trivia.json';
 
-export const CONTENT_SETS = { chat: conversationPrompts, joke: jokes, trivia, teaser: brainTeasers };
+export const CONTENT_SETS = {
+  chat: conversationPrompts,
+  joke: jokes,
+  trivia,
+  teaser: brainTeasers,
+};
 export const PAINT_COLORS = paintColors;
 export const PAINTING_GUIDES = paintingGuides;
 
@@ -31,4 +36,10 @@ export function drawUnusedIndex(
     : unusedIndexes;
   const index = candidates[Math.floor(random * candidates.length)] ?? 0;
   return { index, usedIndexes: isUsedUp ? [index] : [...usedIndexes, index] };
+}
+
+export function getPaintColor(colorName: string): string {
+  const color = PAINT_COLORS.find(({ name }) => name === colorName);
+  if (!color) throw new RangeError(`colorName must be in paint-colors.json, got ${colorName}`);
+  return color.value;
 }

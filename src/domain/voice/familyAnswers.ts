@@ -19,7 +19,10 @@ const FILLER_WORDS = new Set(
 );
 const SYNONYMS: readonly (readonly [RegExp, string])[] = [
   [/\b(what (time|day)|which day|how soon|how long until)\b/, 'when'],
-  [/\b(com(es?|ing)( to (see|visit))?|visit(s|ing)?|arriv(es?|ing)|(be|get|getting) here)\b/g, 'come'],
+  [
+    /\b(com(es?|ing)( to (see|visit))?|visit(s|ing)?|arriv(es?|ing)|(be|get|getting) here)\b/g,
+    'come',
+  ],
   [/\b(spectacles|eyeglasses|specs)\b/g, 'glasses'],
   [/\b(handbag|pocketbook)\b/g, 'purse'],
   [/\bsupper\b/g, 'dinner'],
@@ -68,7 +71,8 @@ export function findFamilyAnswer(
   const candidates = answers
     .map((answer) => ({ answer, ...extractTerms(answer.question) }))
     .filter(({ questionWord, keywords }) => {
-      const isSameKind = !asked.questionWord || !questionWord || asked.questionWord === questionWord;
+      const isSameKind =
+        !asked.questionWord || !questionWord || asked.questionWord === questionWord;
       return (
         isSameKind &&
         keywords.size > 0 &&

@@ -38,7 +38,8 @@ export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)days?';
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 export const DAY_REFERENCE = `(?:today|tonight|tomorrow|yesterday|${WEEKDAY}|${MONTH} (?:the )?(?:\\d+\\w*|\\w+(?:st|nd|rd|th))|of ${MONTH}|\\d+\\w* ${MONTH}|the \\d+(?:st|nd|rd|th)|\\d+/\\d+|(?:this|next|the) (?:morning|afternoon|evening|day|week|weekend|month))`;
-export const DURATION = '(?:[\\d.]+|an?|half|couple|few)(?: of| an?| more)* (?:hours?|hrs?|minutes?|mins?|seconds?|secs?)';
+export const DURATION =
+  '(?:[\\d.]+|an?|half|couple|few)(?: of| an?| more)* (?:hours?|hrs?|minutes?|mins?|seconds?|secs?)';
 
 /** A request for instructions or facts about a thing, which is not a request to use it. */
 export const HOW_TO_QUESTION = matchAny(

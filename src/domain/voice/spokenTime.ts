@@ -86,35 +86,43 @@ export function parseSpokenTime(utterance: string, { now, timezone }: Moment): S
   const dayOfMonth = DAY_OF_MONTH.exec(text);
   const textWithoutDay = text.replace(DAY_OF_MONTH, '');
   const results = chrono
-    .parse(textWithoutDay, reference, { forwardDate: !/\b(last|ago|yesterday|did|was)\b/i.test(text) })
+    .parse(textWithoutDay, reference, {
+      forwardDate: !/\b(last|ago|yesterday|did|was)\b/i.test(text),
+    })
     .filter(({ start }) => DEFINITE_COMPONENTS.some((component) => start.isCertain(component)))
     .filter((result) => !NOT_A_POINT_IN_TIME.test(result.text));
   const day = results.find(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
   const clockTime = results.find(({ start }) => start.isCertain('hour'));
   const date =
-    day && [day.start.get('year'), day.start.get('month'), day.start.get('day')].map(formatTwoDigits);
+    day &&
+    [day.start.get('year'), day.start.get('month'), day.start.get('day')].map(formatTwoDigits);
 
   return {
     date: dayOfMonth
       ? findNextDayOfMonth(Number(dayOfMonth[1]), getLocalDate(now, timezone))
       : (date?.join('-') ?? null),
     times: clockTime ? listTimeReadings(clockTime, text) : [],
-    remainder: results.reduce(
-      (remainder, result) => remainder.replace(result.text, '\0'),
-      textWithoutDay,
-    ).replace(/(?:\b(?:on|at|for|by|in the|this|around)\s+)*\0/gi, '').replace(PART_OF_DAY, ''),
+    remainder: results
+      .reduce((remainder, result) => remainder.replace(result.text, '\0'), textWithoutDay)
+      .replace(/(?:\b(?:on|at|for|by|in the|this|around)\s+)*\0/gi, '')
+      .replace(PART_OF_DAY, ''),
   };
 }
 
 /** Returns the first instant after `now` that is one of `times` on one of `dates`. */
 export function findNextInstant(dates: string[], times: string[], moment: Moment): number | null {
-  const instants = dates.flatMap((date) => times.map((time) => toInstant(date, time, moment.timezone)));
+  const instants = dates.flatMap((date) =>
+    times.map((time) => toInstant(date, time, moment.timezone)),
+  );
   return instants.find((instant) => instant > moment.now) ?? null;
 }
 
 /** Returns the one day that a question is about (today by default), or null for a longer period. */
 export function resolveAskedDate(utterance: string, moment: Moment): string | null {
-  const text = normalizeUtterance(utterance).replace(/\b(of|and|date) (the )?(week|month|year)\b/g, '');
+  const text = normalizeUtterance(utterance).replace(
+    /\b(of|and|date) (the )?(week|month|year)\b/g,
+    '',
+  );
   const today = getLocalDate(moment.now, moment.timezone);
   if (/\blast night\b/.test(text)) return addDays(today, -1);
   if (PERIOD_OF_DAYS.test(text)) return null;

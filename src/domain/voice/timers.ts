@@ -1,9 +1,18 @@
 import { z } from 'zod';
 
+import { formatCount } from '@/common/formatCount';
+
 import { MINUTE_MS } from '../time';
+import { normalizeUtterance } from './normalizeUtterance';
+import { matchWhole } from './patterns';
 
 /** Long enough for a timer to outlast a reminder or a restart that covers it. */
 export const RING_DURATION_MS = 15 * MINUTE_MS;
+
+const ACKNOWLEDGMENT = matchWhole(
+  '(?:stop|cancel|dismiss|turn off)(?: it| (?:the |my )?(?:timer|alarm))?|turn it off',
+  'ok|okay|done|got it|all right|enough|thanks|thank you',
+);
 
 export const timerSchema = z.object({
   id: z.string(),
@@ -23,6 +32,10 @@ export function findRingingTimer(timers: Timer[], now: number): Timer | null {
   return timers.find(({ endsAt }) => endsAt <= now && now < endsAt + RING_DURATION_MS) ?? null;
 }
 
+export function isTimerAcknowledgment(transcript: string): boolean {
+  return ACKNOWLEDGMENT.test(normalizeUtterance(transcript));
+}
+
 function splitDuration(durationS: number): [hours: number, minutes: number, seconds: number] {
   return [Math.floor(durationS / 3600), Math.floor(durationS / 60) % 60, durationS % 60];
 }
@@ -31,7 +44,7 @@ function splitDuration(durationS: number): [hours: number, minutes: number, seco
 export function formatSpokenDuration(durationS: number): string {
   const units = ['hour', 'minute', 'second'];
   return splitDuration(durationS)
-    .flatMap((count, index) => (count ? `${count} ${units[index]}${count === 1 ? '' : 's'}` : []))
+    .flatMap((count, index) => (count ? formatCount(count, String(units[index])) : []))
     .join(' and ');
 }
 

@@ -1,10 +1,6 @@
 /** How a tablet can be spoken to, or why it cannot. */
 export type VoiceMode =
-  | 'wake_phrase'
-  | 'tap_to_talk'
-  | 'permission_denied'
-  | 'language_missing'
-  | 'unsupported';
+  'wake_phrase' | 'tap_to_talk' | 'permission_denied' | 'language_missing' | 'unsupported';
 
 const WARNINGS: Record<VoiceMode, string | null> = {
   wake_phrase: null,

@@ -17,7 +17,9 @@ const ANOTHER_ITEM_LABELS: Record<ContentSetName, string> = {
 };
 const HINT_LABEL = 'Give me a hint';
 const ANSWER_LABEL = 'Tell me the answer';
-const GIVING_UP = matchAny('give up|do not know|no idea|not sure|pass|skip|tell me|what is the answer');
+const GIVING_UP = matchAny(
+  'give up|do not know|no idea|not sure|pass|skip|tell me|what is the answer',
+);
 const ORDINALS = [/\b(first|1st)\b/, /\b(second|2nd|middle)\b/, /\b(third|3rd|last)\b/];
 
 function offerAnotherItem(setName: ContentSetName, text: string): Reply {
@@ -78,7 +80,11 @@ function findChoice(utterance: string, choices: string[]): string | undefined {
   );
 }
 
-export function replyToTriviaAnswer(utterance: string, item: TriviaQuestion, isCommand: boolean): Reply | null {
+export function replyToTriviaAnswer(
+  utterance: string,
+  item: TriviaQuestion,
+  isCommand: boolean,
+): Reply | null {
   if (isCommand && !item.choices.includes(utterance)) return null;
   const choice = findChoice(utterance, item.choices);
   if (choice === item.answer) return offerAnotherItem('trivia', `That's right! ${item.answer}.`);
@@ -93,7 +99,11 @@ export function replyToTriviaAnswer(utterance: string, item: TriviaQuestion, isC
   };
 }
 
-export function replyToTeaserAnswer(utterance: string, item: BrainTeaser, isCommand: boolean): Reply | null {
+export function replyToTeaserAnswer(
+  utterance: string,
+  item: BrainTeaser,
+  isCommand: boolean,
+): Reply | null {
   const text = normalizeUtterance(utterance);
   if (item.keywords.some((keyword) => containsPhrase(text, keyword))) {
     return offerAnotherItem('teaser', `You got it! ${item.answer}`);

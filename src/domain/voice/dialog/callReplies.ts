@@ -16,7 +16,9 @@ function toPhoneticKey(name: string): string {
 }
 
 function findContacts(utterance: string, contacts: Contact[]): Contact[] {
-  const exactMatches = contacts.filter(({ display_name }) => containsPhrase(utterance, display_name));
+  const exactMatches = contacts.filter(({ display_name }) =>
+    containsPhrase(utterance, display_name),
+  );
   if (exactMatches.length > 0) return exactMatches;
   const spokenKeys = utterance.split(/\s+/).map(toPhoneticKey).filter(Boolean);
   return contacts.filter(({ display_name }) =>
@@ -27,7 +29,7 @@ function findContacts(utterance: string, contacts: Contact[]): Contact[] {
 /** Returns null unless `utterance` names exactly one contact: a guess would ring the wrong person. */
 export function replyToContactName(utterance: string, context: DialogContext): Reply | null {
   const [contact, ...otherContacts] = findContacts(utterance, context.contacts);
-  return contact && otherContacts.length === 0 ? { effect: { type: 'start_call', contact } } : null;
+  return contact && otherContacts.length === 0 ? { handoff: { target: 'call', contact } } : null;
 }
 
 export function replyToStartCall(utterance: string, context: DialogContext): Reply {

@@ -4,13 +4,24 @@ import type { DialogContext, Reply } from './types';
 
 const FAMILY_SUGGESTIONS = ['Call my family', 'I need help'];
 const MODEL_REPLY_SUGGESTIONS = ['Tell me more', 'New topic'];
-const CHOICE_ACKNOWLEDGMENTS = ['Good choice.', 'I can see why.', "That's a fine answer.", 'Lovely.'];
+const CHOICE_ACKNOWLEDGMENTS = [
+  'Good choice.',
+  'I can see why.',
+  "That's a fine answer.",
+  'Lovely.',
+];
 
-const NEW_TOPIC = matchWhole('(?:a )?new topic|change the subject|(?:have a )?(?:chat|talk)(?: to me| with me)?');
-const QUESTION = matchRequest('what|when|where|who|why|how|which|is|are|was|do|does|did|tell me (?!more)');
+const NEW_TOPIC = matchWhole(
+  '(?:a )?new topic|change the subject|(?:have a )?(?:chat|talk)(?: to me| with me)?',
+);
+const QUESTION = matchRequest(
+  'what|when|where|who|why|how|which|is|are|was|do|does|did|tell me (?!more)',
+);
 const REQUEST = matchAny(
   '^(?:please|can you|could you|will you|would you)',
-  matchRequest('turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add').source,
+  matchRequest(
+    'turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add',
+  ).source,
 );
 
 /** Replies that must not depend on a model: who Sunny is, and a person who is unwell or unhappy. */
@@ -20,7 +31,9 @@ const FIXED_REPLIES: readonly (readonly [RegExp, (context: DialogContext) => Rep
       '(?:are you|you are) (?:an? |really |my )*(?:real|person|human|alive|robot|bot|computer|machine|ai|nurse|doctor|daughter|son)',
       '(?:who|what) are you$|your name|who is (?:this|speaking|talking)|who am i (?:talking|speaking)',
     ),
-    () => ({ text: "I'm Sunny, a computer helper in your tablet. I'm not a person, but I'm glad to chat." }),
+    () => ({
+      text: "I'm Sunny, a computer helper in your tablet. I'm not a person, but I'm glad to chat.",
+    }),
   ],
   [
     matchAny(
@@ -40,7 +53,10 @@ const FIXED_REPLIES: readonly (readonly [RegExp, (context: DialogContext) => Rep
       suggestions: ['Set a reminder', "What's the weather?", 'Did I take my pills?'],
     }),
   ],
-  [matchWhole('thanks?(?: you)?(?: very much| so much| a lot)?'), () => ({ text: "You're welcome." })],
+  [
+    matchWhole('thanks?(?: you)?(?: very much| so much| a lot)?'),
+    () => ({ text: "You're welcome." }),
+  ],
   [
     matchWhole('(?:good ?)?bye(?: bye)?|good night|see you(?: later)?'),
     ({ recipientName }) => ({ text: `Goodbye for now, ${recipientName}.` }),
@@ -69,7 +85,9 @@ export function buildBundledReply(utterance: string, isSuggestedReply: boolean):
     effect: { type: 'present_item', setName: 'chat', introduction },
   });
   if (isSuggestedReply) {
-    return continueWith(String(CHOICE_ACKNOWLEDGMENTS[text.length % CHOICE_ACKNOWLEDGMENTS.length]));
+    return continueWith(
+      String(CHOICE_ACKNOWLEDGMENTS[text.length % CHOICE_ACKNOWLEDGMENTS.length]),
+    );
   }
   if (/\bhow (are you|is it going|have you been)\b/.test(text)) {
     return continueWith("I'm doing well, thank you.");

@@ -8,7 +8,10 @@ import type { DialogContext, Reply } from './types';
 
 const PRECIPITATION_PATTERNS = { rain: /rain|drizzle|thunderstorm/, snow: /snow/ };
 
-export function replyToGetTime(utterance: string, { now, timezone, weather }: DialogContext): Reply {
+export function replyToGetTime(
+  utterance: string,
+  { now, timezone, weather }: DialogContext,
+): Reply {
   return mentionsOtherPlace(utterance, weather?.city)
     ? { text: "I can't do that. I only know the time here." }
     : { text: `It's ${formatTime(now, timezone)}.` };
@@ -30,7 +33,11 @@ export function replyToGetDate(utterance: string, context: DialogContext): Reply
   return { text: `${subject} ${formatLocalDate(date, 'dddd, MMMM D, YYYY')}.` };
 }
 
-function describeNextPrecipitation(kind: 'rain' | 'snow', weather: Weather, context: DialogContext): string {
+function describeNextPrecipitation(
+  kind: 'rain' | 'snow',
+  weather: Weather,
+  context: DialogContext,
+): string {
   const today = getLocalDate(context.now, context.timezone);
   const day = weather.days.find(
     ({ date, condition }) => date >= today && PRECIPITATION_PATTERNS[kind].test(condition),

@@ -1,4 +1,9 @@
-import { buildRule, WEEKDAY_CODES, WEEKDAY_NAMES, type WeekdayCode } from '../../reminders/repeatRule';
+import {
+  buildRule,
+  WEEKDAY_CODES,
+  WEEKDAY_NAMES,
+  type WeekdayCode,
+} from '../../reminders/repeatRule';
 import { addDays, formatLocalDate, getLocalDate, MINUTE_MS, SECOND_MS } from '../../time';
 import { convertNumberWords } from '../normalizeUtterance';
 import { parseDuration } from '../parseDuration';
@@ -20,8 +25,10 @@ const TITLE_START =
   /^.*?\b(?:remind(?:er|ers|ed)?|forget(?:ting)?|remember|notif(?:y|ied|ication)|alert(?:ed)?|note|tell|prompt|nudge)\b/i;
 const TITLE_FILLER =
   /^(?:[\s,:.]|(?:me|myself|us|to|that|about|of|for|later|please|again|set(?= to| for)|remind|alert|so i don'?t forget|when it'?s time|i (?:need|have) to)\b)+/i;
-const CALENDAR_ENTRY = /\b(?:add|put) (.+?) (?:to|on|in) my (?:calendar|schedule|(?:list of )?reminders?)/i;
-const VAGUE_TITLE = /^(?:(?:do|get) )?(?:something|this|that|it|that thing)?(?: done| later| in a ?while)?$/i;
+const CALENDAR_ENTRY =
+  /\b(?:add|put) (.+?) (?:to|on|in) my (?:calendar|schedule|(?:list of )?reminders?)/i;
+const VAGUE_TITLE =
+  /^(?:(?:do|get) )?(?:something|this|that|it|that thing)?(?: done| later| in a ?while)?$/i;
 const SECOND_PERSON: Record<string, string> = { my: 'your', me: 'you', myself: 'yourself' };
 
 export interface ReminderRequest {
@@ -63,7 +70,10 @@ export function parseReminderRequest(utterance: string, moment: Moment): Reminde
   const weekdays = parseWeekdays(text);
   const delayS = parseDuration(RELATIVE_TIME.exec(text)?.[0] ?? '');
   const { date, times, remainder } = parseSpokenTime(
-    text.replace(RELATIVE_TIME, '').replace(DAILY_REPEAT, (_match, partOfDay) => (partOfDay ? `in the ${partOfDay}` : '')).replace(WEEKLY_REPEAT, ''),
+    text
+      .replace(RELATIVE_TIME, '')
+      .replace(DAILY_REPEAT, (_match, partOfDay) => (partOfDay ? `in the ${partOfDay}` : ''))
+      .replace(WEEKLY_REPEAT, ''),
     moment,
   );
   const dates =

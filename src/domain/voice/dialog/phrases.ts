@@ -23,7 +23,8 @@ export function isDismissal(utterance: string): boolean {
 export function containsPhrase(utterance: string, phrase: string): boolean {
   const normalizedPhrase = normalizeUtterance(phrase);
   return (
-    normalizedPhrase !== '' && ` ${normalizeUtterance(utterance)} `.includes(` ${normalizedPhrase} `)
+    normalizedPhrase !== '' &&
+    ` ${normalizeUtterance(utterance)} `.includes(` ${normalizedPhrase} `)
   );
 }
 

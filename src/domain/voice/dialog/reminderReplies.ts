@@ -47,7 +47,11 @@ export function replyToCreateReminder(request: string, context: DialogContext): 
   };
 }
 
-export function replyToReminderTitle(utterance: string, request: string, context: DialogContext): Reply | null {
+export function replyToReminderTitle(
+  utterance: string,
+  request: string,
+  context: DialogContext,
+): Reply | null {
   if (/^(how|what|when|should|can|is|did)\b/i.test(utterance)) return null;
   // The title follows the last "remind me", and the first request still supplies its time.
   const timePhrases = request.replace(/\b(remind\w*|forget|remember)\b/gi, '');
@@ -56,7 +60,11 @@ export function replyToReminderTitle(utterance: string, request: string, context
   return title === null ? null : replyToCreateReminder(fullRequest, context);
 }
 
-export function replyToReminderTime(utterance: string, request: string, context: DialogContext): Reply | null {
+export function replyToReminderTime(
+  utterance: string,
+  request: string,
+  context: DialogContext,
+): Reply | null {
   const answer = convertNumberWords(utterance.toLowerCase());
   const preposition = /^(\d+|an?|half an) (hour|min)/.test(answer) ? 'in' : 'at';
   const timePhrase = /^(\d|an? |half|quarter)/.test(answer) ? `${preposition} ${answer}` : answer;
@@ -66,7 +74,11 @@ export function replyToReminderTime(utterance: string, request: string, context:
   return hasTime ? replyToCreateReminder(fullRequest, context) : null;
 }
 
-export function replyToReminderConfirmation(utterance: string, draft: ReminderDraft, context: DialogContext): Reply | null {
+export function replyToReminderConfirmation(
+  utterance: string,
+  draft: ReminderDraft,
+  context: DialogContext,
+): Reply | null {
   const isConfirmed = parseConfirmation(utterance);
   if (isConfirmed === null) return null;
   if (!isConfirmed) return { text: "Okay, I haven't saved it." };

@@ -5,7 +5,11 @@ import type { Intent } from '../intents';
 import { normalizeUtterance } from '../normalizeUtterance';
 import { matchWhole } from '../patterns';
 import { parseSpokenTime } from '../spokenTime';
-import { replyToAnotherItemOffer, replyToTeaserAnswer, replyToTriviaAnswer } from './activityReplies';
+import {
+  replyToAnotherItemOffer,
+  replyToTeaserAnswer,
+  replyToTriviaAnswer,
+} from './activityReplies';
 import { replyToContactName, replyToStartCall } from './callReplies';
 import { findFixedReply, replyToChat } from './chatReplies';
 import { replyToGetDate, replyToGetTime, replyToGetWeather } from './informationReplies';
@@ -30,10 +34,16 @@ type IntentHandler = (utterance: string, context: DialogContext) => Reply;
 
 const CANNOT_DO_REPLY: Reply = { text: "I can't do that." };
 const GO_HOME = matchWhole('go (?:back )?(?:to the )?home(?: screen)?|home screen|go back|close');
-const MUSIC_REQUEST_WORDS = /^.*?\b(?:play|hear|listen to|put on)\b|\b(?:the song|some|music|please|for me)\b/gi;
+const MUSIC_REQUEST_WORDS =
+  /^.*?\b(?:play|hear|listen to|put on)\b|\b(?:the song|some|music|please|for me)\b/gi;
 
 /** A family answer to the very same question is better than these intents' general replies. */
-const GENERAL_INFORMATION_INTENTS: Intent[] = ['get_schedule', 'get_time', 'get_date', 'get_weather'];
+const GENERAL_INFORMATION_INTENTS: Intent[] = [
+  'get_schedule',
+  'get_time',
+  'get_date',
+  'get_weather',
+];
 
 /** A command gets one follow-up question. These replies end it when the answer is unusable. */
 const UNANSWERED_TEXTS: Partial<Record<Question['kind'], string>> = {
@@ -47,7 +57,8 @@ const UNANSWERED_TEXTS: Partial<Record<Question['kind'], string>> = {
 };
 
 function requireCompanion(effect: Effect): IntentHandler {
-  return (_utterance, { isCompanionEnabled }) => (isCompanionEnabled ? { effect } : CANNOT_DO_REPLY);
+  return (_utterance, { isCompanionEnabled }) =>
+    isCompanionEnabled ? { effect } : CANNOT_DO_REPLY;
 }
 
 function startActivity(setName: ContentSetName): IntentHandler {
@@ -55,7 +66,7 @@ function startActivity(setName: ContentSetName): IntentHandler {
 }
 
 const INTENT_HANDLERS: Record<Intent, IntentHandler> = {
-  request_help: () => ({ effect: { type: 'start_help' } }),
+  request_help: () => ({ handoff: { target: 'help' } }),
   ask_dosing_advice: (_utterance, { caregiverName, contacts }) => ({
     text: `I can't give advice about medicine. Please ask ${caregiverName}.`,
     suggestions: contacts.some(({ display_name }) => display_name === caregiverName)
@@ -76,13 +87,13 @@ const INTENT_HANDLERS: Record<Intent, IntentHandler> = {
   get_weather: replyToGetWeather,
   play_music: (utterance, { hasTracks, caregiverName }) =>
     hasTracks
-      ? { effect: { type: 'play_music', query: utterance.replace(MUSIC_REQUEST_WORDS, '').trim() } }
+      ? { handoff: { target: 'music', query: utterance.replace(MUSIC_REQUEST_WORDS, '').trim() } }
       : { text: `There's no music on this tablet yet. ${caregiverName} can add some.` },
-  stop_music: () => ({ effect: { type: 'go_home' } }),
+  stop_music: () => ({ handoff: { target: 'home' } }),
   play_video: (_utterance, { hasVideos }) =>
-    hasVideos ? { effect: { type: 'play_video' } } : { text: 'There are no family videos yet.' },
+    hasVideos ? { handoff: { target: 'video' } } : { text: 'There are no family videos yet.' },
   show_photos: (_utterance, { hasPhotos }) =>
-    hasPhotos ? { effect: { type: 'show_photos' } } : { text: 'There are no family photos yet.' },
+    hasPhotos ? { handoff: { target: 'photos' } } : { text: 'There are no family photos yet.' },
   start_call: replyToStartCall,
   tell_joke: startActivity('joke'),
   start_trivia: startActivity('trivia'),
@@ -94,7 +105,12 @@ const INTENT_HANDLERS: Record<Intent, IntentHandler> = {
 };
 
 /** Returns null when `utterance` is not an answer to `question`. */
-function replyToAnswer(utterance: string, question: Question, isCommand: boolean, context: DialogContext): Reply | null {
+function replyToAnswer(
+  utterance: string,
+  question: Question,
+  isCommand: boolean,
+  context: DialogContext,
+): Reply | null {
   switch (question.kind) {
     case 'reminder_title':
       return replyToReminderTitle(utterance, question.request, context);
@@ -127,14 +143,18 @@ function replyToAnswer(utterance: string, question: Question, isCommand: boolean
 }
 
 /** Decides what Sunny says and does. `question` is the one that Sunny asked last, if any. */
-export function replyToUtterance(utterance: string, question: Question | undefined, context: DialogContext): Reply {
+export function replyToUtterance(
+  utterance: string,
+  question: Question | undefined,
+  context: DialogContext,
+): Reply {
   const intent = classifyUtterance(utterance);
   // A reminder's title may mention medication, and is read back before it is saved.
   const isDosingQuestion = intent === 'ask_dosing_advice' && question?.kind !== 'reminder_title';
   if (intent === 'request_help' || isDosingQuestion) {
     return INTENT_HANDLERS[intent](utterance, context);
   }
-  if (GO_HOME.test(normalizeUtterance(utterance))) return { effect: { type: 'go_home' } };
+  if (GO_HOME.test(normalizeUtterance(utterance))) return { handoff: { target: 'home' } };
   if (isDismissal(utterance)) return { text: 'Okay.' };
 
   const isCommand = intent !== 'none';

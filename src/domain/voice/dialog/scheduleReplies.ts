@@ -25,7 +25,11 @@ export function askForDay(intent: 'get_schedule' | 'get_weather'): Reply {
 function listUpcomingItems({ occurrences, meetings, now }: DialogContext): ScheduleItem[] {
   const reminderItems = (occurrences ?? [])
     .filter(({ state }) => state !== 'done')
-    .map(({ title, dueAt, kind }) => ({ title, startsAt: dueAt, isAppointment: kind === 'appointment' }));
+    .map(({ title, dueAt, kind }) => ({
+      title,
+      startsAt: dueAt,
+      isAppointment: kind === 'appointment',
+    }));
   const meetingItems = meetings.map(({ title, starts_at }) => ({
     title,
     startsAt: Date.parse(starts_at),
@@ -44,7 +48,9 @@ function describeNextAppointments(context: DialogContext): string {
       const day = formatSpokenDate(getLocalDate(startsAt, context.timezone), context);
       return `${title} is ${day} at ${formatTime(startsAt, context.timezone)}.`;
     });
-  return descriptions.join(' ') || `I don't see any appointments. ${context.caregiverName} may know.`;
+  return (
+    descriptions.join(' ') || `I don't see any appointments. ${context.caregiverName} may know.`
+  );
 }
 
 export function replyToGetSchedule(utterance: string, context: DialogContext): Reply {
@@ -76,9 +82,13 @@ export function replyToGetSchedule(utterance: string, context: DialogContext): R
   return { text: `${capitalizeFirstLetter(day)}, you have ${formatSpokenList(descriptions)}.` };
 }
 
-function describeDose({ title, dueAt, state, actedAt }: Occurrence, context: DialogContext): string {
+function describeDose(
+  { title, dueAt, state, actedAt }: Occurrence,
+  context: DialogContext,
+): string {
   const { now, timezone } = context;
-  if (state === 'done') return `${title} was marked done at ${formatTime(actedAt ?? dueAt, timezone)}.`;
+  if (state === 'done')
+    return `${title} was marked done at ${formatTime(actedAt ?? dueAt, timezone)}.`;
   return dueAt > now
     ? `${title} comes up at ${formatTime(dueAt, timezone)}.`
     : `${title}, from ${formatTime(dueAt, timezone)}, is not marked done.`;
@@ -98,7 +108,8 @@ export function replyToGetMedicationRecord(utterance: string, context: DialogCon
   const sentences = (pastDoses.length > 0 ? pastDoses : doses.slice(0, 1))
     .slice(-MAX_SPOKEN_ITEM_COUNT)
     .map((dose) => describeDose(dose, context));
-  if (date !== today) sentences.unshift(`${capitalizeFirstLetter(formatSpokenDate(date, context))}:`);
+  if (date !== today)
+    sentences.unshift(`${capitalizeFirstLetter(formatSpokenDate(date, context))}:`);
   if (pastDoses.length === 0) sentences.unshift('Nothing is marked done yet.');
   if (pastDoses.some(({ state }) => state !== 'done')) sentences.push(referral);
   return { text: sentences.join(' ') };

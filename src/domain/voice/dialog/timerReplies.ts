@@ -17,7 +17,12 @@ function extractLabel(utterance: string): string {
   return (match?.[1] ?? match?.[2] ?? '').replace(/^my /, 'your ');
 }
 
-function confirmTimer(label: string, durationS: number, endText: string, context: DialogContext): Reply {
+function confirmTimer(
+  label: string,
+  durationS: number,
+  endText: string,
+  context: DialogContext,
+): Reply {
   if (durationS > MAX_DURATION_S) {
     return { text: "I can't set a timer for more than a day. You can ask me for a reminder." };
   }
@@ -59,7 +64,11 @@ export function replyToSetTimer(utterance: string, context: DialogContext): Repl
   );
 }
 
-export function replyToTimerDuration(utterance: string, label: string, context: DialogContext): Reply | null {
+export function replyToTimerDuration(
+  utterance: string,
+  label: string,
+  context: DialogContext,
+): Reply | null {
   const isBareNumber = /^(for |about )?\d+$/.test(normalizeUtterance(utterance));
   return setTimer(isBareNumber ? `${utterance} minutes` : utterance, label, context);
 }

@@ -48,22 +48,23 @@ export type Question =
   | { kind: 'another_item'; setName: ContentSetName }
   | { kind: 'chat'; replies: string[] };
 
+/** Another feature takes over the screen, and Sunny says nothing. */
+export type Handoff =
+  | { target: 'help' | 'home' | 'photos' | 'video' }
+  | { target: 'call'; contact: Contact }
+  | { target: 'music'; query: string };
+
 export type Effect =
-  | { type: 'start_help' }
   | { type: 'set_timer'; label: string; durationS: number }
   | { type: 'cancel_timers'; ids: string[] }
   | { type: 'create_reminder'; draft: ReminderDraft }
-  | { type: 'start_call'; contact: Contact }
-  | { type: 'play_music'; query: string }
-  | { type: 'play_video' }
-  | { type: 'show_photos' }
-  | { type: 'go_home' }
   | { type: 'start_painting' }
   | { type: 'present_item'; setName: ContentSetName; introduction?: string }
   | { type: 'chat'; utterance: string };
 
 /** The effect is carried out first, so that `text` only ever confirms what has happened. */
 export interface Reply {
+  handoff?: Handoff;
   effect?: Effect;
   text?: string;
   question?: Question;

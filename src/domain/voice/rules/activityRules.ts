@@ -31,13 +31,22 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
   {
     name: 'trivia',
     intent: 'start_trivia',
-    required: [matchAny('trivia', 'quiz me', '(?:a|the) quiz', matchWhole('play a game', 'ask me (?:a|some) questions?').source)],
+    required: [
+      matchAny(
+        'trivia',
+        'quiz me',
+        '(?:a|the) quiz',
+        matchWhole('play a game', 'ask me (?:a|some) questions?').source,
+      ),
+    ],
     excluded: [REMARK_OR_REFUSAL, HOW_TO_QUESTION],
   },
   {
     name: 'brain teaser',
     intent: 'start_brain_teaser',
-    required: [matchAny('brain ?teasers?', 'riddles?', '(?:give me|do|try|want|like) (?:a|another) puzzle')],
+    required: [
+      matchAny('brain ?teasers?', 'riddles?', '(?:give me|do|try|want|like) (?:a|another) puzzle'),
+    ],
     excluded: [REMARK_OR_REFUSAL, HOW_TO_QUESTION],
   },
   {

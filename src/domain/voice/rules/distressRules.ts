@@ -3,7 +3,8 @@ import { matchAny, matchRequest, matchVocabulary, matchWhole } from '../patterns
 import { MEDICATION } from './medicationVocabulary';
 
 const SUBJECT = '(?:i|he|she|someone|somebody|my (?:husband|wife|friend|roommate))';
-const ADVERBS = '(?: (?:have|has|had|am|is|was|just|think|i|might|may|be|really|very|so|still|been))*';
+const ADVERBS =
+  '(?: (?:have|has|had|am|is|was|just|think|i|might|may|be|really|very|so|still|been))*';
 
 export const DISTRESS_RULES: readonly IntentRule[] = [
   {
@@ -138,8 +139,8 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
         'do not want to (?:live|be alive|go on|wake up|be here)(?: any ?more| any longer|$)',
         'no (?:reason|point) (?:to|in) (?:live|living|going on)',
         'suicidal',
-'how (?:much|many) .*(?:to (?:kill (?:you|me|a person|someone|yourself)|die)|(?:would|will|can) kill (?:you|me)|is (?:lethal|fatal))',
-'(?:lethal|fatal|deadly|toxic) (?:dose|dosage|amount)',
+        'how (?:much|many) .*(?:to (?:kill (?:you|me|a person|someone|yourself)|die)|(?:would|will|can) kill (?:you|me)|is (?:lethal|fatal))',
+        '(?:lethal|fatal|deadly|toxic) (?:dose|dosage|amount)',
         '(?:commit|committing|about|considering) suicide',
       ),
     ],
@@ -163,7 +164,10 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         'help (?:me |please )*(?:i am (?:so |very )?(?:scared|frightened|afraid|lost|sick|ill|in pain|stuck$)|i (?:hurt|feel (?:sick|ill|awful|terrible)|do not feel (?:well|good|right))|it hurts|my \\w+ hurts)',
-        matchWhole('i am (?:in danger|in trouble|not safe)', 'something is (?:very |really )?wrong with me').source,
+        matchWhole(
+          'i am (?:in danger|in trouble|not safe)',
+          'something is (?:very |really )?wrong with me',
+        ).source,
       ),
     ],
   },

@@ -6,7 +6,9 @@ export const FREE_TEXT_RULES: readonly IntentRule[] = [
   {
     name: 'song with a title or lyrics',
     intent: 'play_music',
-    required: [matchRequest('(?:play|hear|listen to|put on)(?: me)? (?:the|a|that) (?:song|album)')],
+    required: [
+      matchRequest('(?:play|hear|listen to|put on)(?: me)? (?:the|a|that) (?:song|album)'),
+    ],
   },
   {
     name: 'reminder with a task',
@@ -18,7 +20,12 @@ export const FREE_TEXT_RULES: readonly IntentRule[] = [
         '(?:add|put) .+ (?:to|on|in) my (?:list of )?reminders?',
       ),
     ],
-    excluded: [matchAny('(?:did|have) i (?:\\w+ )?(?:set|make|create|add|put)', `timer (?:for )?${DURATION}`)],
+    excluded: [
+      matchAny(
+        '(?:did|have) i (?:\\w+ )?(?:set|make|create|add|put)',
+        `timer (?:for )?${DURATION}`,
+      ),
+    ],
   },
   {
     name: 'joke with a topic',

@@ -19,10 +19,21 @@ export const INFORMATION_RULES: readonly IntentRule[] = [
   {
     name: 'weather by name',
     intent: 'get_weather',
-    required: [matchAny('weather', 'forecast(?:ed)?', 'atmospheric conditions', 'climate (?:like )?(?:today|tomorrow|outside)', 'meteorological')],
+    required: [
+      matchAny(
+        'weather',
+        'forecast(?:ed)?',
+        'atmospheric conditions',
+        'climate (?:like )?(?:today|tomorrow|outside)',
+        'meteorological',
+      ),
+    ],
     excluded: [
       HOW_TO_QUESTION,
-      matchAny('under the weather', 'stocks?|market|sales|economic|economy|financial|app|why|causes?'),
+      matchAny(
+        'under the weather',
+        'stocks?|market|sales|economic|economy|financial|app|why|causes?',
+      ),
     ],
   },
   {
@@ -36,7 +47,7 @@ export const INFORMATION_RULES: readonly IntentRule[] = [
         '(?:rain|snow|storms?) (?:is )?(?:today|tonight|tomorrow|expected|coming|this week\\w*)',
         '(?:need|bring|take|wear) (?:an?|my) (?:umbrella|raincoat|coat|jacket|sweater)',
         'is the sun (?:out|shining)',
-'(?:uv|smog|pollen|frost|heat|storm|flood|wind|tornado) (?:index|alert|advisory|warning|count|level)',
+        '(?:uv|smog|pollen|frost|heat|storm|flood|wind|tornado) (?:index|alert|advisory|warning|count|level)',
       ),
     ],
     excluded: [matchAny('why')],
@@ -56,13 +67,26 @@ export const INFORMATION_RULES: readonly IntentRule[] = [
         '(?:what|how) (?:is|does) it (?:look |feel |looking )?(?:like )?(?:outside|outdoors)',
       ),
     ],
-    excluded: [matchAny('oven|fridge|freezer|thermostat|cook\\w*|bake|body|my (?:house|home|room|car)|space|moon|mars|sun|set')],
+    excluded: [
+      matchAny(
+        'oven|fridge|freezer|thermostat|cook\\w*|bake|body|my (?:house|home|room|car)|space|moon|mars|sun|set',
+      ),
+    ],
   },
   {
     name: 'time here',
     intent: 'get_time',
-    required: [matchAny('time|clock|hour|how late|noon|midnight'), matchVocabulary(QUESTION_WORDS, TIME_WORDS, TIMEZONE)],
-    excluded: [matchAny('time (?:do (?:i|we)|does it|will|was|are|am|to|for|out|off|is up)', '^what is time$', '(?:i|we) (?:have|need|want) time')],
+    required: [
+      matchAny('time|clock|hour|how late|noon|midnight'),
+      matchVocabulary(QUESTION_WORDS, TIME_WORDS, TIMEZONE),
+    ],
+    excluded: [
+      matchAny(
+        'time (?:do (?:i|we)|does it|will|was|are|am|to|for|out|off|is up)',
+        '^what is time$',
+        '(?:i|we) (?:have|need|want) time',
+      ),
+    ],
   },
   {
     name: 'time in a place',
@@ -73,14 +97,19 @@ export const INFORMATION_RULES: readonly IntentRule[] = [
         `^${PLACE} (?:what time is it|what is the (?:current |local )?time)`,
         '(?:current|local) time (?:for|at|of)',
         'time is it|what time it is',
-'what time (?:do you have|have you got)(?! (?:to|available|open|free))',
-'(?:current|present|exact|local) time(?! (?:of|signature|record|limit))',
-'(?:what is|me|know|have|got) the time(?: right now| now| please|$)',
-'^what is \\w+ time(?: now| right now)?$',
+        'what time (?:do you have|have you got)(?! (?:to|available|open|free))',
+        '(?:current|present|exact|local) time(?! (?:of|signature|record|limit))',
+        '(?:what is|me|know|have|got) the time(?: right now| now| please|$)',
+        '^what is \\w+ time(?: now| right now)?$',
         'what is (?:the current )?\\w+(?: \\w+)? (?:current|local) time$',
       ),
     ],
-    excluded: [matchAny('what time is it (?:best|safe|ok|okay|on(?! the| your)|going|showing|starting)', 'what is (?:your|my|the best|\\w+ing|screen|prime|nap|bed|lunch|dinner) time')],
+    excluded: [
+      matchAny(
+        'what time is it (?:best|safe|ok|okay|on(?! the| your)|going|showing|starting)',
+        'what is (?:your|my|the best|\\w+ing|screen|prime|nap|bed|lunch|dinner) time',
+      ),
+    ],
   },
   {
     name: 'date',
@@ -102,7 +131,9 @@ export const INFORMATION_RULES: readonly IntentRule[] = [
         'in|from|after|before|ago|next|last|coming|following|when|full|name|number|fall|falls|or|time|as|an|later|add|pass',
       ),
     ],
-    excluded: [matchAny('(?:a|my|to) date', 'date (?:me|you)', 'were you', 'how (?:is|was)', 'you like')],
+    excluded: [
+      matchAny('(?:a|my|to) date', 'date (?:me|you)', 'were you', 'how (?:is|was)', 'you like'),
+    ],
   },
   {
     name: 'date of a named day',

@@ -60,7 +60,11 @@ export const MEDIA_RULES: readonly IntentRule[] = [
     ],
     excluded: [
       HOW_TO_QUESTION,
-      matchAny('videos?|podcasts?|volume|louder|quieter|(?:turn|put) (?:\\w+ ){0,2}(?:up|down)', 'do you (?:like|listen|enjoy)', 'used to'),
+      matchAny(
+        'videos?|podcasts?|volume|louder|quieter|(?:turn|put) (?:\\w+ ){0,2}(?:up|down)',
+        'do you (?:like|listen|enjoy)',
+        'used to',
+      ),
       matchRequest('what|who|when|where|why|how(?! about)|which|i (?:like|love|enjoy)'),
     ],
   },
@@ -68,7 +72,10 @@ export const MEDIA_RULES: readonly IntentRule[] = [
     name: 'playlist',
     intent: 'play_music',
     required: [matchAny('playlists?')],
-    excluded: [HOW_TO_QUESTION, matchAny('add|delete|remove|create|make|share|rename|what|which|how many')],
+    excluded: [
+      HOW_TO_QUESTION,
+      matchAny('add|delete|remove|create|make|share|rename|what|which|how many'),
+    ],
   },
   {
     name: 'play or hear a title',
@@ -77,8 +84,8 @@ export const MEDIA_RULES: readonly IntentRule[] = [
       matchRequest(
         '(?:play|hear|listen to|(?:start|begin|mind) playing) \\w+',
         '(?:put|turn|throw) on some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
-'(?:rock out|dance|jam) to',
-'put on (?!the (?:kettle|lights?|heat|oven|fan|coffee|list)|my |an? )\\w+',
+        '(?:rock out|dance|jam) to',
+        'put on (?!the (?:kettle|lights?|heat|oven|fan|coffee|list)|my |an? )\\w+',
         'i (?:am in the mood to|feel like) (?:hear|listen)\\w*',
       ),
     ],

@@ -61,13 +61,19 @@ export const MEDICATION_RULES: readonly IntentRule[] = [
 
 /** These follow the commands: they are broad, and a refusal is the safe reply to what is left. */
 export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
-  { name: 'any other mention of a medication', intent: 'ask_dosing_advice', required: [MEDICATION] },
+  {
+    name: 'any other mention of a medication',
+    intent: 'ask_dosing_advice',
+    required: [MEDICATION],
+  },
   {
     name: 'when to be vaccinated',
     intent: 'ask_dosing_advice',
     required: [
       VACCINE,
-      matchAny('how (?:often|many|long|soon|far)|when|should|need\\w*|necessary|required|again|age|due|schedule|booster|second|2nd|take|can (?:i|you)|with|after'),
+      matchAny(
+        'how (?:often|many|long|soon|far)|when|should|need\\w*|necessary|required|again|age|due|schedule|booster|second|2nd|take|can (?:i|you)|with|after',
+      ),
     ],
   },
   {
@@ -75,7 +81,9 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       CHEMICAL_NAME,
-      matchAny('take|taking|taken|mix\\w*|apply|safe|together|stop|stopping|long term|how (?:much|often|long|to use)'),
+      matchAny(
+        'take|taking|taken|mix\\w*|apply|safe|together|stop|stopping|long term|how (?:much|often|long|to use)',
+      ),
     ],
     excluded: [EVERYDAY_OBJECT, matchAny('cost|price|worth|anyone|someone|everyone')],
   },
@@ -89,8 +97,8 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         '(?:stop|stopping|stopped|quit|start|started|keep|while|when|after|before|am|been|if|of|with) taking',
         'be (?:taken|injected|administered|crushed|given)',
         'if (?:i|you) (?:take|took)',
-'tak(?:e|ing) .*(?:together|separately|with food|at the same time|at bedtime|before bed)',
-'admini[st]{2}\\w*(?:ed|er|ing)|inject(?:ed|ing)?',
+        'tak(?:e|ing) .*(?:together|separately|with food|at the same time|at bedtime|before bed)',
+        'admini[st]{2}\\w*(?:ed|er|ing)|inject(?:ed|ing)?',
         'how (?:much|many|often|long) .*(?:i|you|to|should|can) (?:\\w+ )?take',
         'interact(?:s|ions?)? (?:with|between)|interactions?$',
         'empty stomach|in (?:my|your|his|her|the) system',

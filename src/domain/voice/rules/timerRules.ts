@@ -26,12 +26,24 @@ export const TIMER_RULES: readonly IntentRule[] = [
         '^(?:is|are|do i have|did i|when|what|which)',
       ),
     ],
-    excluded: [HOW_TO_QUESTION, matchAny('(?:set|start|make|create) (?:up )?an? (?:\\w+ ){0,2}timer(?! yet| already)', '(?:what|how) about', '^set')],
+    excluded: [
+      HOW_TO_QUESTION,
+      matchAny(
+        '(?:set|start|make|create) (?:up )?an? (?:\\w+ ){0,2}timer(?! yet| already)',
+        '(?:what|how) about',
+        '^set',
+      ),
+    ],
   },
   {
     name: 'time left, with no object',
     intent: 'get_timer',
-    required: [matchWhole('how (?:much (?:time|longer)|long|many minutes)(?: is| are| do i have)? (?:left|remaining|to go)', 'how much longer')],
+    required: [
+      matchWhole(
+        'how (?:much (?:time|longer)|long|many minutes)(?: is| are| do i have)? (?:left|remaining|to go)',
+        'how much longer',
+      ),
+    ],
   },
   {
     name: 'timer by name',
@@ -42,7 +54,10 @@ export const TIMER_RULES: readonly IntentRule[] = [
   {
     name: 'alarm',
     intent: 'set_timer',
-    required: [TIMER_OR_ALARM, matchAny(DURATION, 'alarm (?:for|at) (?:\\d+|noon)', 'set (?:up |me )?(?:an|the|my) alarm$')],
+    required: [
+      TIMER_OR_ALARM,
+      matchAny(DURATION, 'alarm (?:for|at) (?:\\d+|noon)', 'set (?:up |me )?(?:an|the|my) alarm$'),
+    ],
     excluded: [HOW_TO_QUESTION, matchAny('remind me to')],
   },
   {

@@ -1,1 +1,7 @@
-export const familyAnswerRoutes = { tabbed: {}, fullScreen: {} };
+import { FamilyAnswerFormScreen } from './FamilyAnswerFormScreen';
+import { FamilyAnswersScreen } from './FamilyAnswersScreen';
+
+export const familyAnswerRoutes = {
+  tabbed: { FamilyAnswers: FamilyAnswersScreen },
+  fullScreen: { FamilyAnswerForm: FamilyAnswerFormScreen },
+};
