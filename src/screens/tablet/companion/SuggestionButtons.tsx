@@ -30,9 +30,8 @@ export function SuggestionButtons({ suggestions }: { suggestions: string[] }): R
           color={SUGGESTION_COLORS[index]}
           className={isPortrait ? 'justify-center' : 'flex-1 justify-center'}
           style={{ minHeight: scaleTarget(isPortrait ? 96 : 130), padding: scale(12) }}
-          onPress={() => {
-            if (status !== 'thinking' && isTapAllowed()) void submitUtterance(suggestion);
-          }}
+          isDisabled={status === 'thinking' || !isTapAllowed}
+          onPress={() => void submitUtterance(suggestion)}
         >
           <FittedText isBold isCentered size={38}>
             {suggestion}

@@ -50,13 +50,12 @@ export function PaintingEditor({ guide, onBack }: PaintingEditorProps): ReactEle
   }
 
   function advanceStep(): void {
-    if (!isTapAllowed()) return;
     setChosenColorName(null);
     updatePainting({ stepIndex: stepIndex + 1 });
   }
 
   function submitPainting(): void {
-    if (isTapAllowed() && pictureRef.current) void sendPainting(pictureRef.current);
+    if (pictureRef.current) void sendPainting(pictureRef.current);
   }
 
   const instructionText = (
@@ -102,13 +101,19 @@ export function PaintingEditor({ guide, onBack }: PaintingEditorProps): ReactEle
             onPress={() => updatePainting({ strokes: strokes.slice(0, -1) })}
           />
           {stepIndex < guide.steps.length - 1 ? (
-            <ChipButton label="Next step" icon={ArrowRight} color="green" onPress={advanceStep} />
+            <ChipButton
+              label="Next step"
+              icon={ArrowRight}
+              color="green"
+              isDisabled={!isTapAllowed}
+              onPress={advanceStep}
+            />
           ) : (
             <ChipButton
               label={status === 'sending' ? 'Sending' : 'Send to family'}
               icon={Send}
               color="green"
-              isDisabled={strokes.length === 0 || status === 'sending'}
+              isDisabled={strokes.length === 0 || status === 'sending' || !isTapAllowed}
               onPress={submitPainting}
             />
           )}
