@@ -1,4 +1,4 @@
-import { atom, useAtom, useAtomValue } from 'jotai';
+import { useAtom, useAtomValue } from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
@@ -12,8 +12,8 @@ import { PLAYBACK_DETECTION_SCRIPT, PLAYING_MESSAGE } from '@/domain/meetings/pa
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
 import { useAudioClaim } from '@/hooks/useAudioClaim';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
+import { useClockTimeout } from '@/hooks/useClockTimeout';
 import { useServices } from '@/hooks/useServices';
-import { timeSinceTouchAtom } from '@/stores/activity';
 import { classesUrlAtom, lastClassPageUrlAtom } from '@/stores/meetings';
 
 import { HelpButton } from '../help/HelpButton';
@@ -22,18 +22,18 @@ import { PageNotice } from '../meeting/PageNotice';
 const RELOAD_DELAY_MS = 15 * SECOND_MS;
 
 /** A page that plays without end must not keep the tablet from returning Home. */
-const MAX_CLASS_DURATION_MS = 2 * HOUR_MS;
-const isClassOverdueAtom = atom((get) => get(timeSinceTouchAtom) > MAX_CLASS_DURATION_MS);
+const MAX_CLASS_DURATION_MS = 3 * HOUR_MS;
 
 export function ClassesScreen(): ReactNode {
   const { EmbeddedPage } = useServices();
   const chooseScreen = useChooseScreen();
   const classesUrl = useAtomValue(classesUrlAtom);
-  const isClassOverdue = useAtomValue(isClassOverdueAtom);
+  const [isClassOverdue, setIsClassOverdue] = useState(false);
   const [lastPageUrl, setLastPageUrl] = useAtom(lastClassPageUrlAtom);
   const [resumedUrl, setResumedUrl] = useState(lastPageUrl);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [isPlaying, setIsPlaying] = useState(false);
+  useClockTimeout(() => setIsClassOverdue(true), MAX_CLASS_DURATION_MS);
   useAudioClaim('class', status === 'loaded' && isPlaying && !isClassOverdue);
 
   useEffect(() => {
