@@ -33,7 +33,7 @@ export const test = base.extend<CallFixtures>({
     use(async (account) => {
       const phone = await openPhone(account);
       await recordWebRtcActivity(phone, iceTransportPolicy);
-      await phone.getByRole('button', { name: /^Ruth/ }).click();
+      await phone.getByRole('button', { name: /^Ruth,/ }).click();
       return phone;
     }),
 
