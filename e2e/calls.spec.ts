@@ -5,6 +5,7 @@ import {
   addApprovedCaller,
   callFromTablet,
   connectCall,
+  createMorningReminder,
   pressButton,
   test,
 } from './support/callFixtures';
@@ -63,8 +64,9 @@ test.describe('during the ring', () => {
   // The tablet's timers are paused, so that the ring lasts until the test advances them.
   test.beforeEach(async ({ phone, tablet }) => {
     await expect(getTabletScreen(tablet, 'home')).toBeVisible();
-    await tablet.clock.install();
-    await tablet.clock.pauseAt(Date.now() + 1000);
+    const installedAt = Date.now();
+    await tablet.clock.install({ time: installedAt });
+    await tablet.clock.pauseAt(installedAt + 20_000);
     await pressButton(phone, 'Call');
     await expect
       .poll(() => readStats(phone, 'transport'))
@@ -113,6 +115,17 @@ test('End on the tablet releases both cameras and logs the call', async ({
   await expectDevicesReleased(tablet);
   const log = await family.owner.request<CallPage>('GET', `/tablets/${family.tabletId}/calls`);
   expect(log.items).toMatchObject([{ state: 'ended', end_reason: 'hung_up' }]);
+});
+
+test('a reminder during a call is a banner whose Done leaves the call running', async ({ family, phone, tablet, setTime }) => {
+  await createMorningReminder(family);
+  await connectCall(phone, tablet);
+  await setTime('2027-03-01T09:00:00-05:00');
+
+  await pressButton(tablet, 'Done');
+
+  await expect(tablet.getByTestId('reminder-banner')).toBeHidden();
+  await expectMediaBothWays(phone, tablet);
 });
 
 test('the tablet says that the caller turned off their camera', async ({ phone, tablet }) => {

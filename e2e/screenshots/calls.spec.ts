@@ -4,6 +4,7 @@ import {
   addApprovedCaller,
   callFromTablet,
   connectCall,
+  createMorningReminder,
   pressButton,
   test,
 } from '../support/callFixtures';
@@ -38,13 +39,16 @@ test('a ring that is declined', async ({ phone, tablet }) => {
   await captureText(tablet, 'Call ended', 'ended');
 });
 
-test('a connected call and its log entry', async ({ phone, tablet }) => {
+test('a connected call and its log entry', async ({ family, phone, tablet, setTime }) => {
+  await createMorningReminder(family);
   await connectCall(phone, tablet);
   await captureText(phone, /^Connected/, 'connected');
   await captureText(tablet, 'Talking with Dana', 'connected');
   await pressButton(phone, 'Mute');
   await pressButton(phone, 'Turn camera off');
   await captureText(tablet, 'camera and microphone are off', 'camera-off');
+  await setTime('2027-03-01T09:00:00-05:00');
+  await captureText(tablet, 'Blood pressure pill', 'reminder');
   await suspendLongTimers(phone);
   await tablet.close();
   await captureText(phone, 'Reconnecting…', 'reconnecting');

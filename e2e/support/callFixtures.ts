@@ -76,3 +76,14 @@ export async function addApprovedCaller(family: TestFamily, account: TestAccount
   await family.owner.request('PATCH', contactPath, { auto_answer: true });
   return contactPath;
 }
+
+/** Creates a reminder that is due at 9:00 AM, ten minutes after each test starts. */
+export function createMorningReminder(family: TestFamily): Promise<unknown> {
+  return family.owner.request('POST', `/tablets/${family.tabletId}/reminders`, {
+    kind: 'medication',
+    title: 'Blood pressure pill',
+    start_date: '2027-03-01',
+    time_local: '09:00',
+    rrule: 'FREQ=DAILY',
+  });
+}

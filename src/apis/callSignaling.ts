@@ -4,6 +4,10 @@ import {
   callStatusSchema,
   ringReplySchema,
 } from '@/domain/calls/protocol';
+import { SECOND_MS } from '@/domain/time';
+import type { RealtimeConnection } from '@/services/core/types';
+
+const CONNECTION_WAIT_TIMEOUT_MS = 5 * SECOND_MS;
 
 type SendRequest = (eventName: string, payload: object) => Promise<unknown>;
 
@@ -21,4 +25,17 @@ export function createCallSignaling(sendRequest: SendRequest): CallSignaling {
     syncCall: (call_id, is_connected) => requestStatus('call:sync', { call_id, is_connected }),
     endCall: (call_id, reason) => requestStatus('call:end', { call_id, reason }),
   };
+}
+
+/** Resolves at the socket's next connection, or after a timeout. */
+export function waitForConnection(connection: RealtimeConnection): Promise<void> {
+  return new Promise((resolve) => {
+    const timeoutId = setTimeout(stopWaiting, CONNECTION_WAIT_TIMEOUT_MS);
+    const unsubscribe = connection.subscribe('connect', stopWaiting);
+    function stopWaiting(): void {
+      clearTimeout(timeoutId);
+      unsubscribe();
+      resolve();
+    }
+  });
 }

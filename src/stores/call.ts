@@ -1,12 +1,12 @@
 import { atom, type Getter, type Setter } from 'jotai';
 
-import { createCallSignaling } from '@/apis/callSignaling';
+import { createCallSignaling, waitForConnection } from '@/apis/callSignaling';
 import type { CallIdentity, CallSide, CallState } from '@/domain/calls/callState';
-import type { CallTarget, IncomingRing } from '@/domain/calls/protocol';
+import type { CallSignaling, CallTarget, IncomingRing } from '@/domain/calls/protocol';
 import { ActiveCall } from '@/services/calls/ActiveCall';
 
 import { getCurrentTime } from './clock';
-import { realtimeConnectionAtom } from './connection';
+import { isOfflineAtom, isSocketConnectedAtom, realtimeConnectionAtom } from './connection';
 import { servicesAtom } from './services';
 import { pairedTabletIdAtom } from './session';
 import { enabledFeaturesAtom, tabletProfileAtom } from './tablet';
@@ -33,19 +33,21 @@ export const isCallActiveAtom = atom((get) => get(callStateAtom) !== null);
 
 export const isCallLiveAtom = atom((get) => (get(callStateAtom)?.phase ?? 'ended') !== 'ended');
 
-const signalingAtom = atom((get) => {
-  const connection = get(realtimeConnectionAtom);
+function createSignaling(get: Getter): CallSignaling {
   return createCallSignaling(async (eventName, payload) => {
+    const connection = get(realtimeConnectionAtom);
     if (!connection) throw new Error(`Cannot emit ${eventName}: no socket is open`);
+    // An app that has just been opened or resumed is still connecting.
+    if (!get(isSocketConnectedAtom) && !get(isOfflineAtom)) await waitForConnection(connection);
     return connection.request(eventName, payload);
   });
-});
+}
 
 function createActiveCall(get: Getter, set: Setter, identity: CallIdentity): ActiveCall {
   const { videoCall, crashReporter } = get(servicesAtom);
   const dependencies = {
     videoCall,
-    signaling: get(signalingAtom),
+    signaling: createSignaling(get),
     getTime: () => getCurrentTime(get),
     reportError: crashReporter.reportError,
   };
@@ -70,7 +72,7 @@ export const startCallAtom = atom(null, (get, set, target: CallTarget, peerName:
 export const receiveRingAtom = atom(null, (get, set, side: CallSide, ring: IncomingRing) => {
   if (side === 'phone' && get(isCallLiveAtom)) {
     // If this refusal is lost, the tablet's delivery timeout has the same result.
-    get(signalingAtom)
+    createSignaling(get)
       .endCall(ring.call_id, 'busy')
       .catch(() => undefined);
     return;

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import type { CallRead } from '@/apis/generated';
 import type { CallStatus } from '@/domain/calls/protocol';
+import { isSocketConnectedAtom } from '@/stores/connection';
 
 import { TABLET_ID, type TestApp } from '../support/render';
 
@@ -20,7 +21,8 @@ export function buildCall(fields: Partial<CallRead> = {}): CallRead {
 }
 
 /** Acknowledges call requests as the server does. `ringReply` overrides the reply to a ring. */
-export function mockCallRequests({ services }: TestApp, ringReply: Partial<CallStatus> = {}) {
+export function mockCallRequests({ services, store }: TestApp, ringReply: Partial<CallStatus> = {}) {
+  store.set(isSocketConnectedAtom, true);
   services.socket.request.mockImplementation(async (eventName, payload) => {
     const { call_id, reason = null } = payload as { call_id: string; reason?: string };
     return {

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiRefusalError } from '@/common/errors';
 import { PhoneCallHost } from '@/screens/phone/calls/PhoneCallHost';
 import { startCallAtom } from '@/stores/call';
+import { isSocketConnectedAtom } from '@/stores/connection';
 
 import { emitRing, listRequestPayloads, mockCallRequests } from '../../api/calls';
 import { ACCOUNT_SESSION, createTestApp, TABLET_ID, type TestApp } from '../../support/render';
@@ -56,6 +57,15 @@ test.each([
   await callRuth(app);
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Call again' })).toBeNull();
+});
+
+test('a call started while the socket connects rings once it has', async () => {
+  const app = await renderPhone();
+  act(() => app.store.set(isSocketConnectedAtom, false));
+  await callRuth(app);
+  expect(listRequestPayloads(app, 'call:ring')).toHaveLength(0);
+  await act(async () => app.services.socket.emit('connect'));
+  expect(listRequestPayloads(app, 'call:ring')).toHaveLength(1);
 });
 
 test('a denied permission offers the system settings', async () => {
