@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ComponentType, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -27,7 +27,8 @@ import { ReminderOverlay } from '@/screens/tablet/reminder/ReminderOverlay';
 import { SlideshowScreen } from '@/screens/tablet/slideshow/SlideshowScreen';
 import { TimerScreen } from '@/screens/tablet/timer/TimerScreen';
 import { activeScreenAtom } from '@/stores/activeScreen';
-import { recordTouchAtom } from '@/stores/activity';
+import { recordActivityAtom, recordTouchAtom } from '@/stores/activity';
+import { tabletProfileAtom } from '@/stores/tablet';
 
 const SCREEN_COMPONENTS: Record<TabletScreen, ComponentType> = {
   helpCountdown: HelpCountdownScreen,
@@ -60,8 +61,13 @@ export function TabletRoot(): ReactNode {
   const { crashReporter } = useServices();
   const activeScreen = useAtomValue(activeScreenAtom);
   const recordTouch = useSetAtom(recordTouchAtom);
+  const recordActivity = useSetAtom(recordActivityAtom);
+  const hasSynced = useAtomValue(tabletProfileAtom) !== null;
   const Screen = SCREEN_COMPONENTS[activeScreen];
   const isNightScreen = activeScreen === 'night';
+
+  // Idle time counts from start-up, and again from the first sync, which may correct the clock.
+  useLayoutEffect(() => recordActivity(), [hasSynced, recordActivity]);
 
   useEffect(() => {
     // Android's back button would otherwise leave the app.
