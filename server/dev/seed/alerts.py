@@ -1,9 +1,13 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import select
 
 from dev.seed.checkins import PAINFUL_DAY_AGE, get_check_in_time
 from dev.seed.family import SeededFamily
 from kinlight.alerts.models import Alert, AlertKind
 from kinlight.alerts.wording import format_local_datetime, format_local_time
+from kinlight.reminders.alerts import describe_undone, format_title
+from kinlight.reminders.models import EventState, ReminderEvent
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
 
@@ -23,7 +27,25 @@ def build_alert(
     )
 
 
+async def seed_missed_reminder_alerts(transaction: Transaction, family: SeededFamily) -> None:
+    """Ruth's have been acknowledged; Sam's still need attention."""
+    events = await transaction.session.scalars(
+        select(ReminderEvent).where(ReminderEvent.state == EventState.MISSED)
+    )
+    for event in list(events):
+        tablet = await transaction.session.get_one(Tablet, event.tablet_id)
+        title, body = format_title([event]), " ".join(describe_undone(tablet, [event]))
+        alert = build_alert(tablet, AlertKind.REMINDER_MISSED, event.deadline_at, title, body)
+        alert.key = event.due_at.astimezone(UTC).isoformat()
+        event.is_alerted = True
+        if tablet is family.plus_tablet:
+            alert.acknowledged_at = alert.raised_at + timedelta(minutes=4)
+            alert.acknowledged_by_id = family.owner.id
+        transaction.session.add(alert)
+
+
 async def seed_alerts(transaction: Transaction, family: SeededFamily) -> None:
+    await seed_missed_reminder_alerts(transaction, family)
     tablet = family.plus_tablet
     concern = build_alert(
         tablet,
