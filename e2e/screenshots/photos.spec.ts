@@ -5,7 +5,6 @@ import {
   addTrack,
   chooseFiles,
   createPictureFile,
-  getPhotoTiles,
   openLibrary,
   waitForSlide,
 } from '../support/media';
@@ -29,7 +28,7 @@ test('phone photos', async ({ api, createFamily, openPhone }) => {
   await expect(phone.getByText('11 photos')).toBeVisible();
   await captureScreen(phone, 'photos');
 
-  await getPhotoTiles(phone).nth(3).click();
+  await phone.getByRole('button', { name: LONGEST_CAPTION }).click();
   await captureScreen(phone, 'photo-sheet');
   await phone.getByRole('button', { name: 'Move' }).click();
   await captureScreen(phone, 'photos-move');

@@ -2,6 +2,7 @@ import { useAtomValue, useStore } from 'jotai';
 import { RESET } from 'jotai/utils';
 import { useEffect, useRef } from 'react';
 
+import { SECOND_MS } from '@/domain/time';
 import type { TrackPlayer } from '@/services/media/types';
 import { activeScreenAtom } from '@/stores/activeScreen';
 import { buildMediaSourceAtom } from '@/stores/media';
@@ -16,6 +17,28 @@ import {
 
 import { useAudioClaim } from '../useAudioClaim';
 import { useServices } from '../useServices';
+
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** A player can buffer forever without reporting an error, which would keep the screen open. */
+function useStallTimeout(playingMediaKey: string | undefined): void {
+  const store = useStore();
+
+  useEffect(() => {
+    if (!playingMediaKey) return;
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    function restartTimeout(): void {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(() => store.set(endTrackAtom, 'failed'), STALL_TIMEOUT_MS);
+    }
+    restartTimeout();
+    const unsubscribe = store.sub(trackPositionAtom, restartTimeout);
+    return () => {
+      unsubscribe();
+      clearTimeout(timeoutId);
+    };
+  }, [playingMediaKey, store]);
+}
 
 /**
  * Drives the track player from `playbackAtom`. It outlives the Music screen, so that a track
@@ -34,6 +57,8 @@ export function useMusicPlayback(): void {
 
   const hasLoadedTrack = isOpen && (status === 'playing' || status === 'paused');
   const mediaKey = hasLoadedTrack ? track?.media_key : undefined;
+  const shouldPlay = hasAudio && isVisible;
+  useStallTimeout(shouldPlay ? mediaKey : undefined);
 
   useEffect(() => {
     if (!mediaKey) return;
@@ -52,9 +77,9 @@ export function useMusicPlayback(): void {
 
   // Runs again for each new player, hence the dependencies of the effect above.
   useEffect(() => {
-    if (hasAudio && isVisible) playerRef.current?.play();
+    if (shouldPlay) playerRef.current?.play();
     else playerRef.current?.pause();
-  }, [buildSource, hasAudio, isVisible, mediaKey]);
+  }, [buildSource, createTrackPlayer, mediaKey, shouldPlay]);
 
   useEffect(() => {
     if (!isOpen) store.set(playbackAtom, RESET);

@@ -30,6 +30,8 @@ async function openMusic() {
   };
 }
 
+afterEach(() => void jest.useRealTimers());
+
 test('opening Music plays the first track', async () => {
   const { listPlayers } = await openMusic();
 
@@ -56,6 +58,15 @@ test.each(['onEnd', 'onError'] as const)('the next track plays after %s', async 
   const { listPlayers, emitEvent } = await openMusic();
 
   emitEvent(eventName);
+
+  expect(listPlayers()).toEqual(['first released', 'second playing']);
+});
+
+test('a track that makes no progress for 30 seconds is skipped', async () => {
+  jest.useFakeTimers();
+  const { listPlayers } = await openMusic();
+
+  act(() => jest.advanceTimersByTime(30_000));
 
   expect(listPlayers()).toEqual(['first released', 'second playing']);
 });

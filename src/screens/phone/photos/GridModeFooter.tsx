@@ -14,7 +14,7 @@ export function GridModeFooter({ controller }: { controller: GridController }): 
   if (mode.name !== 'select') {
     return (
       <>
-        <Notice icon={Move} message="Tap the spot where this photo should go." />
+        <Notice icon={Move} message="Tap where this photo should go." />
         <ActionButton label="Cancel" variant="secondary" isLoading={isSaving} onPress={resetMode} />
       </>
     );
