@@ -117,7 +117,12 @@ test('End on the tablet releases both cameras and logs the call', async ({
   expect(log.items).toMatchObject([{ state: 'ended', end_reason: 'hung_up' }]);
 });
 
-test('a reminder during a call is a banner whose Done leaves the call running', async ({ family, phone, tablet, setTime }) => {
+test('a reminder during a call is a banner whose Done leaves the call running', async ({
+  family,
+  phone,
+  tablet,
+  setTime,
+}) => {
   await createMorningReminder(family);
   await connectCall(phone, tablet);
   await setTime('2027-03-01T09:00:00-05:00');
@@ -169,6 +174,32 @@ test('removing a member ends their live call', async ({
 
   await family.owner.request('DELETE', memberPath);
 
+  await expectDevicesReleased(tablet);
+});
+
+test('a preview without a camera sends the drawn video', async ({ phone, tablet }) => {
+  await phone.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Requested device not found', 'NotFoundError'));
+  });
+  await connectCall(phone, tablet);
+  await expect(tablet.getByText('Talking with Dana')).toBeVisible();
+});
+
+test("turning off a member's auto-answer ends their live call", async ({
+  family,
+  tablet,
+  createAccount,
+  openMemberPhone,
+}) => {
+  const caller = await createAccount('Lily');
+  const memberPath = await addApprovedCaller(family, caller);
+  const phone = await openMemberPhone(caller);
+  await connectCall(phone, tablet);
+
+  await family.owner.request('PATCH', memberPath, { auto_answer: false });
+
+  await expect(phone.getByText('Call ended')).toBeVisible();
   await expectDevicesReleased(tablet);
 });
 

@@ -61,6 +61,15 @@ test('a connected call and its log entry', async ({ family, phone, tablet, setTi
   await captureText(phone, 'Dana called', 'log');
 });
 
+test('a ring under a reminder banner', async ({ family, phone, tablet, setTime }) => {
+  await createMorningReminder(family);
+  await Promise.all([phone, tablet].map(suspendLongTimers));
+  await pressButton(phone, 'Call');
+  await expect(tablet.getByText('Dana is calling')).toBeVisible();
+  await setTime('2027-03-01T09:00:00-05:00');
+  await captureText(tablet, 'Blood pressure pill', 'incoming-reminder');
+});
+
 test('Call family', async ({ family, tablet, createAccount, openMemberPhone }) => {
   const caller = await createAccount(LONGEST_NAME);
   await addApprovedCaller(family, await createAccount('Marcus'));

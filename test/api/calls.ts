@@ -21,7 +21,10 @@ export function buildCall(fields: Partial<CallRead> = {}): CallRead {
 }
 
 /** Acknowledges call requests as the server does. `ringReply` overrides the reply to a ring. */
-export function mockCallRequests({ services, store }: TestApp, ringReply: Partial<CallStatus> = {}) {
+export function mockCallRequests(
+  { services, store }: TestApp,
+  ringReply: Partial<CallStatus> = {},
+) {
   store.set(isSocketConnectedAtom, true);
   services.socket.request.mockImplementation(async (eventName, payload) => {
     const { call_id, reason = null } = payload as { call_id: string; reason?: string };

@@ -47,6 +47,7 @@ export interface CallState extends CallIdentity {
   outcome: CallOutcome | null;
   /** Epoch milliseconds of the first media. */
   connectedAt: number | null;
+  endedAt: number | null;
   localStreamId: string | null;
   remoteStreamId: string | null;
   /** The devices that opened, and so can be switched on. */
@@ -61,7 +62,7 @@ export interface CallState extends CallIdentity {
 export type CallEvent =
   | { type: 'delivered' }
   | { type: 'answered' }
-  | { type: 'flowStarted'; now: number }
+  | { type: 'flowStarted' }
   | { type: 'flowStopped' }
   | { type: 'ended'; outcome: CallOutcome };
 
@@ -73,6 +74,7 @@ export function createCallState(identity: CallIdentity): CallState {
     phase: identity.direction === 'outgoing' ? 'dialing' : 'ringing',
     outcome: null,
     connectedAt: null,
+    endedAt: null,
     localStreamId: null,
     remoteStreamId: null,
     availableMedia: ALL_MEDIA_ON,
@@ -88,7 +90,7 @@ export function isAwaitingAnswer({ phase }: CallState): boolean {
 }
 
 /** Returns `call` itself when `event` does not apply to its phase: late or repeated. */
-export function reduceCall(call: CallState, event: CallEvent): CallState {
+export function reduceCall(call: CallState, event: CallEvent, now: number): CallState {
   if (call.phase === 'ended') return call;
   switch (event.type) {
     case 'delivered':
@@ -97,7 +99,7 @@ export function reduceCall(call: CallState, event: CallEvent): CallState {
       return isAwaitingAnswer(call) ? { ...call, phase: 'connecting' } : call;
     case 'flowStarted':
       if (call.phase !== 'connecting' && call.phase !== 'reconnecting') return call;
-      return { ...call, phase: 'connected', connectedAt: call.connectedAt ?? event.now };
+      return { ...call, phase: 'connected', connectedAt: call.connectedAt ?? now };
     case 'flowStopped':
       return call.phase === 'connected' ? { ...call, phase: 'reconnecting' } : call;
     case 'ended':
@@ -105,6 +107,7 @@ export function reduceCall(call: CallState, event: CallEvent): CallState {
         ...call,
         phase: 'ended',
         outcome: event.outcome,
+        endedAt: now,
         localStreamId: null,
         remoteStreamId: null,
       };

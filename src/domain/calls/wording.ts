@@ -26,7 +26,12 @@ export function describeRemoteMedia({ peerName, remoteMedia }: CallState): strin
     : `${peerName}'s camera and microphone are off`;
 }
 
-export function getPhoneEndNotice({ outcome, peerName, connectedAt }: CallState): CallNotice {
+export function getPhoneEndNotice({
+  outcome,
+  peerName,
+  connectedAt,
+  endedAt,
+}: CallState): CallNotice {
   switch (outcome) {
     case 'busy':
       return {
@@ -75,7 +80,11 @@ export function getPhoneEndNotice({ outcome, peerName, connectedAt }: CallState)
     case 'plus_required':
       return { title: 'Upgrade to unlock', message: 'Video calls are part of Kinlight Plus.' };
     default:
-      return { title: 'Call ended' };
+      if (connectedAt === null || endedAt === null) return { title: 'Call ended' };
+      return {
+        title: 'Call ended',
+        message: `${peerName} · ${formatCallDuration(endedAt - connectedAt)}`,
+      };
   }
 }
 

@@ -183,7 +183,7 @@ export class ActiveCall {
 
   private handleFlowChange(isFlowing: boolean): void {
     if (!isFlowing) return this.dispatchEvent({ type: 'flowStopped' });
-    this.dispatchEvent({ type: 'flowStarted', now: this.dependencies.getTime() });
+    this.dispatchEvent({ type: 'flowStarted' });
     this.syncWithServer();
     this.sendMediaFlags();
   }
@@ -224,7 +224,7 @@ export class ActiveCall {
   }
 
   private dispatchEvent(event: CallEvent): void {
-    const nextState = reduceCall(this.state, event);
+    const nextState = reduceCall(this.state, event, this.dependencies.getTime());
     if (nextState === this.state) return;
     this.state = nextState;
     this.restartPhaseTimer();

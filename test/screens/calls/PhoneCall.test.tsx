@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { ApiRefusalError } from '@/common/errors';
 import { PhoneCallHost } from '@/screens/phone/calls/PhoneCallHost';
@@ -109,4 +110,20 @@ test('a ring from another tablet is refused as busy and leaves the call', async 
   await emitRing(app, 'Sam', 'call-2');
   expect(listRequestPayloads(app, 'call:end')).toEqual([{ call_id: 'call-2', reason: 'busy' }]);
   expect(session.isClosed).toBe(false);
+});
+
+test('an ended call shows how long it lasted', async () => {
+  const { app } = await renderConnectedCall();
+  await app.setTime(app.services.clock.getTime() + 247_000);
+  await pressButton('End call');
+  expect(screen.getByText('Ruth · 4:07')).toBeOnTheScreen();
+});
+
+test('an app in the background does not confirm a ring', async () => {
+  const app = await renderPhone();
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  await emitRing(app, 'Ruth');
+  AppState.currentState = currentState;
+  expect(listRequestPayloads(app, 'call:ringing')).toEqual([]);
 });

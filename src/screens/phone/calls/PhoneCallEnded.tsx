@@ -44,6 +44,8 @@ export function PhoneCallEnded({ call }: { call: CallState }): ReactElement {
   const { tabletId, peerName } = call;
   const outcome = call.outcome ?? 'hung_up';
   const canCall = outcome !== 'access_revoked' && outcome !== 'plus_required';
+  const isUnavailable = ['declined', 'busy', 'unreachable', 'no_answer'].includes(outcome);
+  const hasFailed = outcome === 'connection_failed' || outcome === 'server_unreachable';
 
   function openMessages(): void {
     dismissCall();
@@ -59,20 +61,15 @@ export function PhoneCallEnded({ call }: { call: CallState }): ReactElement {
           onPress={() => void Linking.openSettings()}
         />
       )}
+      {isUnavailable && (
+        <ActionButton label="Send a message" icon={MessageSquare} onPress={openMessages} />
+      )}
       {canCall && (
         <ActionButton
           label="Call again"
           icon={Video}
-          variant={outcome === 'capture_denied' || outcome === 'hung_up' ? 'secondary' : 'primary'}
+          variant={hasFailed ? 'primary' : 'secondary'}
           onPress={() => startCall({ tablet_id: tabletId }, peerName)}
-        />
-      )}
-      {['declined', 'busy', 'unreachable', 'no_answer'].includes(outcome) && (
-        <ActionButton
-          label="Send a message"
-          icon={MessageSquare}
-          variant="secondary"
-          onPress={openMessages}
         />
       )}
       <ActionButton label="Close" variant="dark" onPress={dismissCall} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CallAvatar } from '@/components/call/CallAvatar';
@@ -19,22 +19,34 @@ export function CallHeadline({
   isPulsing = false,
 }: CallHeadlineProps): ReactElement {
   const { isPortrait, scale } = useTabletScale();
+  // A reminder or Help banner above the call takes part of the height.
+  const [height, setHeight] = useState(scale(320));
+  const isStacked = isPortrait || height >= scale(560);
+  const hasRoomForMessage = height >= scale(180);
+
   return (
     <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       className="flex-1 items-center justify-center"
-      style={{ flexDirection: isPortrait ? 'column' : 'row', gap: scale(24) }}
+      style={{ flexDirection: isStacked ? 'column' : 'row', gap: scale(isStacked ? 0 : 24) }}
     >
-      <CallAvatar name={name} size={scale(240)} isPulsing={isPulsing} />
-      <View className={isPortrait ? 'self-stretch' : 'flex-1'} style={{ gap: scale(12) }}>
+      <CallAvatar
+        name={name}
+        size={Math.min(scale(isStacked ? 200 : 240), height)}
+        isPulsing={isPulsing}
+      />
+      <View className={isStacked ? 'self-stretch' : 'flex-1'} style={{ gap: scale(12) }}>
         <FittedText
           role="heading"
           variant="headline"
-          maxHeight={scale(200)}
-          isCentered={isPortrait}
+          maxHeight={Math.min(scale(200), height * 0.65)}
+          isCentered={isStacked}
         >
           {title}
         </FittedText>
-        {message ? <FittedText isCentered={isPortrait}>{message}</FittedText> : null}
+        {message && hasRoomForMessage ? (
+          <FittedText isCentered={isStacked}>{message}</FittedText>
+        ) : null}
       </View>
     </View>
   );

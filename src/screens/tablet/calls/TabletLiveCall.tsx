@@ -1,5 +1,7 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -25,10 +27,15 @@ function CallStatusPill({ call }: { call: CallState }): ReactElement {
   if (call.phase === 'reconnecting') {
     return <TabletPill icon={WifiOff} color="yellow" label="Reconnecting…" />;
   }
-  const label = call.phase === 'connecting' ? 'Connecting…' : describeRemoteMedia(call);
-  return (
-    <TabletPill icon={Video} color="surface" label={label ?? `Talking with ${call.peerName}`} />
-  );
+  if (call.phase === 'connecting') {
+    return <TabletPill icon={Video} color="surface" label="Connecting…" />;
+  }
+  const warning = describeRemoteMedia(call);
+  if (warning) {
+    const icon = call.remoteMedia.isCameraOn ? MicOff : VideoOff;
+    return <TabletPill icon={icon} color="yellow" label={warning} />;
+  }
+  return <TabletPill icon={Video} color="surface" label={`Talking with ${call.peerName}`} />;
 }
 
 export function TabletLiveCall({ call, onEnd }: TabletLiveCallProps): ReactElement {
