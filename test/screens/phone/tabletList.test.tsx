@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { hasNetworkAtom } from '@/stores/connection';
+
+import { buildListedTablet, INVITATION, mockAccountRoutes } from '../../api/accounts';
+import { buildErrorResponse, mockRoute } from '../../api/server';
+import { fillField, pressButton } from '../../support/interactions';
+import { renderPhoneScreen } from '../../support/renderPhoneScreen';
+
+test('a failed load can be retried', async () => {
+  mockRoute('get', '/tablets', buildErrorResponse(429, 'rate_limited'));
+  await renderPhoneScreen('TabletList', undefined);
+  await screen.findByText("This didn't load");
+  mockAccountRoutes();
+  await pressButton('Retry');
+  expect(await screen.findByText('Ruth')).toBeOnTheScreen();
+});
+
+test('search ignores case and accents', async () => {
+  const names = ['Alma', 'Bea', 'José', 'Ruth', 'Sam'];
+  mockAccountRoutes(
+    names.map((name) => buildListedTablet({ id: randomUUID(), recipient_name: name })),
+  );
+  await renderPhoneScreen('TabletList', undefined);
+  await fillField('Search tablets', 'JOSE');
+  expect(screen.getByText('José')).toBeOnTheScreen();
+  expect(screen.queryByText('Ruth')).toBeNull();
+});
+
+test('an offline phone warns that the statuses may be out of date', async () => {
+  mockAccountRoutes();
+  const { store } = await renderPhoneScreen('TabletList', undefined);
+  await screen.findByText('Ruth');
+  act(() => store.set(hasNetworkAtom, false));
+  expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+});
+
+test('a received invitation can be declined', async () => {
+  mockAccountRoutes([]);
+  mockRoute('get', '/invitations', [INVITATION]);
+  const requests = mockRoute('delete', `/invitations/${INVITATION.id}`);
+  await renderPhoneScreen('TabletList', undefined);
+  await pressButton(/^Decline/);
+  await waitFor(() => expect(requests).toHaveLength(1));
+});
