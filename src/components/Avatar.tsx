@@ -13,8 +13,11 @@ interface AvatarProps {
 }
 
 export function getAvatarColor(name: string): ColorName {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return PASTEL_COLORS[checksum % PASTEL_COLORS.length] ?? 'purple';
+  const hash = [...name].reduce(
+    (value, character) => (value * 31 + character.charCodeAt(0)) % 1009,
+    0,
+  );
+  return PASTEL_COLORS[hash % PASTEL_COLORS.length] ?? 'purple';
 }
 
 export function Avatar({ name, color, size = 52 }: AvatarProps): ReactElement {

@@ -2,8 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { COLORS } from '@/config/tokens';
-
 import { AppIcon } from './AppIcon';
 
 interface SearchFieldProps {
@@ -19,12 +17,11 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
       <TextInput
         accessibilityLabel={label}
         placeholder={label}
-        placeholderTextColor={COLORS.muted}
         autoCorrect={false}
         autoCapitalize="none"
         clearButtonMode="while-editing"
         returnKeyType="search"
-        className="min-h-12 rounded-control border-2 border-ink bg-surface py-2 pl-11 pr-4 font-medium text-[16px] text-ink"
+        className="min-h-12 rounded-control border-2 border-ink bg-surface py-2 pl-11 pr-4 font-medium text-[16px] text-ink placeholder:text-muted"
         {...inputProps}
       />
       <View pointerEvents="none" className="absolute left-4">

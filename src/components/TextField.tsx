@@ -26,12 +26,11 @@ export function TextField({
     <FieldFrame label={label} hint={hint} error={error} className={className}>
       <TextInput
         accessibilityLabel={label}
-        placeholderTextColor={COLORS.muted}
         cursorColor={COLORS.ink}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={mergeClassNames(
           getInputBoxClasses(error),
-          'py-3 font-medium text-[16px] text-ink',
+          'py-3 font-medium text-[16px] text-ink placeholder:text-muted',
           inputProps.multiline && 'min-h-28',
         )}
         {...inputProps}

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { addDays, formatLocalDate } from '@/domain/time';
 
 import { AppText } from './AppText';
 import { mergeClassNames } from './mergeClassNames';
 import { Touchable } from './Touchable';
+
+/** In a narrower window, seven minimum-size targets need part of the page margins. */
+const MIN_INSET_WINDOW_WIDTH = 390;
 
 const DAY_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
@@ -28,8 +31,15 @@ export function WeekStrip({
   maxDate,
   testID,
 }: WeekStripProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   return (
-    <View testID={testID} className="flex-row rounded-card border-2 border-ink bg-surface p-1.5">
+    <View
+      testID={testID}
+      className={mergeClassNames(
+        'flex-row rounded-card border-2 border-ink bg-surface py-1.5',
+        isNarrow ? '-mx-2.5' : 'px-1',
+      )}
+    >
       {DAY_OFFSETS.map((offset) => {
         const date = addDays(selectedDate, offset);
         const isSelected = offset === 0;

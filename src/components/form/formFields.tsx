@@ -8,7 +8,6 @@ import {
   type DateTimeFieldProps,
   type OptionalDateFieldProps,
 } from '../DateTimeField';
-import { SliderRow, type SliderRowProps } from '../SliderRow';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
 import { useFieldBinding } from './useFieldBinding';
@@ -34,11 +33,6 @@ function FormSwitch(props: Unbound<SwitchRowProps>): ReactElement {
   return <SwitchRow {...props} value={value} onChange={onChange} />;
 }
 
-function FormSlider(props: Unbound<SliderRowProps>): ReactElement {
-  const { value, onChange } = useFieldBinding<number>();
-  return <SliderRow {...props} value={value} onChange={onChange} />;
-}
-
 function FormDate(props: Unbound<DateTimeFieldProps>): ReactElement {
   return <DateField {...props} {...useFieldBinding<string>()} />;
 }
@@ -56,7 +50,6 @@ export const FORM_FIELDS = {
   Chips: FormChips,
   MultiChips: FormMultiChips,
   Switch: FormSwitch,
-  Slider: FormSlider,
   Date: FormDate,
   OptionalDate: FormOptionalDate,
   Time: FormTime,

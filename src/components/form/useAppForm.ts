@@ -19,8 +19,6 @@ interface AppFormOptions<TValues, TOutput> {
   defaultValues: NoInfer<TValues>;
   /** Receives the output of `schema`. A rejection is shown to the user and the values are kept. */
   onSubmit: (values: TOutput) => unknown;
-  /** Returns the field that displays `error`, for API errors that name no field. */
-  getErrorField?: (error: unknown) => (keyof TValues & string) | undefined;
 }
 
 export type AppForm<TValues> = ReturnType<
@@ -54,7 +52,6 @@ export function useAppForm<TValues, TOutput>({
   schema,
   defaultValues,
   onSubmit,
-  getErrorField,
 }: AppFormOptions<TValues, TOutput>): AppForm<TValues> {
   const showToast = useShowToast();
   const validator: z.ZodType<unknown, TValues> = schema;
@@ -67,11 +64,8 @@ export function useAppForm<TValues, TOutput>({
       try {
         await onSubmit(schema.parse(value));
       } catch (error) {
-        const message = getErrorMessage(error);
-        const errorField = getErrorField?.(error);
-        const fieldErrors = errorField ? { [errorField]: message } : getFieldErrors(error);
-        if (!showFieldErrors(formApi, fieldErrors)) {
-          showToast({ tone: 'error', message: Object.values(fieldErrors)[0] ?? message });
+        if (!showFieldErrors(formApi, getFieldErrors(error))) {
+          showToast({ tone: 'error', message: getErrorMessage(error) });
         }
       }
     },

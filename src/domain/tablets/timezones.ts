@@ -18,13 +18,15 @@ export function formatTimezoneName(timezone: string): string {
   return `${segments.at(-1)} (${US_TIMEZONE_NAMES[timezone] ?? segments[0]})`;
 }
 
-/** Returns the matching zones: `selectedTimezone` first, then the US zones, then the rest. */
+/** Returns the zones that match, or `selectedTimezone` and the US zones for an empty search. */
 export function searchTimezones(
   timezones: string[],
   selectedTimezone: string,
   searchText: string,
 ): string[] {
-  return [...new Set([selectedTimezone, ...Object.keys(US_TIMEZONE_NAMES), ...timezones])].filter(
-    (timezone) => matchesSearch(`${formatTimezoneName(timezone)} ${timezone}`, searchText),
+  const suggestions = [selectedTimezone, ...Object.keys(US_TIMEZONE_NAMES)];
+  const candidates = searchText.trim() ? [...suggestions, ...timezones] : suggestions;
+  return [...new Set(candidates)].filter((timezone) =>
+    matchesSearch(`${formatTimezoneName(timezone)} ${timezone}`, searchText),
   );
 }

@@ -18,7 +18,7 @@ export function DisplayNameScreen(): ReactElement {
 
   return (
     <PhonePage footer={<SubmitButton form={form} label="Continue" />}>
-      <PageIntro icon={Smile} iconColor="green" title="What should we call you?">
+      <PageIntro icon={Smile} iconColor="green" title="What's your name?">
         The tablet shows this name and says it aloud when you call, so use the one they know you by.
       </PageIntro>
       <form.AppField name="display_name">

@@ -31,7 +31,9 @@ function ProfileCard({ account }: { account: AccountRead }): ReactElement {
       <Avatar name={account.display_name} color="surface" />
       <View className="flex-1">
         <AppText variant="cardTitle">{account.display_name}</AppText>
-        <AppText variant="caption">{account.email}</AppText>
+        <AppText variant="caption" numberOfLines={2}>
+          {account.email}
+        </AppText>
       </View>
       <IconButton icon={Pencil} label="Change your name" onPress={() => setIsRenaming(true)} />
       {isRenaming && (
@@ -62,7 +64,7 @@ export function AccountOverviewScreen(): ReactElement {
           />
           <SettingsRow
             label="Export history"
-            description="Reminders and check-ins, as a spreadsheet"
+            description="Reminders and check-ins"
             icon={FileSpreadsheet}
             iconColor="green"
             onPress={() => setIsExporting(true)}
@@ -70,7 +72,7 @@ export function AccountOverviewScreen(): ReactElement {
           {managedTabletCount > 1 && (
             <SettingsRow
               label="People on many tablets"
-              description="Invite or remove someone in one step"
+              description="Invite or remove in one step"
               icon={UsersRound}
               iconColor="orange"
               onPress={() => navigation.navigate('BulkContacts')}

@@ -39,7 +39,7 @@ export function ContactCard({ tabletId, contact }: ContactCardProps): ReactEleme
           <AppText variant="cardTitle" className="text-lg">
             {isSelf ? `${name} (you)` : name}
           </AppText>
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {ROLE_LABELS[contact.role]} · {contact.email}
           </AppText>
         </View>

@@ -19,7 +19,7 @@ const STATUS_MESSAGES = {
 };
 
 export function PairingCodeCard({ pairing }: { pairing: PairingState }): ReactElement {
-  const { scale } = useTabletScale();
+  const { scale, isPortrait } = useTabletScale();
   return (
     <TabletCard
       className="flex-1 items-center justify-center"
@@ -28,7 +28,7 @@ export function PairingCodeCard({ pairing }: { pairing: PairingState }): ReactEl
       {pairing.status === 'ready' ? (
         <>
           <View accessible role="img" aria-label="Pairing QR code">
-            <QRCode value={pairing.code} size={scale(380)} />
+            <QRCode value={pairing.code} size={scale(isPortrait ? 300 : 380)} />
           </View>
           <View className="items-center">
             <TabletText variant="caption" color="muted">

@@ -11,12 +11,13 @@ import { TabletPage } from '@/components/tablet/TabletPage';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { usePairing } from '@/hooks/tablets/usePairing';
+import { useServices } from '@/hooks/useServices';
 import { isTabletModeAtom } from '@/stores/session';
 
 import { PairingCodeCard } from './PairingCodeCard';
 
 const STEPS = [
-  { color: 'green', text: 'Open Kinlight on your phone and sign in.' },
+  { color: 'green', text: 'Sign in to Kinlight on your phone.' },
   { color: 'yellow', text: 'Tap + to add a tablet.' },
   { color: 'blue', text: 'Point the phone at this code.' },
 ] as const;
@@ -43,6 +44,13 @@ export function PairingScreen(): ReactElement {
   const pairing = usePairing();
   const setIsTabletMode = useSetAtom(isTabletModeAtom);
   const { scale, isPortrait } = useTabletScale();
+  const { device, crashReporter } = useServices();
+
+  // The caregiver needs a few minutes on the phone before scanning the code.
+  useEffect(() => {
+    device.setKeepAwake(true).catch(crashReporter.reportError);
+    return () => void device.setKeepAwake(false).catch(crashReporter.reportError);
+  }, [device, crashReporter]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

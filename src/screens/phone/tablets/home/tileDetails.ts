@@ -1,7 +1,7 @@
-import type { TabletOverviewRead, TabletRead, TabletSummaryRead } from '@/apis/generated';
+import type { LastCheckInRead, TabletOverviewRead, TabletRead } from '@/apis/generated';
 import { formatCount } from '@/common/formatCount';
 import { getMoodLabel } from '@/domain/checkIn/answerLabels';
-import { formatLocalTime, formatTime, getLocalDate, toZonedTime } from '@/domain/time';
+import { formatLocalTime, getLocalDate, toZonedTime } from '@/domain/time';
 
 import type { TileRoute } from './tileDefinitions';
 
@@ -14,20 +14,29 @@ function isToday(instant: string, { now, timezone }: ZonedNow): boolean {
   return getLocalDate(instant, timezone) === getLocalDate(now, timezone);
 }
 
-/** Formats an instant as "Next 11:00 AM" on the tablet's current date, else as "Next Jan 17". */
-function formatNextInstant(instant: string | null | undefined, zonedNow: ZonedNow): string {
-  if (!instant) return 'None planned';
-  const text = isToday(instant, zonedNow)
-    ? formatTime(instant, zonedNow.timezone)
-    : toZonedTime(instant, zonedNow.timezone).format('MMM D');
-  return `Next ${text.replace(' ', '\u00a0')}`;
+/** Formats an instant as "11:00 AM" on the tablet's current date, else as "Jan 17". */
+function formatShortInstant(instant: string, zonedNow: ZonedNow): string {
+  const template = isToday(instant, zonedNow) ? 'h:mm\u00a0A' : 'MMM\u00a0D';
+  return toZonedTime(instant, zonedNow.timezone).format(template);
 }
 
-function describeCheckIn(checkIn: TabletSummaryRead['last_check_in'], zonedNow: ZonedNow): string {
+function formatNextInstant(instant: string | null | undefined, zonedNow: ZonedNow): string {
+  return instant ? `Next ${formatShortInstant(instant, zonedNow)}` : 'None set';
+}
+
+function describeCheckIn(checkIn: LastCheckInRead | null | undefined, zonedNow: ZonedNow): string {
   if (!checkIn || !isToday(checkIn.answered_at, zonedNow)) return 'None today';
   return checkIn.mood === null
     ? 'Done today'
     : `Feeling ${getMoodLabel(checkIn.mood).toLowerCase()}`;
+}
+
+function describeLastMessage(
+  message: TabletOverviewRead['last_message'],
+  zonedNow: ZonedNow,
+): string {
+  if (!message) return 'Say hello';
+  return message.seen_at ? `Seen ${formatShortInstant(message.seen_at, zonedNow)}` : 'Not seen yet';
 }
 
 /** Returns the short status text in the corner of each tile. */
@@ -36,16 +45,17 @@ export function getTileDetails(
   overview: TabletOverviewRead | undefined,
   now: number,
 ): Partial<Record<TileRoute, string>> {
-  if (!overview?.summary) return {};
+  if (!overview) return {};
   const { summary } = overview;
   const zonedNow = { now, timezone: tablet.timezone };
   const nightStart = formatLocalTime(tablet.night_start).replace(':00', '').replace(' ', '\u00a0');
 
   return {
-    Reminders: summary.are_reminders_paused
+    Messages: describeLastMessage(overview.last_message, zonedNow),
+    Reminders: summary?.are_reminders_paused
       ? 'Paused'
-      : formatNextInstant(summary.next_reminder_at, zonedNow),
-    CheckIns: describeCheckIn(summary.last_check_in, zonedNow),
+      : formatNextInstant(summary?.next_reminder_at, zonedNow),
+    CheckIns: describeCheckIn(summary?.last_check_in, zonedNow),
     Contacts: formatCount(overview.contact_count, 'person', 'people'),
     Photos: formatCount(overview.photo_count, 'photo'),
     Meetings: formatNextInstant(overview.next_meeting_at, zonedNow),

@@ -45,7 +45,7 @@ function TimezoneSheet({ selectedTimezone, onSelect, onClose }: TimezoneSheetPro
             />
           ))}
         </SettingsCard>
-        {results.length > MAX_RESULT_COUNT && (
+        {(searchText === '' || results.length > MAX_RESULT_COUNT) && (
           <AppText color="muted">Search to find other cities.</AppText>
         )}
       </>
