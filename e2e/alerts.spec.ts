@@ -1,6 +1,10 @@
+import { ApiServer } from './support/apiServer';
 import { listMailSubjects, openAlerts, pressButton } from './support/care';
 import { getTabletScreen } from './support/device';
 import { expect, test } from './support/fixtures';
+
+/** A server that has just started gives tablets a minute to reconnect. */
+const OFFLINE_ALERT_WAIT = { timeout: 100_000 };
 
 test('a low battery raises an alert that plugging in resolves', async ({
   createFamily,
@@ -26,13 +30,14 @@ test('a silent tablet raises an alert that its return resolves', async ({
   openPhone,
   openTablet,
 }) => {
+  test.slow();
   const family = await createFamily('free');
   const phone = await openPhone(family.owner);
   await openAlerts(phone);
   const alert = phone.getByTestId('alert-tablet_offline');
 
   await advanceTime(15 * 60);
-  await expect(alert).toContainText('Tablet offline');
+  await expect(alert).toContainText('Tablet offline', OFFLINE_ALERT_WAIT);
   await openTablet(family);
 
   await expect(alert).toContainText('back online');
@@ -47,4 +52,37 @@ test('a test alert arrives by e-mail', async ({ api, createFamily, openPhone }) 
   await pressButton(phone, 'Send a test alert');
 
   await expect.poll(() => listMailSubjects(api, owner)).toEqual(["Test alert for Ruth's tablet"]);
+});
+
+test.describe('after the server was down for an hour', () => {
+  test.use({
+    api: async ({}, use, { parallelIndex }) => {
+      const api = await ApiServer.launch({ databaseSuffix: `alerts_${parallelIndex}` });
+      // A restart returns the server to the real time.
+      await api.request('POST', '/dev/clock', { advance_s: -60 * 60 });
+      await use(api);
+      await api.stop();
+    },
+  });
+
+  test('only a tablet that stays silent is reported offline', async ({
+    api,
+    createFamily,
+    openTablet,
+  }) => {
+    test.slow();
+    const [connected, silent] = await Promise.all([createFamily('free'), createFamily('free')]);
+    await openTablet(connected);
+    await expect
+      .poll(() => connected.owner.request('GET', `/tablets/${connected.tabletId}`))
+      .toMatchObject({ is_online: true });
+
+    await api.stop();
+    await api.start();
+
+    await expect
+      .poll(() => listMailSubjects(api, silent.owner), OFFLINE_ALERT_WAIT)
+      .toEqual(["Ruth's tablet is offline"]);
+    expect(await connected.owner.request('GET', '/alerts')).toMatchObject({ items: [] });
+  });
 });

@@ -62,7 +62,7 @@ async def seed_alerts(transaction: Transaction, family: SeededFamily) -> None:
         AlertKind.HELP,
         get_check_in_time(transaction, family, 3) + timedelta(hours=7, minutes=26),
         "Ruth asked for help",
-        "Ruth asked for help on {when}.",
+        "Asked from the tablet on {when}.",
     )
     help_request.acknowledged_at = help_request.raised_at + timedelta(minutes=1)
     help_request.acknowledged_by_id = family.caregiver.id

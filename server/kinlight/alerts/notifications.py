@@ -45,15 +45,17 @@ async def enqueue_alert_mails(transaction: Transaction, alerts: list[Alert]) -> 
         .join(Account, Account.id == TabletMember.account_id)
         .where(match_ids(Alert.id, alerts_by_id), ~is_muted)
     )
-    mails = [build_mail(alerts_by_id[alert_id], email) for alert_id, email in recipients]
+    mails = [
+        build_mail(alerts_by_id[alert_id], email, transaction.now) for alert_id, email in recipients
+    ]
     await enqueue_mails(transaction, mails)
 
 
-def build_mail(alert: Alert, email: str) -> QueuedMail:
+def build_mail(alert: Alert, email: str, now: datetime) -> QueuedMail:
     return QueuedMail(
         to=email,
         subject=format_subject(alert),
-        body=format_mail_body(alert),
+        body=format_mail_body(alert, now),
         tablet_id=alert.tablet_id,
         is_urgent=alert.kind is AlertKind.HELP,
     )

@@ -48,16 +48,19 @@ def format_subject(alert: Alert) -> str:
     return f"Still waiting: {subject}" if alert.notification_count > 0 else subject
 
 
-def format_mail_body(alert: Alert) -> str:
+def format_mail_body(alert: Alert, now: datetime) -> str:
+    paragraphs = [f"{alert.title}\n{alert.body}"]
     if alert.resolution is not None:
-        return f"{alert.resolution}\n\nThis follows the alert: {alert.title}\n{alert.body}\n"
-    paragraphs = [alert.title, alert.body]
-    if alert.kind is AlertKind.HELP:
-        name = alert.tablet.recipient_name
+        paragraphs = [alert.resolution, "This follows the alert:", *paragraphs]
+    elif alert.kind is AlertKind.HELP:
         paragraphs.append(
-            f'Open Kinlight and tap "I\'m on it", and the tablet will tell {name} that you have '
-            "seen this. Kinlight does not call emergency services."
+            f'Open Kinlight and tap "I\'m on it", and the tablet will tell '
+            f"{alert.tablet.recipient_name} that you have seen this. "
+            "Kinlight does not call emergency services."
         )
-    else:
-        paragraphs.append("Open Alerts in Kinlight to respond, or to choose which e-mails you get.")
+    # A mail can be delayed for hours and overtaken by a later one, so it says when it was true.
+    paragraphs.append(
+        f"This is how things stood on {format_local_datetime(now, alert.tablet.timezone)}. "
+        "Open Alerts in Kinlight for the latest, or to choose which e-mails you get."
+    )
     return "\n\n".join(paragraphs) + "\n"

@@ -18,7 +18,7 @@ async def report_help_request(
     alert = await lock_alert(transaction, tablet.id, AlertKind.HELP, key)
     if alert is None:
         asked = format_local_datetime(min(report.requested_at, transaction.now), tablet.timezone)
-        body = f"{name} asked for help on {asked}."
+        body = f"Asked from the tablet on {asked}."
         draft = AlertDraft(tablet.id, AlertKind.HELP, key, f"{name} asked for help", body)
         await raise_alert(transaction, draft)
     if report.ended_at is not None:

@@ -61,6 +61,18 @@ async def test_failing_push_does_not_stop_the_mail(runtime, family, mailer, push
     assert list_subjects(mailer, family.owner) == [SUBJECT]
 
 
+async def test_delayed_mail_says_when_it_was_true(runtime, family, mailer, clock):
+    mailer.is_available = False
+    await store_alerts(runtime, family.tablet)
+    await deliver_notifications(runtime)
+    clock.advance(hours=2)
+
+    mailer.is_available = True
+    await deliver_notifications(runtime)
+
+    assert "how things stood on Jan 11 at 9:00 AM EST" in mailer.sent[0].body
+
+
 async def test_resolution_is_mailed_to_those_who_were_alerted(runtime, family, mailer):
     await store_alerts(runtime, family.tablet)
     await deliver_notifications(runtime)

@@ -17,6 +17,8 @@ import { useHelpAlarm } from '@/hooks/alerts/useHelpAlarm';
 import { useTablet } from '@/hooks/tablets/useTablet';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
+const LONG_TITLE_LENGTH = 36;
+
 interface HelpAlertPromptProps {
   alert: AlertRead;
   onSnooze: () => void;
@@ -34,55 +36,57 @@ export function HelpAlertPrompt({ alert, onSnooze }: HelpAlertPromptProps): Reac
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View role="alert" testID="help-alert" className="flex-1 bg-red">
-      <ScrollView
-        contentContainerClassName="grow gap-5 px-5"
-        contentContainerStyle={{ paddingTop: insets.top + 20, paddingBottom: insets.bottom + 20 }}
-      >
-        <View className="grow items-center justify-center gap-3">
-          <IconBox icon={Hand} size={88} />
-          <AppText role="heading" variant="title" color="surface" className="text-center">
-            {alert.title}
-          </AppText>
-          <AppText variant="bodyStrong" color="surface" className="text-center">
-            {alert.body}
-          </AppText>
-        </View>
-        <Card className="w-full max-w-xl gap-3 self-center">
-          {error ? (
-            <Notice tone="missed" message={getErrorMessage(error)} />
-          ) : (
-            <AppText variant="caption" className="text-center">
-              The tablet will say that you have seen this. Kinlight does not call emergency
-              services.
-            </AppText>
-          )}
-          <ActionButton
-            label="I'm on it"
-            isLoading={isPending}
-            isDisabled={isDisabled}
-            onPress={() => acknowledge()}
-          />
-          {canCall && (
-            <ActionButton
-              label="Call now"
-              icon={Video}
-              variant="dark"
-              isDisabled={isDisabled}
-              onPress={() =>
-                acknowledge(() => navigation.navigate('Call', { tabletId: tablet.id }))
-              }
-            />
-          )}
-          <ActionButton
-            label="Remind me in 2 minutes"
-            variant="text"
-            isCompact
-            isDisabled={isDisabled}
-            onPress={onSnooze}
-          />
-        </Card>
+    <View
+      role="alert"
+      testID="help-alert"
+      className="flex-1 gap-4 bg-red px-5"
+      style={{ paddingTop: insets.top + 20, paddingBottom: insets.bottom + 20 }}
+    >
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-3">
+        <IconBox icon={Hand} size={88} />
+        <AppText
+          role="heading"
+          variant={alert.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          color="surface"
+          className="text-center"
+        >
+          {alert.title}
+        </AppText>
+        <AppText variant="bodyStrong" color="surface" className="text-center">
+          {alert.body}
+        </AppText>
       </ScrollView>
+      <Card className="w-full max-w-xl gap-3 self-center">
+        {error ? (
+          <Notice tone="missed" message={getErrorMessage(error)} />
+        ) : (
+          <AppText variant="caption" className="text-center">
+            The tablet will say that you have seen this. Kinlight does not call emergency services.
+          </AppText>
+        )}
+        <ActionButton
+          label="I'm on it"
+          isLoading={isPending}
+          isDisabled={isDisabled}
+          onPress={() => acknowledge()}
+        />
+        {canCall && (
+          <ActionButton
+            label="Call now"
+            icon={Video}
+            variant="dark"
+            isDisabled={isDisabled}
+            onPress={() => acknowledge(() => navigation.navigate('Call', { tabletId: tablet.id }))}
+          />
+        )}
+        <ActionButton
+          label="Remind me in 2 minutes"
+          variant="text"
+          isCompact
+          isDisabled={isDisabled}
+          onPress={onSnooze}
+        />
+      </Card>
     </View>
   );
 }

@@ -22,7 +22,7 @@ interface AlertKindStyle {
   };
 }
 
-const TABLET_LINK = { label: 'Tablet', route: 'TabletHome' } as const;
+const TABLET_LINK = { label: 'View tablet', route: 'TabletHome' } as const;
 
 export const ALERT_KIND_STYLES: Record<AlertKind, AlertKindStyle> = {
   help: { icon: Hand, color: 'red', link: TABLET_LINK },

@@ -1,7 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Minus from 'lucide-react-native/icons/minus';
 import Pill from 'lucide-react-native/icons/pill';
-import Smile from 'lucide-react-native/icons/smile';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -60,7 +60,7 @@ export function CheckInDay({ checkIn, timezone }: CheckInDayProps): ReactElement
   const { mood, pain, answered_at } = checkIn;
   const moodPicture =
     mood === null ? (
-      <IconBox icon={Smile} size={40} />
+      <IconBox icon={Minus} size={40} />
     ) : (
       <Face scale="mood" score={mood} size={40} color="surface" />
     );

@@ -25,7 +25,7 @@ export function AnswerGrid({ options, isDisabled, onAnswer }: AnswerGridProps): 
   const rowCount = Math.ceil(options.length / columnCount);
   const cardWidth = Math.max(0, Math.floor((width - gap * (columnCount - 1)) / columnCount));
   const cardHeight = Math.min(scale(320), (height - gap * (rowCount - 1)) / rowCount);
-  const pictureSize = Math.min(cardWidth - scale(48), cardHeight - scale(120), scale(170));
+  const pictureSize = Math.min(cardWidth - scale(48), cardHeight * 0.52, scale(170));
 
   return (
     <View className="flex-1" onLayout={(event) => setLayout(event.nativeEvent.layout)}>
@@ -40,7 +40,7 @@ export function AnswerGrid({ options, isDisabled, onAnswer }: AnswerGridProps): 
             isDisabled={isDisabled}
             onPress={() => onAnswer(answer)}
             className="items-center justify-center"
-            style={{ width: cardWidth, height: cardHeight, padding: 0, gap: scale(16) }}
+            style={{ width: cardWidth, height: cardHeight, padding: 0, gap: cardHeight * 0.05 }}
           >
             {pictureSize > 0 && renderPicture(pictureSize)}
             <TabletText isBold size={options.length > 2 ? 34 : 52} numberOfLines={1}>

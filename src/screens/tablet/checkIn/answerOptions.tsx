@@ -57,7 +57,11 @@ export const ANSWER_OPTIONS: Record<CheckInQuestion, AnswerOption[]> = {
     answer: { meals },
     renderPicture: (size) => (
       <OutlinedSquare color="orange" size={size}>
-        <TabletText variant="headline" hasTabularFigures>
+        <TabletText
+          isBold
+          hasTabularFigures
+          style={{ fontSize: size * 0.56, lineHeight: size * 0.7 }}
+        >
           {meals}
         </TabletText>
       </OutlinedSquare>

@@ -15,7 +15,7 @@ import { HELP_STYLES } from './helpStyles';
 
 /** Keeps a running request in view above any screen that has taken the place of Help's own. */
 export function HelpBanner(): ReactElement | null {
-  const { scale } = useTabletScale();
+  const { scale, isPortrait } = useTabletScale();
   const insets = useSafeAreaInsets();
   const message = useAtomValue(helpMessageAtom);
   const activeScreen = useAtomValue(activeScreenAtom);
@@ -35,7 +35,7 @@ export function HelpBanner(): ReactElement | null {
       }}
     >
       <IconBox icon={icon} color={iconColor} size={scale(72)} />
-      <FittedText isBold className="flex-1">
+      <FittedText isBold maxLines={isPortrait ? 4 : 2} className="flex-1">
         {isAdviceUrgent ? `${message.headline}. ${message.advice}` : message.headline}
       </FittedText>
       <EndHelpButton />
