@@ -3,6 +3,7 @@ import type {
   Device,
   DevicePermissions,
   PermissionKind,
+  PermissionState,
 } from '@/services/device/types';
 
 /** Records what the app asked of the hardware and lets a test change the battery. */
@@ -26,6 +27,10 @@ export class FakeDevice implements Device {
     this.powerListeners.forEach((listener) => listener());
   }
 
+  setPermission(kind: PermissionKind, state: PermissionState): void {
+    this.permissions = { ...this.permissions, [kind]: state };
+  }
+
   async getBatteryStatus(): Promise<BatteryStatus> {
     return this.battery;
   }
@@ -40,7 +45,7 @@ export class FakeDevice implements Device {
   }
 
   async requestPermission(kind: PermissionKind): Promise<void> {
-    this.permissions = { ...this.permissions, [kind]: 'granted' };
+    this.setPermission(kind, 'granted');
   }
 
   async openExactAlarmSettings(): Promise<void> {

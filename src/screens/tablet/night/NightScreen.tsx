@@ -19,7 +19,7 @@ export function NightScreen(): ReactElement {
     <TabletButton label="Help" icon={Hand} color="ink" outlineColor="dimText" onPress={startHelp} />
   );
   return (
-    <TabletPage color="ink" headerEnd={helpButton}>
+    <TabletPage testID="night-page" color="ink" headerEnd={helpButton}>
       <View className="flex-1 items-center justify-center pb-24">
         <TabletText role="heading" variant="clock" size={130} isBold={false} color="dimText">
           {time}
