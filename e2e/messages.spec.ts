@@ -23,7 +23,10 @@ const test = base.extend<{ tier: 'free' | 'plus'; family: TestFamily; phone: Pag
 test.describe('on the free tier', () => {
   test.use({ tier: 'free' });
 
-  test('a text is read aloud, and a one-tap reply reaches the sender', async ({ phone, tablet }) => {
+  test('a text is read aloud, and a one-tap reply reaches the sender', async ({
+    phone,
+    tablet,
+  }) => {
     await sendText(phone, 'See you at noon');
     await expect(phone.getByText(/· Sent$/)).toBeVisible();
     await expect(tablet.getByText('See you at noon')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { pressButton } from '../support/callFixtures';
-import { getTabletScreen } from '../support/device';
+import { advanceDeviceClock, getTabletScreen } from '../support/device';
 import { expect, test, type TestFamily } from '../support/fixtures';
 import { addTrack } from '../support/media';
 import { changeSettings, openTabletPage, postMessage } from '../support/messages';
@@ -35,7 +35,6 @@ test('Home on a Plus tablet', async ({ api, createFamily, openTablet, setTime })
   const tablet = await openTablet(family);
   await confirmDose(tablet);
 
-  await tablet.evaluate("window.kinlight.device.setPermission('camera', 'denied')");
   await pressButton(tablet, 'Finish setup');
   for (const step of ['permissions', 'sound', 'voice', 'alarms', 'pinning', 'safety']) {
     await captureScreen(tablet, `checklist-${step}`);
@@ -56,7 +55,11 @@ test('Home with everything at once', async ({ api, createFamily, openTablet, set
   const family = await createFamily('plus');
   await addTrack(api, family, 'Ode to Joy');
   await changeSettings(family, { home_message: LONGEST_HOME_MESSAGE });
-  await scheduleReminders(family, 'Hydrochlorothiazide 25 mg with a full glass of water', 'Physical therapy exercises');
+  await scheduleReminders(
+    family,
+    'Hydrochlorothiazide 25 mg with a full glass of water',
+    'Physical therapy exercises',
+  );
   await setTime('2027-03-01T09:02:00-05:00');
   const tablet = await openTablet(family);
   await confirmDose(tablet);
@@ -71,6 +74,13 @@ test('Home with everything at once', async ({ api, createFamily, openTablet, set
 
   await tablet.getByRole('button', { name: /^From Dana/ }).click();
   await captureScreen(tablet, 'home-message');
+
+  await pressButton(tablet, 'Help');
+  await advanceDeviceClock(tablet, 6);
+  await expect(getTabletScreen(tablet, 'help')).toBeVisible();
+  await advanceDeviceClock(tablet, 61);
+  await expect(getTabletScreen(tablet, 'home')).toBeVisible();
+  await captureScreen(tablet, 'home-with-help-banner');
 });
 
 test('Home on a new free tablet', async ({ createFamily, openTablet }) => {

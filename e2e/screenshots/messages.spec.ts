@@ -5,8 +5,9 @@ import { chooseFiles, createPictureFile, uploadFile } from '../support/media';
 import { createVideoFile, openTabletPage, postMessage, sendText } from '../support/messages';
 import { captureScreen } from './capture';
 
-const LONGEST_BODY =
-  'We had a wonderful weekend at the lake and everyone asked after you. '.repeat(8).slice(0, 500);
+const LONGEST_BODY = 'We had a wonderful weekend at the lake and everyone asked after you. '
+  .repeat(8)
+  .slice(0, 500);
 
 test('messages', async ({ api, createFamily, openPhone, openTablet }) => {
   const family = await createFamily('plus');
@@ -46,6 +47,10 @@ test('messages', async ({ api, createFamily, openPhone, openTablet }) => {
   await pressButton(tablet, 'Messages');
   await expect(tablet.getByRole('button', { name: 'Play again' })).toBeVisible({ timeout: 90_000 });
   await captureScreen(tablet, 'message-longest');
+
+  await postMessage(family, { body: LONGEST_BODY });
+  await expect(tablet.getByRole('button', { name: 'Close' })).toBeEnabled();
+  await captureScreen(tablet, 'message-longest-text');
 
   await phone.context().setOffline(true);
   await sendText(phone, 'On my way');

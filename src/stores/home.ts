@@ -23,7 +23,7 @@ export const homeMessageAtom = atom((get): HomeMessage | null => {
   if (!isHomeMessageShown(settings, get(todayAtom))) return null;
   return {
     text: flattenLines(settings.home_message),
-    authorName: settings.home_message_author_name ?? 'your family',
+    authorName: settings.home_message_author_name ?? 'Family',
   };
 });
 

@@ -14,10 +14,17 @@ export type HomeTileName = OptionalTile | 'help';
 
 export type TileAvailability = Record<OptionalTile, boolean>;
 
-/** Returns the grid's rows. Help is always present and always covers the bottom right corner. */
-export function buildTileRows(availability: TileAvailability): HomeTileName[][] {
-  const tiles: HomeTileName[] = [...OPTIONAL_TILES.filter((name) => availability[name]), 'help'];
-  const columnCount = tiles.length > 3 ? 2 : 1;
+/**
+ * Returns the grid's rows, without the last optional tiles if they need more than `maxRowCount`.
+ * Help is always present and always covers the bottom right corner.
+ */
+export function buildTileRows(
+  availability: TileAvailability,
+  maxRowCount: number,
+): HomeTileName[][] {
+  const availableTiles = OPTIONAL_TILES.filter((name) => availability[name]);
+  const tiles: HomeTileName[] = [...availableTiles.slice(0, maxRowCount * 2 - 1), 'help'];
+  const columnCount = tiles.length > Math.min(3, maxRowCount) ? 2 : 1;
   return Array.from({ length: Math.ceil(tiles.length / columnCount) }, (_, rowIndex) =>
     tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

@@ -4,7 +4,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Video from 'lucide-react-native/icons/video';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 
 import type { TabletRead } from '@/apis/generated';
 import { AppText } from '@/components/AppText';
@@ -30,6 +30,7 @@ export function MessageComposer({ tabletId, tablet }: MessageComposerProps): Rea
   const showUpgradePrompt = useUpgradePrompt(tabletId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isMediaLocked = tablet?.features.includes('media_messages') === false;
+  const { fontScale } = useWindowDimensions();
   const { remainingLength } = draft;
 
   function attachMedia(source: 'camera' | 'gallery', ...kinds: ('image' | 'video')[]): void {
@@ -93,6 +94,8 @@ export function MessageComposer({ tabletId, tablet }: MessageComposerProps): Rea
           placeholderTextColor={COLORS.muted}
           cursorColor={COLORS.ink}
           multiline
+          // A multiline input does not always shrink by itself once it is cleared.
+          style={draft.body ? undefined : { height: 26 + 22 * fontScale }}
           value={draft.body}
           onChangeText={draft.setBody}
           className="max-h-32 min-h-12 flex-1 rounded-control border-2 border-ink bg-surface px-3.5 py-[11px] font-medium text-[16px] text-ink"

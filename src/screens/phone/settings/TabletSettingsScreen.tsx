@@ -6,6 +6,7 @@ import { QueryState } from '@/components/QueryState';
 import { useTabletSettings } from '@/hooks/settings/useTabletSettings';
 import { useTablet } from '@/hooks/tablets/useTablet';
 
+import { TabletManagementSection } from '../tablets/TabletManagementSection';
 import { CallsAndHelpSection } from './CallsAndHelpSection';
 import { CompanionSection } from './CompanionSection';
 import { DeviceWarnings } from './DeviceWarnings';
@@ -33,6 +34,7 @@ export function TabletSettingsScreen({
                 <ScreenAndSoundSection tablet={tablet} settings={settings} />
                 <CompanionSection tablet={tablet} settings={settings} />
                 <CallsAndHelpSection tablet={tablet} settings={settings} />
+                <TabletManagementSection tabletId={tabletId} />
               </>
             )}
           </QueryState>

@@ -75,10 +75,10 @@ export function SafetyStep(): ReactElement {
       iconColor="orange"
       title="Before you go"
       instructions={[
-        'Leave the tablet plugged in.',
-        'After a restart, open Kinlight and lock it to the screen again.',
-        "Help alerts the family. It doesn't call emergency services or detect falls.",
-        'To see this checklist again, hold the clock for 5 seconds.',
+        '• Leave the tablet plugged in.',
+        '• After a restart, open Kinlight and lock it to the screen again.',
+        "• Kinlight doesn't call emergency services or detect falls.",
+        '• To see this checklist again, hold the clock for 5 seconds.',
       ].join('\n')}
     />
   );

@@ -6,7 +6,7 @@ import { FittedText } from '@/components/tablet/FittedText';
 import { TabletPressableCard } from '@/components/tablet/TabletCard';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { OUTLINE_WIDTHS } from '@/config/tokens';
+import { MIN_TARGET_SIZES, OUTLINE_WIDTHS } from '@/config/tokens';
 import type { HomeMessage } from '@/stores/home';
 
 interface HomeMessageCardProps {
@@ -14,9 +14,9 @@ interface HomeMessageCardProps {
   onPress: () => void;
 }
 
-/** Takes the height that the clock and the reminders leave, and truncates the text to it. */
+/** Fits the height that banners, the clock and the reminders leave, and yields to them. */
 export function HomeMessageCard({ message, onPress }: HomeMessageCardProps): ReactElement {
-  const { scale, scaleTarget } = useTabletScale();
+  const { scale } = useTabletScale();
   const [availableHeight, setAvailableHeight] = useState(Infinity);
   const padding = scale(16);
   const authorHeight = scale(44);
@@ -28,34 +28,39 @@ export function HomeMessageCard({ message, onPress }: HomeMessageCardProps): Rea
       className="flex-1 justify-center"
       onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
     >
-      <TabletPressableCard
-        color="yellow"
-        accessibilityLabel={`From ${message.authorName}: ${message.text}`}
-        accessibilityHint="Shows the whole message and reads it aloud"
-        onPress={onPress}
-        className="justify-center"
-        style={{
-          minHeight: scaleTarget(96),
-          paddingVertical: padding,
-          paddingHorizontal: scale(26),
-        }}
-      >
-        {isAuthorShown && (
-          <View className="flex-row items-center" style={{ height: authorHeight, gap: scale(12) }}>
-            <Avatar name={message.authorName} color="surface" size={scale(40)} />
-            <TabletText variant="caption" numberOfLines={1} className="shrink">
-              From {message.authorName}
-            </TabletText>
-          </View>
-        )}
-        <FittedText
-          variant="tile"
-          size={40}
-          maxHeight={contentHeight - (isAuthorShown ? authorHeight : 0)}
+      {availableHeight >= MIN_TARGET_SIZES.tablet && (
+        <TabletPressableCard
+          color="yellow"
+          accessibilityLabel={`From ${message.authorName}: ${message.text}`}
+          accessibilityHint="Shows the whole message and reads it aloud"
+          onPress={onPress}
+          className="justify-center"
+          style={{
+            minHeight: MIN_TARGET_SIZES.tablet,
+            paddingVertical: padding,
+            paddingHorizontal: scale(26),
+          }}
         >
-          {message.text}
-        </FittedText>
-      </TabletPressableCard>
+          {isAuthorShown && (
+            <View
+              className="flex-row items-center"
+              style={{ height: authorHeight, gap: scale(12) }}
+            >
+              <Avatar name={message.authorName} color="surface" size={scale(40)} />
+              <TabletText variant="caption" numberOfLines={1} className="shrink">
+                From {message.authorName}
+              </TabletText>
+            </View>
+          )}
+          <FittedText
+            variant="tile"
+            size={40}
+            maxHeight={contentHeight - (isAuthorShown ? authorHeight : 0)}
+          >
+            {message.text}
+          </FittedText>
+        </TabletPressableCard>
+      )}
     </View>
   );
 }

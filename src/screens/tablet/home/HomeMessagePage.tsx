@@ -25,7 +25,7 @@ export function HomeMessagePage({ message, onClose }: HomeMessagePageProps): Rea
   return (
     <TabletPage
       color="yellowTint"
-      header={<SenderHeading prefix="From" name={message.authorName} />}
+      header={<SenderHeading name={message.authorName} />}
       headerEnd={<HelpButton />}
     >
       <TabletCard className="flex-1">

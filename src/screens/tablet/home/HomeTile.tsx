@@ -70,7 +70,7 @@ export function HomeTile({
             {picture}
             {badgePill}
           </View>
-          <FittedText variant="tile" color={textColor} maxLines={1}>
+          <FittedText variant="tile" color={textColor} maxLines={1} maxHeight={height * 0.36}>
             {label}
           </FittedText>
         </>

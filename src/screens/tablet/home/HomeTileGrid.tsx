@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { SunnyFace } from '@/components/tablet/SunnyFace';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
+import { MIN_TARGET_SIZES } from '@/config/tokens';
 import { buildTileRows, type HomeTileName } from '@/domain/home/tiles';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
 import { useStartHelp } from '@/hooks/useStartHelp';
@@ -31,15 +32,17 @@ const TILES: Record<HomeTileName, TileAppearance> = {
 };
 
 export function HomeTileGrid(): ReactElement {
-  const { scale, scaleTarget } = useTabletScale();
+  const { scale, scaleTarget, isPortrait } = useTabletScale();
   const chooseScreen = useChooseScreen();
   const startHelp = useStartHelp();
-  const rows = buildTileRows(useAtomValue(tileAvailabilityAtom));
+  const availability = useAtomValue(tileAvailabilityAtom);
   const hasUnseenMessages = useAtomValue(hasUnseenMessagesAtom);
   const [gridHeight, setGridHeight] = useState(scale(728));
 
-  // Alone under two columns, Help spans both and needs less height.
   const gap = scale(20);
+  const maxRowCount = Math.floor((gridHeight + gap) / (MIN_TARGET_SIZES.tablet + gap));
+  const rows = buildTileRows(availability, Math.max(2, maxRowCount));
+  // Alone under two columns, Help spans both and needs less height.
   const hasHelpBar = rows[0]?.length === 2 && rows.at(-1)?.length === 1;
   const helpBarHeight = hasHelpBar ? scaleTarget(104) : 0;
   const sharedHeight = gridHeight - gap * (rows.length - 1) - helpBarHeight;
@@ -47,7 +50,7 @@ export function HomeTileGrid(): ReactElement {
 
   return (
     <View
-      style={{ flex: 1.06, gap }}
+      style={{ flex: isPortrait ? 0.85 : 1.06, gap }}
       onLayout={(event) => setGridHeight(event.nativeEvent.layout.height)}
     >
       {rows.map((row) => {

@@ -10,7 +10,7 @@ import { flattenLines } from '@/domain/messages/inbox';
 
 import { MessageVideo } from './MessageVideo';
 
-const LONG_CAPTION_LENGTH = 160;
+const LONG_TEXT_LENGTH = 160;
 
 interface MessageContentProps {
   message: MessageRead;
@@ -19,9 +19,10 @@ interface MessageContentProps {
 }
 
 function TextCard({ text, flex }: { text: string; flex: number }): ReactElement {
+  const isShort = text.length <= LONG_TEXT_LENGTH;
   return (
-    <TabletCard style={{ flex }}>
-      <FittedText variant="headline" isFilling isCentered>
+    <TabletCard style={{ flex, paddingVertical: 6 }}>
+      <FittedText variant="headline" isFilling isBold={isShort} isCentered={isShort}>
         {text}
       </FittedText>
     </TabletCard>
@@ -64,7 +65,7 @@ export function MessageContent({
         </TabletCard>
       ) : null}
       {text ? (
-        <TextCard text={text} flex={!mediaKey || text.length > LONG_CAPTION_LENGTH ? 2 : 0.55} />
+        <TextCard text={text} flex={!mediaKey || text.length > LONG_TEXT_LENGTH ? 2 : 0.55} />
       ) : null}
     </View>
   );

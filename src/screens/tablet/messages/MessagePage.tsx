@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { MessageRead, QuickReply } from '@/apis/generated';
 import { TabletPage } from '@/components/tablet/TabletPage';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { buildAnnouncement } from '@/domain/messages/inbox';
 import { formatRelativeDate, formatTime, getLocalDate } from '@/domain/time';
 import { useAnnouncer } from '@/hooks/useAnnouncer';
@@ -37,6 +38,7 @@ export function MessagePage({
   onReplied,
   onVideoEnd,
 }: MessagePageProps): ReactElement {
+  const { isPortrait } = useTabletScale();
   const { announce, stopAnnouncement } = useAnnouncer();
   const tabletId = useAtomValue(pairedTabletIdAtom);
   const timezone = useAtomValue(timezoneAtom);
@@ -67,7 +69,7 @@ export function MessagePage({
         <>
           {headerStart}
           <SenderHeading
-            prefix="From"
+            hasAvatar={!(headerStart && isPortrait)}
             name={senderName}
             detail={`${sentDay}, ${formatTime(message.created_at, timezone)}`}
           />

@@ -7,19 +7,23 @@ import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 
 interface SenderHeadingProps {
-  prefix: string;
   name: string;
   detail?: string;
+  hasAvatar?: boolean;
 }
 
-export function SenderHeading({ prefix, name, detail }: SenderHeadingProps): ReactElement {
+export function SenderHeading({
+  name,
+  detail,
+  hasAvatar = true,
+}: SenderHeadingProps): ReactElement {
   const { scale } = useTabletScale();
   return (
     <>
-      <Avatar name={name} size={scale(80)} />
+      {hasAvatar && <Avatar name={name} size={scale(80)} />}
       <View className="flex-1">
         <TabletText role="heading" size={38} numberOfLines={1}>
-          {prefix} <StrongText>{name}</StrongText>
+          From <StrongText>{name}</StrongText>
         </TabletText>
         {detail ? (
           <TabletText variant="caption" numberOfLines={1}>

@@ -1,0 +1,114 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useAtomValue } from 'jotai';
+
+import type { MessageRead } from '@/apis/generated';
+import { useMessageRuntime } from '@/hooks/messages/useMessageRuntime';
+import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
+import { NewMessageScreen } from '@/screens/tablet/messages/NewMessageScreen';
+import { RecentMessagesScreen } from '@/screens/tablet/messages/RecentMessagesScreen';
+import { activeScreenAtom } from '@/stores/activeScreen';
+import { hasNewMessageAtom, inboxAtom, playVideoMessagesAtom } from '@/stores/tabletMessages';
+
+import { buildErrorResponse, mockRoute } from '../../api/server';
+import { buildMessage } from '../../builders/messages';
+import { createTestTablet } from '../../support/createTestTablet';
+import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+
+const SEEN_PATH = '/tablets/:tabletId/messages/:messageId/seen';
+const SEEN = { seen_at: '2027-01-11T14:40:30Z' };
+const VIDEO = { kind: 'video', media_key: 'video-key' } as const;
+
+function Tablet() {
+  useMessageRuntime();
+  const activeScreen = useAtomValue(activeScreenAtom);
+  if (activeScreen === 'newMessage') return <NewMessageScreen />;
+  return activeScreen === 'recentMessages' ? <RecentMessagesScreen /> : <RecipientHomeScreen />;
+}
+
+async function receiveMessages(...inbox: MessageRead[]) {
+  mockRoute('get', '/tablets/:tabletId/inbox', inbox);
+  const app = await createTestTablet();
+  app.render(<Tablet />);
+  await waitFor(() => expect(app.store.get(inboxAtom)).toHaveLength(inbox.length));
+  return app;
+}
+
+test('new messages show oldest first', async () => {
+  await receiveMessages(buildMessage({ body: 'Newer' }), buildMessage({ body: 'Older' }));
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+  await pressWhenEnabled('Close');
+  expect(await screen.findByText('Newer')).toBeOnTheScreen();
+});
+
+test('closing a message reports it seen once', async () => {
+  const seenReports = mockRoute('put', SEEN_PATH);
+  await receiveMessages(buildMessage());
+  await pressWhenEnabled('Close');
+  await waitFor(() => expect(seenReports).toHaveLength(1));
+});
+
+test('a message that nobody touches returns to Home and stays new', async () => {
+  const app = await receiveMessages(buildMessage());
+  await screen.findByText('See you at noon');
+  await app.setTime('2027-01-11T14:44:00Z');
+  expect(await screen.findByRole('button', { name: 'Messages, New' })).toBeOnTheScreen();
+});
+
+test('a message closed while offline is not new after a restart', async () => {
+  mockRoute('put', SEEN_PATH, buildErrorResponse(429, 'rate_limited'));
+  const { services } = await receiveMessages(buildMessage());
+  await pressWhenEnabled('Close');
+  await screen.findByText('Monday morning');
+  const { store } = await createTestTablet({ services });
+  expect([store.get(inboxAtom).length, store.get(hasNewMessageAtom)]).toEqual([1, false]);
+});
+
+test('a one-tap reply names the message that it answers', async () => {
+  const requests = mockRoute('post', '/tablets/:tabletId/messages', buildMessage());
+  const message = buildMessage();
+  await receiveMessages(message);
+  await pressWhenEnabled('Call me');
+  await waitFor(() =>
+    expect(requests).toMatchObject([{ quick_reply: 'call_me', reply_to_id: message.id }]),
+  );
+});
+
+test('a video does not start until its announcement ends', async () => {
+  const app = await createTestTablet();
+  let endSpeech = () => {};
+  app.services.speechSynthesis.speak.mockReturnValue(new Promise((end) => (endSpeech = end)));
+  await app.store.set(inboxAtom, [buildMessage(VIDEO)]);
+  app.render(<NewMessageScreen />);
+  await waitFor(() => expect(app.services.speechSynthesis.speak).toHaveBeenCalled());
+  expect(screen.queryByTestId('video-player')).toBeNull();
+  await act(async () => endSpeech());
+  expect(await screen.findByTestId('video-player')).toBeOnTheScreen();
+});
+
+test('a video that fails says where to find it later', async () => {
+  await receiveMessages(buildMessage(VIDEO));
+  fireEvent(await screen.findByTestId('video-player'), 'error');
+  expect(screen.getByText(/It will be in Messages/)).toBeOnTheScreen();
+});
+
+test('recent messages replay from Home, newest first', async () => {
+  await receiveMessages(
+    buildMessage({ ...SEEN, body: 'Newer' }),
+    buildMessage({ ...SEEN, body: 'Older' }),
+  );
+  await pressWhenEnabled('Messages');
+  expect(screen.getByText('Newer')).toBeOnTheScreen();
+  await pressWhenEnabled('Next');
+  expect(screen.getByText('Older')).toBeOnTheScreen();
+});
+
+test('playing videos goes from one to the next and skips text', async () => {
+  const { store } = await receiveMessages(
+    buildMessage({ ...SEEN, ...VIDEO, body: 'Recital' }),
+    buildMessage(SEEN),
+    buildMessage({ ...SEEN, ...VIDEO, body: 'Birthday' }),
+  );
+  act(() => store.set(playVideoMessagesAtom));
+  fireEvent(await screen.findByTestId('video-player'), 'end');
+  expect(await screen.findByText('Birthday')).toBeOnTheScreen();
+});
