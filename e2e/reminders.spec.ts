@@ -26,7 +26,7 @@ test('a reminder made on the phone chimes and speaks at its time, and Done reach
   await getButton(tablet, 'Done').click();
 
   await expect(getReminderRow(phone)).toContainText('Done 9:00');
-  await expect(tablet.getByText(/Blood pressure pill done at 9:00/)).toBeVisible();
+  await expect(tablet.getByTestId('reminder-summary')).toContainText('done at 9:00');
 });
 
 test('a reminder ignored for 15 minutes is missed, and caregivers get a push', async ({
@@ -49,7 +49,9 @@ test('a reminder ignored for 15 minutes is missed, and caregivers get a push', a
   await expect(getTabletScreen(tablet, 'reminder')).toBeHidden();
   await expect
     .poll(() => api.request('GET', '/dev/pushes'))
-    .toContainEqual(expect.objectContaining({ tablet_id: family.tabletId, kind: 'reminder_missed' }));
+    .toContainEqual(
+      expect.objectContaining({ tablet_id: family.tabletId, kind: 'reminder_missed' }),
+    );
 });
 
 test('Later by voice brings the reminder back, and Done by voice confirms it', async ({

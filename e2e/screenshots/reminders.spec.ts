@@ -24,7 +24,12 @@ test('reminders on the tablet', async ({ addReminder, openSyncedTablet, setTime 
   await captureScreen(tablet, 'reminder-longest');
 });
 
-test('reminders on the phone', async ({ addReminder, openReminders, openSyncedTablet, setTime }) => {
+test('reminders on the phone', async ({
+  addReminder,
+  openReminders,
+  openSyncedTablet,
+  setTime,
+}) => {
   const phone = await openReminders();
   await expect(phone.getByText('Ruth has no reminders today.')).toBeVisible();
   await captureScreen(phone, 'reminders-empty');

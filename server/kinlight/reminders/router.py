@@ -7,7 +7,7 @@ from fastapi import APIRouter, Depends, Query
 from kinlight.access.dependencies import CurrentAccount, get_principal, require_access
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
-from kinlight.reminders import answers, export, queries, service, summary
+from kinlight.reminders import answers, export, queries, service
 from kinlight.reminders.models import Reminder
 from kinlight.reminders.schedule import REMINDERS_RESOURCE, SCHEDULE_RESOURCE
 from kinlight.reminders.schemas import (
@@ -20,7 +20,6 @@ from kinlight.reminders.schemas import (
     ReminderRead,
     ReminderScheduleRead,
     ReminderStatusRead,
-    ReminderSummaryRead,
     ReminderUpdate,
 )
 from kinlight.schemas import LocalDate
@@ -94,14 +93,6 @@ async def get_reminder_status(
     return await queries.get_status(transaction, access.tablet)
 
 
-@reminders_router.get("/reminder-summaries")
-async def list_reminder_summaries(
-    transaction: RequestTransaction, account: CurrentAccount
-) -> list[ReminderSummaryRead]:
-    tablets = await summary.list_history_tablets(transaction, account)
-    return await summary.summarize_reminders(transaction, tablets)
-
-
 @reminders_router.get("/tablets/{tablet_id}/history-export", response_class=export.CsvResponse)
 async def export_tablet_history(
     transaction: RequestTransaction, access: HistoryAccess, day_count: DayCount = 30
@@ -113,7 +104,7 @@ async def export_tablet_history(
 async def export_account_history(
     transaction: RequestTransaction, account: CurrentAccount, day_count: DayCount = 30
 ) -> str:
-    tablets = await summary.list_history_tablets(transaction, account)
+    tablets = await export.list_history_tablets(transaction, account)
     return await export.export_history(transaction, tablets, day_count)
 
 

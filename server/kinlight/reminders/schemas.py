@@ -119,16 +119,6 @@ class ReminderStatusRead(ApiModel):
     resume_date: date | None
 
 
-class ReminderSummaryRead(ApiModel):
-    """The counts cover the tablet's own today."""
-
-    tablet_id: UUID
-    done_count: int
-    due_count: int
-    next_due_at: datetime | None = Field(description="Null while paused.")
-    is_paused: bool
-
-
 class ReminderPauseUpdate(ApiModel):
     resume_date: LocalDate | None = Field(description="Null ends the pause.")
 

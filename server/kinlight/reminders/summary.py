@@ -2,37 +2,34 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
 
-from kinlight.access.rules import ROLES_BY_ACTION, Action, Role
-from kinlight.accounts.models import Account
 from kinlight.database import match_ids
 from kinlight.reminders.models import EventState, Reminder, ReminderEvent, ReminderSchedule
 from kinlight.reminders.recurrence import to_local_date
 from kinlight.reminders.schedule import is_in_tier
-from kinlight.reminders.schemas import ReminderSummaryRead
-from kinlight.tablets.models import MemberRole, Tablet, TabletMember
+from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
 
-HISTORY_ROLES = [role for role in MemberRole if Role(role) in ROLES_BY_ACTION[Action.VIEW_HISTORY]]
 
+@dataclass(frozen=True)
+class ReminderSummary:
+    """The counts cover the tablet's own today. `next_due_at` is None while paused."""
 
-async def list_history_tablets(transaction: Transaction, account: Account) -> Sequence[Tablet]:
-    tablets = await transaction.session.scalars(
-        select(Tablet)
-        .join(TabletMember)
-        .where(TabletMember.account_id == account.id, TabletMember.role.in_(HISTORY_ROLES))
-        .order_by(Tablet.recipient_name, Tablet.id)
-    )
-    return tablets.all()
+    tablet_id: UUID
+    done_count: int
+    due_count: int
+    next_due_at: datetime | None
+    is_paused: bool
 
 
 async def summarize_reminders(
     transaction: Transaction, tablets: Sequence[Tablet]
-) -> list[ReminderSummaryRead]:
+) -> list[ReminderSummary]:
     today_by_id = {tablet.id: to_local_date(transaction.now, tablet.timezone) for tablet in tablets}
     events = await transaction.session.execute(
         select(ReminderEvent.tablet_id, ReminderEvent.local_date, ReminderEvent.state).where(
@@ -50,7 +47,7 @@ async def summarize_reminders(
     paused_ids = {row.tablet_id for row in schedules if row.is_paused(today_by_id[row.tablet_id])}
     next_due_times = await find_next_due_times(transaction, tablets)
     return [
-        ReminderSummaryRead(
+        ReminderSummary(
             tablet_id=tablet.id,
             done_count=done_counts[tablet.id],
             due_count=due_counts[tablet.id],

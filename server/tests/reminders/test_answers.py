@@ -144,19 +144,3 @@ async def test_paused_occurrence_is_not_shown_after_an_early_resume(reminder_api
 
 async def test_pause_must_end_after_today(reminder_api):
     assert list((await reminder_api.pause_until(TODAY)).json()["fields"]) == ["resume_date"]
-
-
-async def test_summary_counts_today(reminder_api, dose, client, family):
-    await reminder_api.create_reminder(time_local="09:30")
-    await reminder_api.run_jobs_at("10:01")
-    await reminder_api.mark_done(dose)
-
-    response = await client.get("/reminder-summaries", headers=family.owner.headers)
-
-    [summary] = response.json()
-    assert (summary["done_count"], summary["due_count"]) == (1, 2)
-    assert datetime.fromisoformat(summary["next_due_at"]) == to_instant("09:30", TOMORROW)
-
-
-async def test_caller_gets_no_summary(dose, client, family):
-    assert (await client.get("/reminder-summaries", headers=family.caller.headers)).json() == []

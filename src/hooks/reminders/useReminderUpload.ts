@@ -59,7 +59,10 @@ const uploadAtom = atom(null, async (get, set) => {
 
   if (reminders.length === 0) return;
   // A local copy goes only once the stored schedule covers it.
-  await set(reminderScheduleAtom, (await getReminderSchedule({ path })).data);
+  const { data: schedule } = await getReminderSchedule({ path });
+  await set(reminderScheduleAtom, (stored) =>
+    stored && stored.revision > schedule.revision ? stored : schedule,
+  );
   await set(voiceRemindersAtom, (current) =>
     current.filter((item) => item.isRefused || !reminders.some(({ id }) => id === item.id)),
   );

@@ -2,14 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OccurrenceRead, TabletRead } from '@/apis/generated';
 
+import { buildListedTablet, FREE_TIER, TABLET_PATH } from '../../api/accounts';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildOccurrenceRead, buildReminderRead, REMINDER_ID } from '../../builders/reminders';
-import { buildTablet } from '../../builders/tablets';
-import { FREE_FEATURES } from '../../support/createTestTablet';
 import { TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
 
-const TABLET_PATH = `/tablets/${TABLET_ID}`;
 const REMINDER_PATH = `${TABLET_PATH}/reminders/${REMINDER_ID}`;
 
 async function renderReminders({
@@ -18,7 +16,7 @@ async function renderReminders({
   reminder = buildReminderRead(),
   isSynced = true,
 } = {}) {
-  mockRoute('get', TABLET_PATH, buildTablet(tablet));
+  mockRoute('get', TABLET_PATH, buildListedTablet(tablet));
   mockRoute('get', `${TABLET_PATH}/reminders`, [reminder]);
   mockRoute('get', `${TABLET_PATH}/reminder-occurrences`, [buildOccurrenceRead(occurrence)]);
   const status = { is_tablet_synced: isSynced, resume_date: null };
@@ -107,7 +105,7 @@ test('a refused save shows the reason and keeps what was typed', async () => {
 });
 
 test('the check-in kind asks a free tablet to upgrade', async () => {
-  await openNewForm('Daily check-in', { tier: 'free', features: FREE_FEATURES });
+  await openNewForm('Daily check-in', FREE_TIER);
 
   await pressControl('Check-in', 'radio');
 

@@ -1,19 +1,13 @@
 import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { IconBox } from '@/components/IconBox';
-import { REMINDER_KIND_STYLES } from '@/components/reminderKindStyles';
 import { StrongText } from '@/components/StrongText';
-import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletCard } from '@/components/tablet/TabletCard';
 import { TabletPage } from '@/components/tablet/TabletPage';
-import { TabletPill } from '@/components/tablet/TabletPill';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { canSnooze, type Occurrence } from '@/domain/reminders/occurrences';
@@ -23,8 +17,7 @@ import { useTapGuard } from '@/hooks/useTapGuard';
 import { HelpButton } from '@/screens/tablet/help/HelpButton';
 import { recipientNameAtom, timezoneAtom } from '@/stores/tablet';
 
-/** Above this many characters, the icon shrinks to leave the text more room. */
-const LONG_TEXT_LENGTH = 120;
+import { ReminderContent } from './ReminderContent';
 
 interface ReminderPromptProps {
   occurrence: Occurrence;
@@ -52,19 +45,16 @@ export function ReminderPrompt({
     isFirst: position === 1,
     isLast: position === queueLength,
   });
-  const { title, speakText, kind, dueAt } = occurrence;
-  const { icon, color } = REMINDER_KIND_STYLES[kind];
-  const isLongText = title.length + speakText.length > LONG_TEXT_LENGTH;
 
   const header = (
     <>
-      <Avatar name={recipientName} size={scale(70)} />
+      <Avatar name={recipientName} color="purple" size={scale(70)} />
       <View className="shrink">
         <TabletText isBold numberOfLines={1}>
           {recipientName}, your reminder
         </TabletText>
         <TabletText numberOfLines={1}>
-          for <StrongText>{formatDueTime(dueAt, timezone)}</StrongText>
+          for <StrongText>{formatDueTime(occurrence.dueAt, timezone)}</StrongText>
         </TabletText>
       </View>
     </>
@@ -72,43 +62,11 @@ export function ReminderPrompt({
 
   return (
     <TabletPage color="yellowTint" header={header} headerEnd={<HelpButton />}>
-      <TabletCard
-        className="flex-1 items-center justify-center"
-        style={{ flexDirection: isPortrait ? 'column' : 'row', gap: scale(isLongText ? 24 : 40) }}
-      >
-        <View className="items-center" style={{ gap: scale(16) }}>
-          <IconBox icon={icon} color={color} size={scale(isLongText ? 130 : 210)} />
-          {queueLength > 1 && <TabletPill label={`${position} of ${queueLength}`} />}
-        </View>
-        <View className={isPortrait ? 'self-stretch' : 'flex-1'} style={{ gap: scale(8) }}>
-          <FittedText
-            role="heading"
-            variant="headline"
-            maxHeight={scale(isPortrait ? 290 : isLongText ? 100 : 192)}
-            isCentered={isPortrait}
-          >
-            {title}
-          </FittedText>
-          {speakText ? (
-            <FittedText
-              size={38}
-              maxHeight={scale(isPortrait ? 340 : isLongText ? 215 : 110)}
-              isCentered={isPortrait}
-            >
-              {speakText}
-            </FittedText>
-          ) : null}
-          {isVoiceAvailable && !isLongText && (
-            <View
-              className={isPortrait ? 'flex-row self-center' : 'flex-row'}
-              style={{ alignItems: 'center', gap: scale(12) }}
-            >
-              <IconBox icon={Mic} color="green" size={scale(44)} />
-              <TabletText variant="caption">Tap, or say “Done”</TabletText>
-            </View>
-          )}
-        </View>
-      </TabletCard>
+      <ReminderContent
+        occurrence={occurrence}
+        queueLabel={queueLength > 1 ? `${position} of ${queueLength}` : null}
+        hasVoiceHint={isVoiceAvailable}
+      />
       <View className="flex-row" style={{ gap: scale(24) }}>
         <TabletButton
           label="Done"
