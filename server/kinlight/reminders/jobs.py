@@ -16,7 +16,7 @@ from kinlight.reminders.models import (
 from kinlight.reminders.schedule import claim_schedules, create_due_events, publish_event_changes
 from kinlight.transaction import Transaction
 
-TABLET_BATCH_SIZE = 1000
+TABLET_BATCH_SIZE = 5000
 # After a restart, tablets need this long to reconnect and report what was answered meanwhile.
 STARTUP_GRACE_PERIOD = timedelta(seconds=30)
 

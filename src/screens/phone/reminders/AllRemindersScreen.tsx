@@ -10,7 +10,7 @@ import { QueryState } from '@/components/QueryState';
 import type { StatusTone } from '@/components/StatusPill';
 import { describeRule } from '@/domain/reminders/repeatRule';
 import { formatLocalDate, formatLocalTime } from '@/domain/time';
-import { useReminderList } from '@/hooks/reminders/useReminderQueries';
+import { useReminderList, useReminderStatus } from '@/hooks/reminders/useReminderQueries';
 import { useTablet } from '@/hooks/tablets/useTablet';
 
 import { ReminderNotices } from './ReminderNotices';
@@ -19,12 +19,15 @@ import { ReminderRow } from './ReminderRow';
 function describeStatus(
   reminder: ReminderRead,
   tablet: TabletRead | undefined,
+  resumeDate: string | null | undefined,
 ): { label: string; tone: StatusTone } {
   if (!reminder.enabled) return { label: 'Off', tone: 'neutral' };
   if (!reminder.next_local_date) return { label: 'Ended', tone: 'neutral' };
   if (reminder.kind === 'checkin' && tablet?.features.includes('check_ins') === false) {
     return { label: 'Needs Plus', tone: 'dark' };
   }
+  if (resumeDate && reminder.next_local_date < resumeDate)
+    return { label: 'Paused', tone: 'neutral' };
   return { label: formatLocalDate(reminder.next_local_date, '[Next] MMM D'), tone: 'upcoming' };
 }
 
@@ -32,6 +35,7 @@ export function AllRemindersScreen({ route }: StaticScreenProps<{ tabletId: stri
   const { tabletId } = route.params;
   const navigation = useNavigation();
   const tablet = useTablet(tabletId).data;
+  const resumeDate = useReminderStatus(tabletId).data?.resume_date;
   const remindersQuery = useReminderList(tabletId);
   const openForm = (reminderId?: string): void =>
     navigation.navigate('ReminderForm', { tabletId, reminderId });
@@ -62,7 +66,7 @@ export function AllRemindersScreen({ route }: StaticScreenProps<{ tabletId: stri
                   describeRule(reminder.rrule, reminder.start_date),
                   reminder.source === 'voice' && 'by voice',
                 ]}
-                status={describeStatus(reminder, tablet)}
+                status={describeStatus(reminder, tablet, resumeDate)}
                 onPress={() => openForm(reminder.id)}
               />
             ))

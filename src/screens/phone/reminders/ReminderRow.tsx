@@ -8,6 +8,9 @@ import { IconBox } from '@/components/IconBox';
 import { REMINDER_KIND_STYLES } from '@/components/reminderKindStyles';
 import { StatusPill, type StatusTone } from '@/components/StatusPill';
 
+/** A longer title takes the whole row, with the status beneath it. */
+const LONG_TITLE_LENGTH = 30;
+
 interface ReminderRowProps {
   kind: ReminderRead['kind'];
   title: string;
@@ -33,7 +36,7 @@ export function ReminderRow({
     >
       <IconBox icon={icon} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-        <View className="grow basis-[140px]">
+        <View className={title.length > LONG_TITLE_LENGTH ? 'w-full' : 'grow basis-[140px]'}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="muted">
             {details.filter(Boolean).join(' · ')}
