@@ -7,13 +7,11 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from kinlight.accounts.models import Account
 from kinlight.alerts.models import AlertKind
 from kinlight.alerts.service import AlertDraft, find_offline_tablet_ids, raise_alerts, resolve_alert
 from kinlight.alerts.wording import format_local_datetime
 from kinlight.database import match_ids
 from kinlight.reminders.models import EventState, MissedReason, ReminderEvent, ReminderKind
-from kinlight.reminders.queries import get_caregiver_name
 from kinlight.reminders.schedule import TabletSchedule
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
@@ -35,15 +33,10 @@ async def update_alerts(
     drafts = []
     for group_key, events in (await load_groups(transaction, alerted_events)).items():
         tablet_id, due_at = group_key
-        tablet, kind, key = (
-            schedules[tablet_id].tablet,
-            AlertKind.REMINDER_MISSED,
-            due_at.isoformat(),
-        )
+        tablet = schedules[tablet_id].tablet
+        kind, key = AlertKind.REMINDER_MISSED, due_at.isoformat()
         done_sentences = [
-            await describe_done(transaction, tablet, event)
-            for event in events
-            if event.state is EventState.DONE
+            describe_done(tablet, event) for event in events if event.state is EventState.DONE
         ]
         undone_events = [event for event in events if event.state is not EventState.DONE]
         if not undone_events:
@@ -129,10 +122,8 @@ def describe_undone(tablet: Tablet, events: Sequence[ReminderEvent]) -> list[str
     ]
 
 
-async def describe_done(transaction: Transaction, tablet: Tablet, event: ReminderEvent) -> str:
-    name = tablet.recipient_name
-    if event.is_done_by_caregiver:
-        account = await transaction.session.get(Account, event.done_by) if event.done_by else None
-        name = get_caregiver_name(account.display_name if account else None)
+def describe_done(tablet: Tablet, event: ReminderEvent) -> str:
+    # An alert's text outlives an account's deletion, so it names no caregiver.
+    name = "A caregiver" if event.is_done_by_caregiver else tablet.recipient_name
     done_time = format_local_datetime(event.acted_at or event.due_at, tablet.timezone)
     return f"{name} marked {event.title} done on {done_time}."
