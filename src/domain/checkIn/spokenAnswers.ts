@@ -8,10 +8,22 @@ const UNSURE_PATTERN =
   /\b(not sure|unsure|(dont|do not|cant|cannot) (know|remember|recall|say)|no idea|maybe|i think|might have|skip)\b/;
 const NEGATION_PATTERN = /\b(no|not|never|didnt|dont|havent|isnt|wasnt|cant|couldnt)\b/;
 
-const MEDICATION_PHRASES: PhraseTable<boolean> = [
-  [/\b(no|nope|not|didnt|havent|forgot|missed)\b/, false],
-  [/\b(yes|yeah|yep|i did|i have|took|taken)\b/, true],
-];
+/** Longer speech is room conversation, and a unit of time marks a command such as a timer. */
+const MAX_ANSWER_WORD_COUNT = 8;
+const TIME_UNIT_PATTERN = /\b(seconds?|minutes?|hours?|oclock)\b/;
+const GREETING_PATTERN = /\bgood (morning|afternoon|evening|night)\b/;
+const COURTESY_PATTERN = /\b(hey sunny|sunny|thank you|thanks|please)\b/g;
+
+// Only a whole utterance counts: "I have a question" must never read as medication taken.
+const MEDICATION_OBJECT =
+  '( (it|them|my (pills?|medicine|medications?|meds)))?( (already|today|yet|this morning))?';
+const TAKEN_PATTERN = new RegExp(
+  `^(yes|yeah|yep)$|^((yes|yeah|yep) )?(i did|i have|i (already )?took|(i have|ive) taken)${MEDICATION_OBJECT}$`,
+);
+const NOT_TAKEN_PATTERN = new RegExp(
+  `^(no|nope)$|^((no|nope) )?(not yet|not today|i forgot|i (didnt|did not|havent|have not)( taken?)?)${MEDICATION_OBJECT}$`,
+);
+
 const MOOD_PHRASES: PhraseTable<number> = [
   [/\bnot (so |too |that )?bad\b/, 3],
   [/\b(not|dont feel) (feeling )?(so |too |very )?(good|great|well|happy|okay|ok|fine)\b/, 2],
@@ -60,10 +72,8 @@ function parseNumber(text: string, maximum: number): number | undefined {
 }
 
 function parseMedication(text: string): boolean | undefined {
-  const isContradictory = /\b(yes|yeah|yep|took)\b/.test(text) && NEGATION_PATTERN.test(text);
-  return isContradictory
-    ? undefined
-    : MEDICATION_PHRASES.find(([pattern]) => pattern.test(text))?.[1];
+  if (TAKEN_PATTERN.test(text)) return true;
+  return NOT_TAKEN_PATTERN.test(text) ? false : undefined;
 }
 
 function parseMeals(text: string): number | undefined {
@@ -76,7 +86,7 @@ function parseMeals(text: string): number | undefined {
 const PARSERS: { [Question in CheckInQuestion]: (text: string) => CheckInAnswers[Question] } = {
   medication: parseMedication,
   meals: parseMeals,
-  mood: (text) => matchPhrase(text, MOOD_PHRASES),
+  mood: (text) => matchPhrase(text.replace(GREETING_PATTERN, ''), MOOD_PHRASES),
   pain: (text) => matchPhrase(text, PAIN_PHRASES) ?? parseNumber(text, 10),
   activity: (text) => matchPhrase(text, ACTIVITY_PHRASES),
 };
@@ -89,8 +99,11 @@ export function parseSpokenAnswer(
   const text = transcript
     .toLowerCase()
     .replace(/['’]/g, '')
+    .replace(COURTESY_PATTERN, '')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
+  if (text.split(' ').length > MAX_ANSWER_WORD_COUNT || TIME_UNIT_PATTERN.test(text))
+    return undefined;
   const value = UNSURE_PATTERN.test(text) ? null : PARSERS[question](text);
   return value === undefined ? undefined : { [question]: value };
 }

@@ -10,6 +10,7 @@ import { parseSpokenAnswer } from '@/domain/checkIn/spokenAnswers';
 describe('parseSpokenAnswer', () => {
   it.each<[CheckInQuestion, string, unknown]>([
     ['medication', 'Yes, I did.', true],
+    ['medication', 'Yes, I took them this morning, thank you', true],
     ['medication', 'I have not', false],
     ['medication', 'No, I haven’t', false],
     ['medication', 'not yet', false],
@@ -34,6 +35,12 @@ describe('parseSpokenAnswer', () => {
   it.each<[CheckInQuestion, string]>([
     ['medication', 'yes, no, wait'],
     ['medication', 'what time is it'],
+    ['medication', 'I have a question'],
+    ['medication', 'have I taken my pills'],
+    ['medication', 'no, put it on the table'],
+    ['meals', 'Hey Sunny, set a timer for two minutes'],
+    ['mood', 'good morning'],
+    ['mood', 'and the weather for the rest of the week looks terrible'],
     ['meals', 'seven'],
     ['meals', 'two or three'],
     ['meals', "I didn't have lunch"],
