@@ -42,7 +42,7 @@ test('uploads that fail are sent once each after a restart', async ({
   await phone.reload();
   await openLibrary(phone, 'Photos');
 
-  await expect(phone.getByText('2 photos', { exact: true })).toBeVisible();
+  await expect(phone.getByTestId('photo-grid').getByText('2 photos')).toBeVisible();
   await expect(phone.getByText(/Adding|not sent/)).toBeHidden();
   await expect(getPhotoTiles(phone)).toHaveCount(2);
 });

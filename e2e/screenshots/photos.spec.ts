@@ -21,11 +21,11 @@ test('phone photos', async ({ api, createFamily, openPhone }) => {
   const family = await createFamily('plus');
   const phone = await openPhone(family.owner);
   await openLibrary(phone, 'Photos');
-  await expect(phone.getByText('No photos yet')).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'No photos yet' })).toBeVisible();
   await captureScreen(phone, 'photos-empty');
 
   await addPhotos(api, family, [...CAPTIONS, '', '', '', '', '', '']);
-  await expect(phone.getByText('11 photos')).toBeVisible();
+  await expect(phone.getByTestId('photo-grid').getByText('11 photos')).toBeVisible();
   await captureScreen(phone, 'photos');
 
   await phone.getByRole('button', { name: LONGEST_CAPTION }).click();
@@ -74,6 +74,7 @@ test('tablet photos and slideshow', async ({ api, createFamily, openTablet, adva
   const photos = await addPhotos(api, family, CAPTIONS.slice(0, 4));
   const tablet = await openTablet(family);
 
+  await expect(tablet.getByText('Good morning, Ruth')).toBeVisible();
   await tablet.getByRole('button', { name: 'Photos' }).click();
   await waitForSlide(tablet, 'Sunset at the lake');
   await captureScreen(tablet, 'photos');

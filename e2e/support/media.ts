@@ -8,7 +8,7 @@ import { SERVER_DIRECTORY, SERVER_PYTHON } from '../../dev/runner/paths';
 import type { ApiServer } from './apiServer';
 import type { TestFamily } from './fixtures';
 
-export const SCENE_NAMES = ['mountain_lake', 'lighthouse', 'farm', 'balloon', 'winter_cabin'];
+const SCENE_NAMES = ['mountain_lake', 'lighthouse', 'farm', 'balloon', 'winter_cabin'];
 
 export interface TestFile {
   name: string;

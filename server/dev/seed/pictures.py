@@ -80,7 +80,7 @@ def draw_winter_cabin() -> Image.Image:
     canvas.draw_rectangle(742, 715, 56, 105, "#3d2a24")
     canvas.draw_ridge(812, 8, "#e3ebfc")
     for _ in range(320):
-        x, y = canvas.random.uniform(0, WIDTH), canvas.random.uniform(0, HEIGHT)
+        x, y = canvas.random.randrange(WIDTH), canvas.random.randrange(HEIGHT)
         size = canvas.random.uniform(2, 8)
         canvas.draw_ellipse(x, y, size, size, "#ffffffb0")
     return canvas.render_image()

@@ -26,6 +26,13 @@ async def find_track(transaction: Transaction, tablet_id: UUID, track_id: UUID) 
     return await transaction.session.scalar(statement)
 
 
+async def get_track(transaction: Transaction, tablet_id: UUID, track_id: UUID) -> Track:
+    track = await find_track(transaction, tablet_id, track_id)
+    if track is None:
+        raise NotFoundError("Track")
+    return track
+
+
 async def create_track(transaction: Transaction, access: TabletAccess, body: TrackCreate) -> Track:
     """Repeating a request returns the track that it created."""
     tablet_id = access.tablet.id
@@ -50,17 +57,14 @@ async def create_track(transaction: Transaction, access: TabletAccess, body: Tra
 async def rename_track(
     transaction: Transaction, tablet_id: UUID, track_id: UUID, title: str
 ) -> Track:
-    track = await find_track(transaction, tablet_id, track_id)
-    if track is None:
-        raise NotFoundError("Track")
+    track = await get_track(transaction, tablet_id, track_id)
     track.title = title
     await publish_change(transaction, "music", tablet_id, Action.VIEW_MUSIC)
     return track
 
 
 async def delete_track(transaction: Transaction, tablet_id: UUID, track_id: UUID) -> None:
-    """An unknown track is ignored, so that a retry succeeds."""
-    if track := await find_track(transaction, tablet_id, track_id):
-        await transaction.session.delete(track)
-        await delete_unused_media(transaction, Media.key == track.media_key)
-        await publish_change(transaction, "music", tablet_id, Action.VIEW_MUSIC)
+    track = await get_track(transaction, tablet_id, track_id)
+    await transaction.session.delete(track)
+    await delete_unused_media(transaction, Media.key == track.media_key)
+    await publish_change(transaction, "music", tablet_id, Action.VIEW_MUSIC)

@@ -83,6 +83,8 @@ async def test_track_of_another_family_cannot_be_deleted(client, family, builder
     other_family = await builder.create_family()
     track = (await post_track(client, other_family)).json()
 
-    await client.delete(f"{family.url}/tracks/{track['id']}", headers=family.owner.headers)
+    url = f"{family.url}/tracks/{track['id']}"
+    response = await client.delete(url, headers=family.owner.headers)
 
+    assert response.status_code == 404
     assert await fetch_titles(client, other_family) == ["Moon River"]

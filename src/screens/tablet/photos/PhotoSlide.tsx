@@ -12,7 +12,7 @@ const BACKDROP_BLUR_RADIUS = 40;
 const styles = StyleSheet.create({
   slide: { position: 'absolute', inset: 0, backgroundColor: COLORS.ink },
   // The overhang hides the transparent fringe that the blur gives the edges.
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.6 },
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.8 },
 });
 
 interface PhotoSlideProps {

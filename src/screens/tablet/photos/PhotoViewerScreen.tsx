@@ -10,6 +10,7 @@ import { TabletButton, type TabletButtonProps } from '@/components/tablet/Tablet
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
+import { MIN_TARGET_SIZES } from '@/config/tokens';
 import { type PhotoBrowser, usePhotoBrowser } from '@/hooks/photos/usePhotoBrowser';
 
 import { HelpButton } from '../help/HelpButton';
@@ -76,7 +77,7 @@ function PhotoFrame({ photos, slides, stepPhoto }: PhotoBrowser): ReactElement {
 }
 
 export function PhotoViewerScreen(): ReactElement {
-  const { isPortrait } = useTabletScale();
+  const { isPortrait, scaleTarget } = useTabletScale();
   const browser = usePhotoBrowser();
   const { photos, slides } = browser;
 
@@ -86,7 +87,7 @@ export function PhotoViewerScreen(): ReactElement {
       header={
         <>
           <HomeButton />
-          <View className="flex-1 self-stretch">
+          <View className="flex-1" style={{ height: scaleTarget(MIN_TARGET_SIZES.tablet) }}>
             {!isPortrait && <PhotoCaption caption={slides.current?.caption} />}
           </View>
         </>
