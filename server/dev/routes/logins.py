@@ -17,7 +17,8 @@ from kinlight.pairing.service import issue_device_token
 from kinlight.realtime.emit import close_sockets, publish_change
 from kinlight.realtime.rooms import get_device_room
 from kinlight.schemas import ApiModel, Email, Instant, PersonName, TimezoneName
-from kinlight.subscription.service import lock_tablet, set_tier
+from kinlight.subscription.service import set_tier
+from kinlight.tablets.locking import lock_tablet
 from kinlight.tablets.models import Tablet, Tier
 from kinlight.tablets.schemas import TabletProfileRead
 from kinlight.tablets.views import build_profile

@@ -10,6 +10,8 @@ from sqlalchemy import update
 
 from dev.push import RecordedPush
 from dev.tools import CurrentDevTools
+from kinlight.alerts.device_health import RECONNECT_PERIOD
+from kinlight.alerts.models import HeartbeatMonitor
 from kinlight.mail.mailer import Mail
 from kinlight.schemas import ApiModel, Instant
 from kinlight.tablets.models import Tablet
@@ -64,6 +66,10 @@ async def update_clock(
     # Connected tablets would have kept sending heartbeats during the skipped time.
     await transaction.session.execute(
         update(Tablet).where(Tablet.socket_id.is_not(None)).values(last_seen_at=now)
+    )
+    # Nor is the skipped time a server outage, after which offline alerts are held back.
+    await transaction.session.execute(
+        update(HeartbeatMonitor).values(running_since=now - RECONNECT_PERIOD, checked_at=now)
     )
     await transaction.commit()
     tools.clock.set_time(now)

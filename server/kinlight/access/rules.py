@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from kinlight.tablets.models import Tablet, Tier
+from kinlight.tablets.models import MemberRole, Tablet, Tier
 
 
 class Role(StrEnum):
@@ -125,6 +125,10 @@ FEATURES_BY_TIER: dict[Tier, frozenset[Feature]] = {
     Tier.FREE: frozenset({Feature.SLIDESHOW, Feature.TEXT_MESSAGES, Feature.REMINDERS}),
     Tier.PLUS: frozenset(Feature),
 }
+
+
+def list_member_roles(action: Action) -> list[MemberRole]:
+    return [role for role in MemberRole if Role(role) in ROLES_BY_ACTION[action]]
 
 
 def has_feature(tablet: Tablet, feature: Feature, at: datetime) -> bool:

@@ -8,12 +8,12 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy import select
 
-from kinlight.access.rules import ROLES_BY_ACTION, Action, Role
+from kinlight.access.rules import ROLES_BY_ACTION, Action, Role, list_member_roles
 from kinlight.database import match_ids
 from kinlight.realtime.rooms import get_account_room, get_device_room
 from kinlight.realtime.server import REVOKED_EVENT
 from kinlight.schemas import ApiModel
-from kinlight.tablets.models import MemberRole, TabletMember
+from kinlight.tablets.models import TabletMember
 from kinlight.transaction import Transaction
 
 CHANGE_EVENT = "resource:changed"
@@ -77,14 +77,13 @@ async def publish_changes(
     """`publish_change` for any number of tablets, in one query."""
     if not tablet_ids:
         return
-    roles = ROLES_BY_ACTION[audience]
     rooms_by_tablet: defaultdict[UUID, list[str]] = defaultdict(list)
-    if Role.DEVICE in roles:
+    if Role.DEVICE in ROLES_BY_ACTION[audience]:
         rooms_by_tablet.update({id_: [get_device_room(id_)] for id_ in tablet_ids})
     members = await transaction.session.execute(
         select(TabletMember.tablet_id, TabletMember.account_id).where(
             match_ids(TabletMember.tablet_id, tablet_ids),
-            TabletMember.role.in_([role for role in MemberRole if Role(role) in roles]),
+            TabletMember.role.in_(list_member_roles(audience)),
         )
     )
     for tablet_id, account_id in members:

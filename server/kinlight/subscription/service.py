@@ -2,18 +2,11 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from kinlight.access.rules import Action
-from kinlight.errors import NotFoundError
 from kinlight.realtime.emit import publish_change
 from kinlight.reminders import service as reminders_service
+from kinlight.tablets.locking import lock_tablet
 from kinlight.tablets.models import Tablet, Tier
 from kinlight.transaction import Transaction
-
-
-async def lock_tablet(transaction: Transaction, tablet_id: UUID) -> Tablet:
-    tablet = await transaction.session.get(Tablet, tablet_id, with_for_update={"key_share": True})
-    if tablet is None:
-        raise NotFoundError(f"Tablet {tablet_id}")
-    return tablet
 
 
 async def set_tier(
