@@ -30,9 +30,10 @@ export function usePhotoList(
   tabletId: string,
   isEnabled = true,
 ): UseInfiniteQueryResult<PhotoList, unknown> {
+  const options = { path: { tablet_id: tabletId }, query: { limit: PAGE_SIZE } };
   return useInfiniteQuery({
-    ...listPhotosInfiniteOptions({ path: { tablet_id: tabletId }, query: { limit: PAGE_SIZE } }),
-    initialPageParam: {},
+    ...listPhotosInfiniteOptions(options),
+    initialPageParam: options,
     getNextPageParam: (page) => page.next_cursor,
     select: flattenPages,
     enabled: isEnabled,
