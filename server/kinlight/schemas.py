@@ -23,6 +23,7 @@ from pydantic import (
 
 MIN_YEAR = 1970
 MAX_YEAR = 2200
+INVALID_EMAIL_SENTENCE = "Enter an e-mail address like name@example.com."
 # Control characters other than tab and line breaks, and lone surrogates.
 UNSUPPORTED_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
 
@@ -68,12 +69,15 @@ def remove_separators(code: str) -> str:
 
 
 def normalize_email(value: str) -> str:
+    # A mail header would decode `=?...?=` (RFC 2047) into a different address.
+    if "=?" in value:
+        raise ValueError(INVALID_EMAIL_SENTENCE)
     try:
         result = validate_email(
             value, check_deliverability=False, allow_smtputf8=False, test_environment=True
         )
     except EmailNotValidError as error:
-        raise ValueError("Enter an e-mail address like name@example.com.") from error
+        raise ValueError(INVALID_EMAIL_SENTENCE) from error
     return (result.ascii_email or result.normalized).lower()
 
 

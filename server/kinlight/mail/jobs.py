@@ -23,6 +23,10 @@ async def attempt_delivery(mailer: Mailer, row: OutboxMail) -> MailDeliveryError
     except MailDeliveryError as error:
         logger.warning("Outbox mail %s, attempt %d: %s", row.id, row.attempt_count + 1, error)
         return error
+    except Exception as error:
+        # Raising would roll back the batch, and so repeat the mails that were delivered.
+        logger.exception("Outbox mail %s failed unexpectedly", row.id)
+        return MailDeliveryError(type(error).__name__)
     return None
 
 

@@ -29,6 +29,11 @@ class Mailer(Protocol):
         """Deliver `mail` or raise `MailDeliveryError`."""
 
 
+def sanitize_subject(subject: str) -> str:
+    """Remove line breaks, and split the `=?` of an RFC 2047 word, which could decode to one."""
+    return " ".join(subject.split()).replace("=?", "= ?")
+
+
 class SmtpMailer:
     """`smtps://` connects with TLS; `smtp://` upgrades with STARTTLS when the server offers it."""
 
@@ -40,6 +45,7 @@ class SmtpMailer:
         try:
             await aiosmtplib.send(
                 self._build_message(mail),
+                recipients=[mail.to],
                 hostname=self._url.hostname,
                 port=self._url.port,
                 username=unquote(self._url.username) if self._url.username else None,
@@ -57,7 +63,7 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = self._sender
         message["To"] = mail.to
-        message["Subject"] = " ".join(mail.subject.split())
+        message["Subject"] = sanitize_subject(mail.subject)
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=parseaddr(self._sender)[1].rpartition("@")[2])
         message["Auto-Submitted"] = "auto-generated"

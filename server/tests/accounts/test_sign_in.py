@@ -132,7 +132,9 @@ async def test_smtp_outage_is_reported(client, mailer):
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
 
 
-@pytest.mark.parametrize("email", ["", "dana", "a@b", "a@example.com\r\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email", ["", "dana", "a@b", "=?utf-8?q?b?=@example.com", "a@example.com\r\nBcc: b@example.com"]
+)
 async def test_malformed_address_names_its_field(client, email):
     response = await client.post("/auth/code", json={"email": email})
 

@@ -48,6 +48,31 @@ async def test_line_break_in_a_subject_adds_no_header():
     assert mail.subject == "Hi Bcc: other@example.com"
 
 
+async def test_encoded_word_in_a_subject_is_not_decoded():
+    subject = "=?utf-8?q?Hi=0ABcc:_other@example.com?= invited you"
+
+    [mail] = await send_over_smtp(Inbox(), Mail(MAIL.to, subject, ""))
+
+    assert mail.subject == "= ?utf-8?q?Hi=0ABcc:_other@example.com?= invited you"
+
+
+async def test_unexpected_failure_of_one_mail_does_not_repeat_the_others(
+    mailer, monkeypatch, run_job, enqueue_subjects
+):
+    async def send_mail(mail):
+        if mail.subject == "Malformed":
+            raise ValueError("header cannot be serialized")
+        mailer.sent.append(mail)
+
+    monkeypatch.setattr(mailer, "send_mail", send_mail)
+    await enqueue_subjects("Malformed", "Alert")
+
+    for _ in range(2):
+        await run_job(deliver_outbox_mails)
+
+    assert [mail.subject for mail in mailer.sent] == ["Alert"]
+
+
 @pytest.mark.parametrize(("reply", "is_permanent"), [("550 Unknown", True), ("450 Busy", False)])
 async def test_refused_recipient_is_classified_by_reply_code(reply, is_permanent):
     with pytest.raises(MailDeliveryError) as caught:
