@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ApiServer } from '../support/apiServer';
+import { storeCheckIn } from '../support/care';
 import { expect, test, TIMEZONE, type TestAccount } from '../support/fixtures';
 import {
   getButton,
@@ -15,7 +16,7 @@ const LONGEST_NAME = 'Wilhelmina Featherstonehaugh-Montgomery of the Maplewood A
 
 async function addTablet(api: ApiServer, owner: TestAccount, recipientName: string) {
   const body = { owner_email: owner.email, recipient_name: recipientName, timezone: TIMEZONE };
-  await api.request('POST', '/dev/tablets', { ...body, tier: 'free' });
+  return api.request<{ tablet_id: string }>('POST', '/dev/tablets', { ...body, tier: 'free' });
 }
 
 test('onboarding and setup', async ({ api, openPhone, openTablet }) => {
@@ -56,13 +57,22 @@ test('onboarding and setup', async ({ api, openPhone, openTablet }) => {
 
 test('tablets and subscription', async ({ api, createFamily, openPhone, openTablet }) => {
   const family = await createFamily('plus');
-  await addTablet(api, family.owner, 'Sam');
+  const { tablet_id: alertTabletId } = await addTablet(api, family.owner, 'Sam');
+  await family.owner.request('POST', `/tablets/${alertTabletId}/test-alerts`, { id: randomUUID() });
+  await storeCheckIn(api, family, '2027-03-01', { mood: 4 });
   await openTablet(family);
   const phone = await openPhone(family.owner);
   await expect(getButton(phone, /^Ruth, Online/)).toBeVisible();
   await captureScreen(phone, 'tablets');
   await openTabletHome(phone);
   await captureScreen(phone, 'tablet-home');
+  await getButton(phone, 'Back').click();
+
+  await openTabletHome(phone, 'Sam');
+  await captureScreen(phone, 'tablet-home-alert');
+  await getButton(phone, 'See 1 alert').click();
+  await expect(phone.getByRole('tab', { name: /^Alerts/, selected: true })).toBeVisible();
+  await phone.getByRole('tab', { name: 'Tablets' }).click();
   await getButton(phone, 'Back').click();
 
   for (const name of [LONGEST_NAME, 'Alma', 'José']) await addTablet(api, family.owner, name);
@@ -98,6 +108,14 @@ test('contacts and account', async ({ api, createAccount, createFamily, openPhon
   await getButton(phone, 'Invite someone').click();
   await captureScreen(phone, 'contacts-invite');
   await getButton(phone, 'Close').click();
+
+  await getButton(phone, 'Back').click();
+  await getButton(phone, 'Settings').click();
+  await getButton(phone, 'Delete this tablet').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-data');
+  await getButton(phone, 'Name, time zone and city').click();
+  await captureScreen(phone, 'tablet-details');
+  await getButton(phone, 'Back').click();
 
   await phone.getByRole('tab', { name: 'Account' }).click();
   await captureScreen(phone, 'account');

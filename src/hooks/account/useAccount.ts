@@ -24,7 +24,7 @@ interface AccountActions {
 
 export function useAccountActions(): AccountActions {
   const queryClient = useQueryClient();
-  const endSession = useSetAtom(endSessionAtom);
+  const clearSession = useSetAtom(endSessionAtom);
   return {
     async renameAccount(displayName) {
       const body = { display_name: displayName };
@@ -34,11 +34,11 @@ export function useAccountActions(): AccountActions {
     async signOut() {
       // Signing out must work offline; the token is deleted from the phone either way.
       await revokeSession({ throwOnError: false, 'axios-retry': { retries: 0 } });
-      await endSession();
+      await clearSession();
     },
     async eraseAccount() {
       await deleteAccount({ throwOnError: true });
-      await endSession();
+      await clearSession();
     },
     async signOutOtherPhones() {
       await revokeOtherSessions({ throwOnError: true });

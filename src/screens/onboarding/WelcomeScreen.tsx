@@ -51,7 +51,7 @@ function Wordmark(): ReactElement {
   const textProps = {
     variant: 'title',
     allowFontScaling: false,
-    className: 'text-5xl leading-[62px]',
+    className: 'text-[48px] leading-[62px]',
   } as const;
   return (
     <View accessible role="heading" aria-label="Kinlight" className="flex-row items-center gap-1">
