@@ -7,7 +7,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: COLORS,
+    // Tailwind's base styles color placeholders with `gray.400`, whose default lacks contrast.
+    colors: { ...COLORS, gray: { 400: COLORS.muted } },
     // `font-medium` and `font-bold` select a font family instead of a weight.
     fontFamily: FONT_FAMILIES,
     fontWeight: {},
