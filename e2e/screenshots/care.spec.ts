@@ -89,6 +89,15 @@ test('phone check-ins', async ({ api, createFamily, openPhone }) => {
   await captureScreen(phone, 'check-ins-partial');
 });
 
+test('phone check-ins on the free tier', async ({ api, createFamily, openPhone }) => {
+  const family = await createFamily('plus');
+  const phone = await openPhone(family.owner);
+  await openCheckIns(phone);
+  await api.request('POST', `/dev/tablets/${family.tabletId}/tier`, { tier: 'free' });
+  await expect(phone.getByRole('heading', { name: 'Upgrade to unlock' })).toBeVisible();
+  await captureScreen(phone, 'check-ins-locked');
+});
+
 test('phone alerts', async ({ api, createFamily, openPhone, openTablet }) => {
   const family = await createFamily('plus');
   await openTablet(family);
