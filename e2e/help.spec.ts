@@ -66,3 +66,18 @@ test('Help shrinks to a banner that leaves a reminder in view', async ({
   await expect(getTabletScreen(tablet, 'reminder')).toBeVisible();
   await expect(tablet.getByTestId('help-banner')).toContainText('Trying to reach your family');
 });
+
+test('a call placed from the Help alert takes over the tablet', async ({
+  createFamily,
+  openPhone,
+  openTablet,
+}) => {
+  const family = await createFamily('plus');
+  const [phone, tablet] = await Promise.all([openPhone(family.owner), openTablet(family)]);
+  await pressButton(tablet, 'Help');
+
+  await pressButton(phone, 'Call now');
+
+  await expect(getTabletScreen(tablet, 'call')).toBeVisible();
+  await expect(tablet.getByTestId('help-banner')).toContainText('Dana has seen this');
+});

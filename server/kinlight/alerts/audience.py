@@ -1,10 +1,10 @@
 from sqlalchemy import case
 
-from kinlight.access.rules import ROLES_BY_ACTION, Action, Role
+from kinlight.access.rules import Action, list_member_roles
 from kinlight.alerts.models import Alert
-from kinlight.tablets.models import MemberRole, TabletMember
+from kinlight.tablets.models import TabletMember
 
-ALERTED_ROLES = [role for role in MemberRole if Role(role) in ROLES_BY_ACTION[Action.VIEW_ALERTS]]
+ALERTED_ROLES = list_member_roles(Action.VIEW_ALERTS)
 
 # Joins an alert to the members who get it. The Alerts tab and e-mail both use this one rule.
 IS_RECIPIENT = (TabletMember.tablet_id == Alert.tablet_id) & case(
