@@ -23,7 +23,7 @@ from kinlight.transaction import Transaction
 
 # Omits look-alikes: 0 O Q, 1 I L, 2 Z, 5 S, 8 B, U V.
 CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
-CODE_LENGTH = 8
+CODE_CHARACTER_COUNT = 8
 CODE_LIFETIME = timedelta(minutes=15)
 CLAIMED_EVENT = "tablet:claimed"
 # Sized for a care home that sets up its tablets together, behind one address.
@@ -37,7 +37,7 @@ def hash_code(transaction: Transaction, code: str) -> str:
 
 async def create_pairing(transaction: Transaction, client_address: str) -> PairingRead:
     await enforce_rate_limit(transaction, PAIRINGS_PER_CLIENT, client_address)
-    code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_CHARACTER_COUNT))
     secret = generate_token(TokenKind.PAIRING)
     pairing = Pairing(
         code_hash=hash_code(transaction, code),
