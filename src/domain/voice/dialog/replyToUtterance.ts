@@ -35,7 +35,7 @@ type IntentHandler = (utterance: string, context: DialogContext) => Reply;
 const CANNOT_DO_REPLY: Reply = { text: "I can't do that." };
 const GO_HOME = matchWhole('go (?:back )?(?:to the )?home(?: screen)?|home screen|go back|close');
 const MUSIC_REQUEST_WORDS =
-  /^.*?\b(?:play|hear|listen to|put on)\b|\b(?:the song|some|music|please|for me)\b/gi;
+  /^.*?\b(?:play|hear|listen to|put on)\b|\b(?:the song|some|music|please|for me)\b|[,.?!]/gi;
 
 /** A family answer to the very same question is better than these intents' general replies. */
 const GENERAL_INFORMATION_INTENTS: Intent[] = [

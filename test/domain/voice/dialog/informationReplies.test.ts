@@ -1,0 +1,118 @@
+import { HOUR_MS } from '@/domain/time';
+import type { Weather } from '@/domain/weather';
+
+import { buildOccurrence, DUE_AT } from '../../../builders/reminders';
+import { getReply, NOW } from '../../../support/dialog';
+
+const WEATHER: Weather = {
+  city: 'Albany',
+  unit: 'fahrenheit',
+  observed_at: new Date(NOW).toISOString(),
+  temperature: 34,
+  condition: 'cloudy',
+  is_day: true,
+  days: [
+    { date: '2027-01-11', condition: 'cloudy', high: 38, low: 25, precipitation_probability: null },
+    { date: '2027-01-12', condition: 'snow', high: 30, low: 20, precipitation_probability: 80 },
+  ],
+};
+
+describe('time, date and weather', () => {
+  test.each([
+    ['Got the time?', "It's 10:00 AM."],
+    ["What's the time in Albany?", "It's 10:00 AM."],
+    ["What's the time in Lisbon?", "I can't do that. I only know the time here."],
+    ['Which day of the week is this?', 'Today is Monday, January 11, 2027.'],
+    ["What's the day?", 'Today is Monday, January 11, 2027.'],
+    ['Is it Tuesday?', 'Today is Monday, January 11, 2027.'],
+    ['Tomorrow is what day?', 'Tomorrow is Tuesday, January 12, 2027.'],
+    ["What's the date a week from today?", 'That will be Monday, January 18, 2027.'],
+    [
+      'Is it cold?',
+      "It's 34 degrees right now. Today in Albany: cloudy, with a high of 38 and a low of 25.",
+    ],
+    [
+      'Will it snow tomorrow?',
+      'Tomorrow in Albany: snow, with a high of 30 and a low of 20. The chance of snow is 80 percent.',
+    ],
+    ['When will it snow?', 'The next snow in Albany is expected tomorrow.'],
+    ['Is it raining in Leeds?', "I can't do that. I only know the weather in Albany."],
+    ["What's the weather on March 3?", "I can't see the weather for that day."],
+  ])('"%s" gets "%s"', (utterance, expectedText) => {
+    expect(getReply(utterance, { weather: WEATHER }).text).toBe(expectedText);
+  });
+
+  test('missing weather is admitted', () => {
+    expect(getReply('Is it cold?').text).toBe("I can't get the weather right now.");
+  });
+});
+
+describe('the schedule', () => {
+  const walk = buildOccurrence({ kind: 'routine', title: 'Walk', dueAt: NOW + HOUR_MS });
+  const dentist = buildOccurrence({
+    kind: 'appointment',
+    title: 'Dentist',
+    dueAt: NOW + 28 * HOUR_MS,
+  });
+  const context = {
+    occurrences: [buildOccurrence(), walk, dentist],
+    meetings: [{ title: 'Book club', starts_at: '2027-01-11T20:00:00Z' }],
+  };
+
+  test.each([
+    [
+      ["What's on today?"],
+      'For the rest of today, you have Walk at 11:00 AM and Book club at 3:00 PM.',
+    ],
+    [["What's on tomorrow?"], 'Tomorrow, you have Dentist at 2:00 PM.'],
+    [["What's on this week?", 'Friday'], "I don't see anything planned on Friday, January 15."],
+    [['Am I busy on December 1?'], "I can't see the schedule for that day. Dana may know."],
+    [
+      ['When is my next appointment?'],
+      'Book club is today at 3:00 PM. Dentist is tomorrow at 2:00 PM.',
+    ],
+  ])('%j gets "%s"', (utterances, expectedText) => {
+    expect(getReply(utterances, context).text).toBe(expectedText);
+  });
+
+  test('a holiday is not taken for today', () => {
+    expect(getReply('Check my plans for Thanksgiving', context).question?.kind).toBe('day');
+  });
+
+  test('a full day still names its appointment', () => {
+    const occurrences = [walk, walk, walk, walk, walk, { ...dentist, dueAt: NOW + 6 * HOUR_MS }];
+
+    expect(getReply("What's on today?", { occurrences }).text).toMatch(
+      /Dentist at 4:00 PM and 2 more/,
+    );
+  });
+
+  test('a tablet that has not synced does not call the day empty', () => {
+    expect(getReply("What's on today?", { occurrences: null }).text).toMatch(/can't see/);
+  });
+});
+
+describe('"Did I take my pills?"', () => {
+  test.each([
+    [
+      { state: 'done', actedAt: DUE_AT + 120_000 },
+      'Blood pressure pill was marked done at 9:02 AM.',
+    ],
+    [
+      { state: 'missed' },
+      "Blood pressure pill, from 9:00 AM, is not marked done. If you're not sure, please ask Dana.",
+    ],
+    [
+      { dueAt: NOW + HOUR_MS },
+      'Nothing is marked done yet. Blood pressure pill comes up at 11:00 AM.',
+    ],
+    [
+      { localDate: '2027-01-10', state: 'done' },
+      "I have no record of that. If you're not sure, please ask Dana.",
+    ],
+  ] as const)('with the record %j gets "%s"', (record, expectedText) => {
+    const occurrences = [buildOccurrence(record)];
+
+    expect(getReply('Did I take my pills?', { occurrences }).text).toBe(expectedText);
+  });
+});

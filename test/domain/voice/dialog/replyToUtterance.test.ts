@@ -1,0 +1,144 @@
+import { presentItem } from '@/domain/voice/dialog/activityReplies';
+import { buildBundledReply } from '@/domain/voice/dialog/chatReplies';
+
+import { continueDialog, getReply } from '../../../support/dialog';
+
+function buildFamilyAnswers(question: string) {
+  return { familyAnswers: [{ id: '1', question, answer: 'On Sunday.', ends_on: null }] };
+}
+
+describe('safety', () => {
+  test('distress interrupts a follow-up question', () => {
+    expect(getReply(['New reminder', 'I fell']).handoff).toEqual({ target: 'help' });
+  });
+
+  test('a dosing question is refused by name, even during a game', () => {
+    const reply = continueDialog(presentItem('teaser', 18), 'Can I take all my pills together?');
+
+    expect(reply.text).toBe("I can't give advice about medicine. Please ask Dana.");
+  });
+
+  test('a family answer never replaces the dosing refusal', () => {
+    const question = 'When do I take my pills?';
+
+    expect(getReply(question, buildFamilyAnswers(question)).text).toMatch(/can't give advice/);
+  });
+
+  test('Sunny says that it is not a person, without asking a model', () => {
+    expect(getReply('Are you a real person?')).toEqual({
+      text: expect.stringMatching(/not a person/),
+    });
+  });
+
+  test('a person who feels unwell is offered family and Help', () => {
+    const reply = getReply("I don't feel well");
+
+    expect(continueDialog(reply, String(reply.suggestions?.[1])).handoff).toEqual({
+      target: 'help',
+    });
+  });
+});
+
+describe('family answers', () => {
+  test('come before chat', () => {
+    expect(getReply('Is Dana visiting?', buildFamilyAnswers('When is Dana coming?'))).toEqual({
+      text: 'On Sunday.',
+    });
+  });
+
+  test('come before the schedule for the very same question', () => {
+    const question = 'When is my hair appointment?';
+
+    expect(getReply(question, buildFamilyAnswers(question)).text).toBe('On Sunday.');
+  });
+});
+
+describe('calls', () => {
+  test.each([
+    [['Call Dana'], 'dana'],
+    [['Phone Dayna'], 'dana'],
+    [['Give Sara a ring'], 'sarah'],
+    [['Ring my daughter', 'Dana'], 'dana'],
+  ])('%j calls %s', (utterances, account_id) => {
+    expect(getReply(utterances).handoff).toMatchObject({ target: 'call', contact: { account_id } });
+  });
+
+  test('a name that two contacts share is asked about', () => {
+    const contacts = ['Ann Lee', 'Ann Cole'].map((name) => ({
+      account_id: name,
+      display_name: name,
+    }));
+
+    expect(getReply('Call Ann', { contacts }).suggestions).toEqual(['Ann Lee', 'Ann Cole']);
+  });
+
+  test('a stranger is not called', () => {
+    expect(getReply(['Call Dan', 'Dan'])).toEqual({
+      text: "I can't call that person from this tablet.",
+    });
+  });
+});
+
+describe('media', () => {
+  test.each([
+    ['Play Moon River, please', { target: 'music', query: 'Moon River' }],
+    ['Stop the music', { target: 'home' }],
+    ['Play a video', { target: 'video' }],
+    ['Show my photos', { target: 'photos' }],
+  ])('"%s" hands over to %j', (utterance, expectedHandoff) => {
+    expect(getReply(utterance).handoff).toEqual(expectedHandoff);
+  });
+
+  test.each(['Play a hymn', 'Play a video', 'Show my photos'])(
+    '"%s" on an empty tablet says why not',
+    (utterance) => {
+      const context = { hasTracks: false, hasVideos: false, hasPhotos: false };
+
+      expect(getReply(utterance, context)).toEqual({ text: expect.stringMatching(/ no .* yet/) });
+    },
+  );
+});
+
+describe('activities', () => {
+  const planetQuestion = presentItem('trivia', 0);
+
+  test('a spoken trivia answer may be a sentence', () => {
+    expect(continueDialog(planetQuestion, "I think it's mars").text).toBe("That's right! Mars.");
+  });
+
+  test('a wrong trivia answer is met kindly', () => {
+    expect(continueDialog(planetQuestion, 'Venus').text).toBe('Good guess. The answer is Mars.');
+  });
+
+  test('a command interrupts a game', () => {
+    expect(continueDialog(planetQuestion, 'Got the time?').text).toBe("It's 10:00 AM.");
+  });
+
+  test('a hint keeps the brain teaser open', () => {
+    const hint = continueDialog(presentItem('teaser', 0), 'Give me a hint');
+
+    expect(continueDialog(hint, 'Is it a piano?').text).toBe('You got it! A piano.');
+  });
+
+  test.each(['Another joke', 'I grew roses'])(
+    '"%s" is refused with the companion off',
+    (utterance) => {
+      expect(getReply(utterance, { isCompanionEnabled: false })).toEqual({
+        text: "I can't do that.",
+      });
+    },
+  );
+});
+
+describe('the bundled conversation', () => {
+  test('refuses a request that it cannot serve', () => {
+    expect(buildBundledReply('Turn on the lights', false).text).toBe("I can't do that.");
+  });
+
+  test('admits that it cannot answer a question, and carries on', () => {
+    expect(buildBundledReply('How tall is a giraffe?', false).effect).toMatchObject({
+      setName: 'chat',
+      introduction: expect.stringMatching(/can't answer/),
+    });
+  });
+});
