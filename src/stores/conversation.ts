@@ -9,11 +9,7 @@ import type { ChatTurn } from '@/services/voice/types';
 
 import { idleStateAtom, timeSinceTouchAtom } from './activity';
 import { announceAtom, stopAnnouncementAtom, type Announcement } from './announcer';
-import {
-  isCommandWindowOpenAtom,
-  setCommandWindowOpenAtom,
-  shouldOpenMicrophoneAtom,
-} from './voice';
+import { isCommandWindowOpenAtom, setCommandWindowOpenAtom, microphoneModeAtom } from './voice';
 
 /** After this long without a touch or the wake phrase, a television could be doing the talking. */
 const MAX_HANDS_FREE_DURATION_MS = 5 * MINUTE_MS;
@@ -56,7 +52,9 @@ export const isCompanionOpenAtom = atom(
 export const sunnyStateAtom = atom((get): SunnyState => {
   const { status } = get(conversationAtom);
   if (status !== 'waiting') return status;
-  return get(isCommandWindowOpenAtom) && get(shouldOpenMicrophoneAtom) ? 'listening' : 'idle';
+  return get(isCommandWindowOpenAtom) && get(microphoneModeAtom) !== 'closed'
+    ? 'listening'
+    : 'idle';
 });
 
 /** Stops Sunny's speech and listening, abandons a reply that is on its way, and applies `change`. */

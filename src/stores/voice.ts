@@ -82,9 +82,9 @@ export const setCommandWindowOpenAtom = atom(null, (get, set, isOpen: boolean) =
 );
 
 /** Music is the only sound that may play over an open microphone, so that it can be stopped. */
-export const shouldOpenMicrophoneAtom = atom((get) => {
+export const microphoneModeAtom = atom((get): 'closed' | 'continuous' | 'single_utterance' => {
   const audioOwner = get(audioOwnerAtom);
-  const isAudioAvailable =
-    (audioOwner === null || audioOwner === 'music') && !get(isCallActiveAtom);
-  return isAudioAvailable && (get(isHandsFreeAtom) || get(isCommandWindowOpenAtom));
+  if ((audioOwner !== null && audioOwner !== 'music') || get(isCallActiveAtom)) return 'closed';
+  if (get(isHandsFreeAtom)) return 'continuous';
+  return get(isCommandWindowOpenAtom) ? 'single_utterance' : 'closed';
 });

@@ -1,19 +1,17 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom, useStore } from 'jotai';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time';
 import { WAKE_PHRASE } from '@/domain/voice/wakePhrase';
 import { useServices } from '@/hooks/useServices';
+import { listenWithRestarts } from '@/services/voice/listenWithRestarts';
 import {
-  isHandsFreeAtom,
+  microphoneModeAtom,
   recognitionFailureCountAtom,
   refreshVoiceModeAtom,
-  shouldOpenMicrophoneAtom,
 } from '@/stores/voice';
 
-const RESTART_DELAY_MS = 250;
-const MAX_RESTART_DELAY_MS = 8 * SECOND_MS;
 const VOICE_MODE_CHECK_INTERVAL_MS = 10 * MINUTE_MS;
 
 export interface TranscriptListeners {
@@ -45,44 +43,44 @@ function useVoiceModeCheck(isInForeground: boolean): void {
 
 /** Keeps recognition running exactly while the microphone may be open. */
 export function useMicrophone(listeners: TranscriptListeners): void {
-  const { speechRecognition, clock } = useServices();
+  const store = useStore();
+  const services = useServices();
   const isInForeground = useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState !== 'background',
   );
-  const shouldListen = useAtomValue(shouldOpenMicrophoneAtom) && isInForeground;
-  const isContinuous = useAtomValue(isHandsFreeAtom);
-  const setFailureCount = useSetAtom(recognitionFailureCountAtom);
   const handlePartialTranscript = useEffectEvent(listeners.onPartialTranscript);
   const handleTranscript = useEffectEvent(listeners.onTranscript);
   useVoiceModeCheck(isInForeground);
 
   useEffect(() => {
-    if (!shouldListen) return;
-    let stopListening: () => void;
-    let restartTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    if (!isInForeground) return;
+    let stopListening: (() => void) | undefined;
 
-    const startSession = (previousDelayMs: number): void => {
-      const startedAt = clock.getTime();
-      stopListening = speechRecognition.startListening({
+    const applyMicrophoneMode = (): void => {
+      const mode = store.get(microphoneModeAtom);
+      const isContinuous = mode === 'continuous';
+      stopListening?.();
+      stopListening = undefined;
+      if (mode === 'closed') return;
+      stopListening = listenWithRestarts(services, {
         isContinuous,
         expectedPhrases: [WAKE_PHRASE],
         onPartialTranscript: (transcript) => handlePartialTranscript(transcript),
         onTranscript: (transcript) => handleTranscript(transcript),
         onEnd(hasFailed) {
-          const wasBrief = clock.getTime() - startedAt < SECOND_MS;
-          const backoffMs = hasFailed || wasBrief ? previousDelayMs * 2 : 0;
-          const delayMs = Math.min(Math.max(backoffMs, RESTART_DELAY_MS), MAX_RESTART_DELAY_MS);
-          restartTimeoutId = setTimeout(() => startSession(delayMs), delayMs);
-          if (isContinuous) setFailureCount((count) => (hasFailed ? count + 1 : 0));
+          if (!isContinuous) return;
+          store.set(recognitionFailureCountAtom, (count) => (hasFailed ? count + 1 : 0));
         },
       });
     };
 
-    startSession(0);
+    applyMicrophoneMode();
+    // A subscription runs in the same tick as the change. A render could come after speech began.
+    const unsubscribe = store.sub(microphoneModeAtom, applyMicrophoneMode);
     return () => {
-      clearTimeout(restartTimeoutId);
-      stopListening();
+      unsubscribe();
+      stopListening?.();
     };
-  }, [shouldListen, isContinuous, speechRecognition, clock, setFailureCount]);
+  }, [isInForeground, services, store]);
 }

@@ -45,9 +45,10 @@ describe('the microphone', () => {
     const sunny = await renderSunny();
     let wasListeningAtFirstWord;
     let finishSpeech = () => {};
-    sunny.services.speechSynthesis.speak.mockImplementationOnce(() => {
+    sunny.services.speechSynthesis.speak.mockImplementationOnce(async () => {
+      await Promise.resolve(); // A speech engine starts after the current tick at the earliest.
       wasListeningAtFirstWord = sunny.microphone.isListening;
-      return new Promise((resolve) => (finishSpeech = resolve));
+      return new Promise<void>((resolve) => (finishSpeech = resolve));
     });
 
     await sunny.say('Hey Sunny, got the time?');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time';
-import { chooseScreenAtom } from '@/stores/activity';
+import { chooseScreenAtom, recordTouchAtom } from '@/stores/activity';
 import { hasNetworkAtom } from '@/stores/connection';
 import { familyAnswersAtom } from '@/stores/dialogContext';
 import { startHelpAtom } from '@/stores/help';
@@ -12,7 +12,10 @@ import { renderSunny } from '../../support/renderSunny';
 
 async function openSunny(options?: Parameters<typeof renderSunny>[0]) {
   const sunny = await renderSunny(options);
-  await act(async () => sunny.store.set(chooseScreenAtom, 'companion'));
+  await act(async () => {
+    sunny.store.set(recordTouchAtom);
+    sunny.store.set(chooseScreenAtom, 'companion');
+  });
   return sunny;
 }
 
