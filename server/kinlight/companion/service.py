@@ -48,9 +48,11 @@ async def save_family_answer(
 
 
 async def delete_family_answer(transaction: Transaction, tablet: Tablet, answer_id: UUID) -> None:
-    await transaction.session.execute(
-        delete(FamilyAnswer).where(
-            FamilyAnswer.id == answer_id, FamilyAnswer.tablet_id == tablet.id
-        )
+    deleted_id = await transaction.session.scalar(
+        delete(FamilyAnswer)
+        .where(FamilyAnswer.id == answer_id, FamilyAnswer.tablet_id == tablet.id)
+        .returning(FamilyAnswer.id)
     )
+    if deleted_id is None:
+        raise NotFoundError("Family answer")
     await publish_change(transaction, RESOURCE, tablet.id, Action.VIEW_FAMILY_ANSWERS)

@@ -85,10 +85,11 @@ async def test_another_family_cannot_delete_an_answer(client, family, builder):
     answer_id = (await save_answer(client, family)).json()["id"]
     other_family = await builder.create_family()
 
-    await client.delete(
+    response = await client.delete(
         f"{other_family.url}/family-answers/{answer_id}", headers=other_family.owner.headers
     )
 
+    assert response.status_code == 404
     assert len(await list_answers(client, family)) == 1
 
 

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { FamilyAnswerRead, FamilyAnswerUpdate } from '@/apis/generated';
 import { listFamilyAnswersOptions } from '@/apis/generated/@tanstack/react-query.gen';
 import { deleteFamilyAnswer, saveFamilyAnswer } from '@/apis/generated/sdk.gen';
+import { getErrorCode } from '@/common/errors';
 
 import { useInvalidateResources } from '../useInvalidateResources';
 
@@ -24,7 +25,10 @@ export function useFamilyAnswerActions(tabletId: string, answerId: string): Fami
       await invalidateResources('companion');
     },
     async deleteAnswer() {
-      await deleteFamilyAnswer(options);
+      await deleteFamilyAnswer(options).catch((error: unknown) => {
+        // A retry, or another caregiver, has already deleted it.
+        if (getErrorCode(error) !== 'not_found') throw error;
+      });
       await invalidateResources('companion');
     },
   };
