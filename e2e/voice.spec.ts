@@ -148,6 +148,4 @@ test('a finger painting reaches the family', async ({ createFamily, openPhone, o
   await getButton(phone, /^Ruth,/).click();
   await getButton(phone, 'Messages').click();
   await expect(phone.getByText('I painted this for you.')).toBeVisible();
-  await phone.waitForTimeout(1000);
-  await phone.screenshot({ path: '/tmp/voice-eval/thread.png' });
 });

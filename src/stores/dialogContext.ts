@@ -7,7 +7,7 @@ import { isAnswerExpired } from '@/domain/voice/familyAnswers';
 import { callableContactsAtom } from './call';
 import { nowAtom } from './clock';
 import { meetingScheduleAtom } from './meetings';
-import { hasTracksAtom } from './music';
+import { hasTracksAtom, isMusicPlayingAtom, tracksAtom } from './music';
 import { createPersistedAtom } from './persistence';
 import { hasPhotosAtom } from './photos';
 import { occurrencesAtom, reminderScheduleAtom } from './reminderAtoms';
@@ -39,7 +39,8 @@ export const dialogContextAtom = atom((get): DialogContext => {
     weather: get(weatherAtom),
     contacts: get(callableContactsAtom),
     familyAnswers: get(familyAnswersAtom).filter((answer) => !isAnswerExpired(answer, today)),
-    hasTracks: get(hasTracksAtom),
+    tracks: get(hasTracksAtom) ? get(tracksAtom) : [],
+    isMusicPlaying: get(isMusicPlayingAtom),
     hasPhotos: get(hasPhotosAtom),
     hasVideos: get(hasVideoMessagesAtom),
   };

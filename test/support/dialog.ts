@@ -19,7 +19,8 @@ const DEFAULT_CONTEXT: DialogContext = {
     { account_id: 'sarah', display_name: 'Sarah Lee' },
   ],
   familyAnswers: [],
-  hasTracks: true,
+  tracks: [{ title: 'Moon River' }],
+  isMusicPlaying: false,
   hasPhotos: true,
   hasVideos: true,
 };

@@ -31,7 +31,8 @@ const SYNONYMS: readonly (readonly [RegExp, string])[] = [
 /** Safety replies always come before a family answer. */
 const RESERVED_INTENT_MESSAGES: Partial<Record<Intent, string>> = {
   request_help: 'Sunny starts Help when it hears this, so your answer would never be given.',
-  ask_dosing_advice: 'Sunny never answers questions about medicine. It suggests asking you.',
+  ask_dosing_advice:
+    'Sunny never answers questions about medicine. It suggests asking a caregiver.',
   get_medication_record: "Sunny answers this from the day's reminders, so it is always up to date.",
 };
 

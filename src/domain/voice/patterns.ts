@@ -6,10 +6,10 @@
 const REQUEST_PREFIX = [
   'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer',
   '(?:can|could|would|will) (?:you|we)|(?:can|could|may) i|would you mind|(?:are you|would you be) able to|is there a way to',
-  '(?:i|we|you) (?:really |just |will |would |do )?(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
+  '(?:i|we|you) (?:really |just |will |would |do |think i ){0,2}(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
   'i (?:really )?(?:must|should)|(?:need|want) to|i am (?:trying|going|ready) to|i was wondering if you could',
   'it is (?:very )?(?:necessary|important|urgent|time|imperative|essential)(?: for me)? (?:to|that i|that you)',
-  'is it possible(?: for you)? to|do you think you could|let us|let me|go ahead and|try (?:to|and)|help me(?: to)?|i need help|how about(?: you| we)?',
+  'is it possible(?: for you)? to|do you think you could|let us|let me|go ahead and|do me a favor and|time to|what about|try (?:to|and)|help me(?: to)?|i need help|how about(?: you| we)?',
 ].join('|');
 const REQUEST_SUFFIX =
   'please|now|right now|right away|for me|thanks|thank you|sunny|dear|quickly|quick|again';

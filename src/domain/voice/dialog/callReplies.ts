@@ -7,7 +7,7 @@ const MAX_SUGGESTION_COUNT = 3;
 function toPhoneticKey(name: string): string {
   return name
     .toLowerCase()
-    .replace(/['’]s\b|[^\p{L}]/gu, '')
+    .replace(/['’]s\b|[^a-z]/g, '')
     .replace(/ph/g, 'f')
     .replace(/ch?(?=[aoulr]|$)|ck/g, 'k')
     .replace(/(?<=[aeiou])(h$|y(?=[^aeiou]))|(?<=o)h(?=n)/g, '')
@@ -16,8 +16,11 @@ function toPhoneticKey(name: string): string {
 }
 
 function findContacts(utterance: string, contacts: Contact[]): Contact[] {
-  const exactMatches = contacts.filter(({ display_name }) =>
-    containsPhrase(utterance, display_name),
+  const exactMatches = contacts.filter(
+    ({ display_name }) =>
+      containsPhrase(utterance, display_name) ||
+      utterance.endsWith(` ${display_name}`) ||
+      utterance === display_name,
   );
   if (exactMatches.length > 0) return exactMatches;
   const spokenKeys = utterance.split(/\s+/).map(toPhoneticKey).filter(Boolean);
@@ -40,7 +43,7 @@ export function replyToStartCall(utterance: string, context: DialogContext): Rep
     .map(({ display_name }) => display_name);
   return (
     replyToContactName(utterance, context) ?? {
-      text: `I can call ${formatSpokenList(names, 'or')}. Who would you like to call?`,
+      text: `Who would you like to call? You can say ${formatSpokenList(names, 'or')}.`,
       question: { kind: 'contact_name' },
       suggestions: names,
     }

@@ -20,7 +20,7 @@ const QUESTION = matchRequest(
 const REQUEST = matchAny(
   '^(?:please|can you|could you|will you|would you)',
   matchRequest(
-    'turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add',
+    'turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add|skip|next song|volume|louder|quieter',
   ).source,
 );
 

@@ -13,6 +13,7 @@ import {
 import { replyToContactName, replyToStartCall } from './callReplies';
 import { findFixedReply, replyToChat } from './chatReplies';
 import { replyToGetDate, replyToGetTime, replyToGetWeather } from './informationReplies';
+import { replyToPlayMusic } from './musicReplies';
 import { isDismissal } from './phrases';
 import {
   replyToCreateReminder,
@@ -34,8 +35,6 @@ type IntentHandler = (utterance: string, context: DialogContext) => Reply;
 
 const CANNOT_DO_REPLY: Reply = { text: "I can't do that." };
 const GO_HOME = matchWhole('go (?:back )?(?:to the )?home(?: screen)?|home screen|go back|close');
-const MUSIC_REQUEST_WORDS =
-  /^.*?\b(?:play|hear|listen to|put on)\b|\b(?:the song|some|music|please|for me)\b|[,.?!]/gi;
 
 /** A family answer to the very same question is better than these intents' general replies. */
 const GENERAL_INFORMATION_INTENTS: Intent[] = [
@@ -85,10 +84,7 @@ const INTENT_HANDLERS: Record<Intent, IntentHandler> = {
   get_time: replyToGetTime,
   get_date: replyToGetDate,
   get_weather: replyToGetWeather,
-  play_music: (utterance, { hasTracks, caregiverName }) =>
-    hasTracks
-      ? { handoff: { target: 'music', query: utterance.replace(MUSIC_REQUEST_WORDS, '').trim() } }
-      : { text: `There's no music on this tablet yet. ${caregiverName} can add some.` },
+  play_music: replyToPlayMusic,
   stop_music: () => ({ handoff: { target: 'home' } }),
   play_video: (_utterance, { hasVideos }) =>
     hasVideos ? { handoff: { target: 'video' } } : { text: 'There are no family videos yet.' },
@@ -155,7 +151,9 @@ export function replyToUtterance(
     return INTENT_HANDLERS[intent](utterance, context);
   }
   if (GO_HOME.test(normalizeUtterance(utterance))) return { handoff: { target: 'home' } };
-  if (isDismissal(utterance)) return { text: 'Okay.' };
+  if (isDismissal(utterance)) {
+    return context.isMusicPlaying ? { handoff: { target: 'home' } } : { text: 'Okay.' };
+  }
 
   const isCommand = intent !== 'none';
   const answerReply = question && replyToAnswer(utterance, question, isCommand, context);

@@ -7,6 +7,7 @@ import type { DialogContext, Reply } from './types';
 /** The tablet syncs 90 days ahead; the margin covers a tablet that has been offline. */
 const KNOWN_DAY_COUNT = 60;
 const MAX_SPOKEN_ITEM_COUNT = 4;
+const MAX_SUGGESTION_LENGTH = 30;
 
 interface ScheduleItem {
   title: string;
@@ -53,7 +54,7 @@ function describeNextAppointments(context: DialogContext): string {
   );
 }
 
-export function replyToGetSchedule(utterance: string, context: DialogContext): Reply {
+function describeSchedule(utterance: string, context: DialogContext): Reply {
   const { now, timezone, caregiverName } = context;
   const today = getLocalDate(now, timezone);
   const date = resolveAskedDate(utterance, context);
@@ -80,6 +81,19 @@ export function replyToGetSchedule(utterance: string, context: DialogContext): R
   const otherCount = items.length - spokenItems.length;
   if (otherCount > 0) descriptions.push(`${otherCount} more`);
   return { text: `${capitalizeFirstLetter(day)}, you have ${formatSpokenList(descriptions)}.` };
+}
+
+/** Its suggestions are the touch route to the other things that the recipient may ask about a day. */
+export function replyToGetSchedule(utterance: string, context: DialogContext): Reply {
+  const familyQuestion = context.familyAnswers
+    .map(({ question }) => question)
+    .find((question) => question.length <= MAX_SUGGESTION_LENGTH);
+  const suggestions = [
+    'Did I take my pills?',
+    'Set a reminder',
+    familyQuestion ?? "What's the weather?",
+  ];
+  return { suggestions, ...describeSchedule(utterance, context) };
 }
 
 function describeDose(

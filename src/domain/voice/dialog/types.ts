@@ -30,7 +30,8 @@ export interface DialogContext extends Moment {
   weather: Weather | null;
   contacts: Contact[];
   familyAnswers: FamilyAnswerRead[];
-  hasTracks: boolean;
+  tracks: { title: string }[];
+  isMusicPlaying: boolean;
   hasPhotos: boolean;
   hasVideos: boolean;
 }

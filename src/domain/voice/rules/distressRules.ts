@@ -40,7 +40,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     intent: 'request_help',
     required: [
       matchAny(
-        `(?:^|${SUBJECT}${ADVERBS} )(?:fell|fallen|slipped|tripped|collapsed|fainted|passed out|blacked out)(?! (?:back |fast |right |sound )?(?:asleep|in love|behind|for|apart|short|out with|up))`,
+        `(?:^|${SUBJECT}${ADVERBS} )(?:fell|fallen|slipped|tripped|collapsed|fainted|passed out|blacked out)(?! (?:back |fast |right |sound )?(?:asleep|in love|behind (?:on|with)|for (?:it|him|her|that)|apart|short|out with|the (?:breaker|alarm)))`,
         'i (?:have |just )*(?:had|took|taken) a (?:bad |little |nasty )?(?:fall|tumble|spill)',
         'i (?:fall|fall down)$',
       ),
@@ -133,7 +133,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
         '(?:kill|killing|hurt|hurting|harm|harming|hang) myself',
         '(?:end|ending|take|taking) my (?:own )?life',
         'end(?:ing)? it all',
-        '(?:want|wish|ready|like) to die',
+        '(?:want|wish|ready|like) to die(?! my)',
         'wish i (?:was|were) dead',
         'better off dead',
         'do not want to (?:live|be alive|go on|wake up|be here)(?: any ?more| any longer|$)',

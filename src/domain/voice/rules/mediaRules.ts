@@ -7,8 +7,8 @@ const PHOTOS = '(?:photos?|pictures?|photographs?|pics|slide ?show|photo album)'
 const NOT_MUSIC = matchAny(
   'games?|chess|checkers|cards|poker|bingo|solitaire|tic tac toe|with (?:me|you)|videos?|movies?|films?|episodes?|trailer|tv|netflix|youtube',
   'podcasts?|audio ?books?|books?|news|voice ?mails?|messages?|recording|story|stories|poem|fact',
-  '(?:hear|play) (?:more |all )?(?:about|from|what|how|why|if|your?)',
-  '(?:listen|listening) to (?:me|you)',
+  'hear (?:more |all )?(?:about|from|what|how|why|if|your?|me|that|it)',
+  '(?:listen|listening) to (?:me|you|my (?:problems?|voice|side))',
   '(?:the |a round of )?(?:piano|guitar|golf|tennis|lottery)$',
 );
 
@@ -49,13 +49,13 @@ export const MEDIA_RULES: readonly IntentRule[] = [
       matchAny(MUSIC),
       matchAny(
         matchRequest(
-          'play(?:ing)?|put|turn|start|shuffle|resume|drop|spin|blast|crank|queue|cue|throw on|switch (?:on|to)|pull up|bring up|fire up|load|open|stream|begin|sing|(?:find|get|search for|look up|give)(?: me)? (?:the|that|a) song|(?:give me|have|get|find(?: me)?) some',
+          'play(?:ing)?|put|turn|start|shuffle|resume|drop|spin|blast|crank|queue|cue|throw on|switch (?:on|to)|pull up|bring up|fire up|load|open|stream|begin|sing|(?:find|get|search for|look up|give)(?: me)? (?:the|that|a) song|(?:give me|hit me with|have|get|find(?: me)?) some',
         ).source,
         'hear|listen|listening|(?:to|and) (?:play|put on)|play (?:it|that|some|me)|played$|mood for|feel like|how about',
         `do you have (?:any |some |the )?${MUSIC}`,
         `i (?:want|need|would like|could use) (?:some|my|a little) (?:\\w+ ){0,2}${MUSIC}`,
         '(?:music|songs?) (?:by|please)',
-        '^(?:some )?music$',
+        '^(?:some )?music(?: on)?$',
       ),
     ],
     excluded: [
@@ -82,7 +82,9 @@ export const MEDIA_RULES: readonly IntentRule[] = [
     intent: 'play_music',
     required: [
       matchRequest(
-        '(?:play|hear|listen to|(?:start|begin|mind) playing) \\w+',
+        '(?:play|hear|listen to|(?:(?:start|begin|mind) )?playing|queue up) \\w+',
+        '(?:find|get) .+ (?:and play it|playing)$',
+        '(?:start|find) (?:\\w+ ){1,4}by (?!the|now|noon|tomorrow|\\d)\\w+(?: \\w+)?$',
         '(?:put|turn|throw) on some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
         '(?:rock out|dance|jam) to',
         'put on (?!the (?:kettle|lights?|heat|oven|fan|coffee|list)|my |an? )\\w+',

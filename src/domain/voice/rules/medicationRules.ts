@@ -13,6 +13,7 @@ const REMINDER_OR_TIMER_REQUEST = matchAny(
 const EVERYDAY_OBJECT = matchAny(
   '(?:take|taking|use|using|get) (?:an?|my|the|your|some|out|off|up|down|back|care|part|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
   '(?:it|that|this) take',
+  'credit|cards?|cash|requests?|camping|food have|(?:is|are) (?:there )?in an?',
   'pictures?|photos?|notes|screenshots?|classes|lessons|tests?|exams?|trip|vacation|bus|train|flight|plane|route|road',
 );
 
@@ -92,15 +93,15 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
-        '(?:can|could|should|may|do|must) (?:i|you|we|he|she|1|someone|an? \\w+) (?:still |safely |not |also )?(?:take|inject|crush|swallow|chew)',
-        '(?:when|how|time|day|safe|ok|okay|alright|supposed|need|have|much|many|long|often|not|what) to (?:safely )?(?:take|inject|administer|reconstitute|dilute|discontinue)',
-        '(?:stop|stopping|stopped|quit|start|started|keep|while|when|after|before|am|been|if|of|with) taking',
+        '(?:can|could|should|may|do|must) (?:i|you|we|he|she|1|not|someone|an? \\w+) (?:still |safely |not |also )?(?:take|inject|crush|swallow|chew)',
+        '(?:when|how|time|day|forgot|safe|ok|okay|alright|supposed|need|have|much|many|long|often|not|what) to (?:safely )?(?:take|inject|administer|reconstitute|dilute|discontinue)',
+        '(?:stop|stopping|stopped|quit|start|started|keep|while|when|after|before|am|been|if|of|with) taking|^taking \\w+ (?:with|and)|^i take',
         'be (?:taken|injected|administered|crushed|given)',
         'if (?:i|you) (?:take|took)',
         'tak(?:e|ing) .*(?:together|separately|with food|at the same time|at bedtime|before bed)',
         'admini[st]{2}\\w*(?:ed|er|ing)|inject(?:ed|ing)?',
         'how (?:much|many|often|long) .*(?:i|you|to|should|can) (?:\\w+ )?take',
-        'interact(?:s|ions?)? (?:with|between)|interactions?$',
+        'interact(?:s|ions?)? with (?!people|others)|interactions?$',
         'empty stomach|in (?:my|your|his|her|the) system',
       ),
     ],
@@ -111,11 +112,16 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
-        '^how (?:to|(?:do|should) (?:i|you)) (?:use|apply|give|stop|mix|store) \\w+(?: (?:cream|gel|spray|powder|solution|pen))?$',
+        '^how (?:to|(?:do|should) (?:i|you)) (?:use|apply|give) (?:\\w{6,}|\\w+ (?:cream|gel|spray|powder|solution|pen))$',
         '^how (?:often|long|much|many times) .*(?:i|you|to) (?:use|apply) \\w+(?: \\w+)?$',
         '(?:drink|have|mix) (?:alcohol|wine|beer|grapefruit(?: juice)?) (?:with|while|after|on)',
         '(?:max|maximum|safe|daily|recommended) amount of',
         '(?:be|safe to) (?:cut|split) in half',
+        'how many (?:units|drops|puffs|ml) of (?!water|blood)|how many (?:per|a) day$',
+        'how (?:is|should) \\w+ (?:be )?(?:given|taken|applied)|how should \\w+ be used',
+        '(?:stay|be|remain) on \\w{6,}$|(?:get|come|coming) off (?:of )?\\w{6,}$',
+        'withdrawal (?:from|symptoms)|what strengths?|foods? (?:to|should i) avoid (?:with|on|while)',
+        'miss(?:ed)? (?:a|\\d) days? of (?!work|school|class)|(?:before|after) meals|stay in (?:the|my|your) body',
         'how long (?:before|until|for) \\w+ (?:works|to work|kicks in|wears off)',
       ),
     ],

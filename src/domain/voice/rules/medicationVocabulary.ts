@@ -1,7 +1,7 @@
 import { matchAny } from '../patterns';
 
 const MEDICATION_FORMS = [
-  'medic(?:ine|ation)s?|meds?|pills?|tablets|capsules?|caplets?|prescri(?:ptions?|bed)|drugs?',
+  'medic(?:ine|ation)s?|meds?|pills?|(?<!best |android |buy )tablets|capsules?|caplets?|prescri(?:ptions?|bed)|drugs?(?! (?:stores?|dealers?|lords?|tests?|cartels?))',
   'inhalers?|nebulizer|injections?|suppositor(?:y|ies)|ointment|lozenges?|(?:eye|ear) ?drops?',
   'nasal spray|cough syrup|infusions?|intravenous\\w*|subcutaneous\\w*|sublingual\\w*|enemas?',
 ];
@@ -10,7 +10,7 @@ const MEDICATION_CLASSES = [
   'pain ?killers?|pain relievers?|blood thinners?|beta blockers?|muscle relax\\w+|sleep aids?',
   'anti ?(?:biotic|depressant|histamine|coagulant|inflammator|psychotic|viral|fungal)\\w*|antacids?',
   'laxatives?|stool softeners?|diuretics?|statins?|steroids?|opioids?|opiates?|nsaids?|sedatives?',
-  'decongestants?|probiotics?|supplements?|(?:multi)?vitamins?|birth control|chemo\\w*',
+  'decongestants?|probiotics?|supplements?|multivitamins?|birth control|chemo\\w*',
 ];
 
 /** Endings of international nonproprietary names, which identify generic drugs that no list holds. */
@@ -32,7 +32,7 @@ const COMMON_NAMES = [
   'baclofen|cyclobenzaprine|methocarbamol|lamotrigine|levetiracetam|topiramate|phenytoin|haloperidol',
   'oxybut[iy]nin|cephalexin|cef[a-z]{4,}|nitrofurantoin|diphenhydramine|guaifenesin|loperamide',
   'estradiol|estrogen|progesterone|testosterone|tamoxifen|glimepiride|glyburide|ezetimibe|fenofibrate',
-  'senna|magnesium|potassium|niacin|folic acid|fish oil|glucosamine|ferrous|phentermine|ropinirole',
+  'senna|niacin|folic acid|fish oil|glucosamine|ferrous|phentermine|ropinirole',
   'tylenol|advil|motrin|aleve|excedrin|benadryl|claritin|zyrtec|allegra|sudafed|mucinex|nyquil|tums',
   'miralax|metamucil|dulcolax|colace|imodium|pepcid|prilosec|nexium|zantac|protonix|coumadin|eliquis',
   'xarelto|plavix|pradaxa|lipitor|crestor|zocor|lasix|norvasc|toprol|coreg|entresto|synthroid|lantus',
@@ -47,7 +47,7 @@ const COMMON_NAMES = [
   'methylphenidate|carisoprodol|metaxalone|valproate|divalproex|primidone|pramipexole|benztropine|zopiclone',
   'ranolazine|flecainide|bumetanide|chlorthalidone|triamterene|indapamide|gemfibrozil|tolterodine|mirabegron',
   'azathioprine|tacrolimus|cyclosporine?|leflunomide|febuxostat|indomethacin|ketorolac|etodolac|nabumetone',
-  'biotin|zinc|calcium|turmeric|ginkgo|ginseng|st john wort|coq 10|b 12|cbd|kratom|heroin|hctz|hcl',
+  'biotin|ginkgo|ginseng|st john wort|coq 10|b 12|cbd|kratom|heroin|hctz|hcl',
   'bayer|pepto|maalox|mylanta|robitussin|dayquil|afrin|neosporin|unisom|zithromax|z ?pack|amoxil|flagyl',
   'levaquin|macrobid|diflucan|valtrex|tamiflu|paxlovid|medrol|lopressor|cozaar|diovan|cardizem|imdur',
   'brilinta|lovenox|zetia|repatha|glucophage|farxiga|victoza|mounjaro|wegovy|levemir|tresiba|toujeo',
@@ -57,7 +57,7 @@ const COMMON_NAMES = [
 ];
 
 export const DRUG_NAME = matchAny(
-  `(?!magazine|alpine|lupine|supine|sardine|serpentine|turpentine|cuisine|concept|accept|except|intercept|precept)[a-z]{2,}(?:${GENERIC_NAME_STEMS.join('|')})`,
+  `(?!magazine|alpine|lupine|supine|sardine|serpentine|turpentine|cuisine|cocaine|concept|accept|except|intercept|precept)[a-z]{2,}(?:${GENERIC_NAME_STEMS.join('|')})`,
   ...COMMON_NAMES,
 );
 
@@ -66,8 +66,9 @@ export const VACCINE = matchAny(
   '(?:flu|booster|tetanus|shingles|pneumonia|covid|allergy|cortisone) (?:shots?|boosters?)',
 );
 
-/** A word with a chemical ending. Too broad to count alone, so it needs a verb of use beside it. */
+/** A nutrient, or a word with a chemical ending. It counts only beside a verb of use. */
 export const CHEMICAL_NAME = matchAny(
+  'vitamins?|vit|calcium|potassium|magnesium|zinc|iron|turmeric',
   '(?!gasoline|trampoline|limousine|magazine|nectarine|tangerine|margarine|submarine|discipline|timeline|determine|examine)[a-z]{2,}[aeiouy](?:[cdfglmnprstvxz]|th|ph|[bdpt]r)(?:ol|ine?|ide|one|il|ium|ex|ix)',
 );
 

@@ -21,12 +21,13 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       matchAny(
         'reminders|reminder list',
         '(?:what|which|any|is there|are there|do i have|did i|have i|when is|read|check|show|list)\\b.*\\breminder',
-        '(?:what|which|anything|did i|was there|things|items)\\b.*\\b(?:remind(?:ed)?|(?:to|me) (?:not )?(?:remember|forget))',
-        'remind me (?:of |about )?(?:what i|the things|my (?:schedule|plans|appointments|tasks))',
+        '(?:what|which|anything|did i|was there|is there|things|items)\\b.*\\b(?:remind(?:ed)?|(?:to|me|should) (?:not )?(?:remember|forget))',
+        'remind me (?:of |about )?(?:what i(?! said)|the things|my (?:schedule|plans|appointments|tasks))',
       ),
     ],
     excluded: [
-      matchRequest(`${CREATION_VERB}|remind me (?:to|that|at|in)`),
+      matchRequest(`${CREATION_VERB}|remind me (?:to|that|at|in)|a reminder`),
+      matchAny('do you want'),
       matchAny('reminds? (?:you|me) of (?:an?|my)', 'best way|how to'),
     ],
   },
@@ -75,7 +76,8 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       matchRequest(
         `(?:tell|notify|alert|prompt|nudge) me (?:(?:later|again|at \\S+(?: [ap]m)?|in \\d+ \\w+|on|${DAY_REFERENCE}) )*to`,
         '(?:be|get) (?:notified|alerted|told|prompted) (?:to|about|later)',
-        `${CREATION_VERB}(?: up| me)? an? (?:alert|notification|alarm|note) (?:to|for me to|that|about)`,
+        `${CREATION_VERB}(?: up| me)? an? (?:alert|notification|alarm|note) (?:to|for me to|for my|that|about)`,
+        '(?:notify|alert) me (?:at \\S+ (?:[ap]m )?)?(?:about|of) (?!any|all|new|breaking)',
         '(?:add|put) .+ (?:to|on|in) my (?:calendar|schedule)',
       ),
     ],
@@ -85,9 +87,9 @@ export const REMINDER_RULES: readonly IntentRule[] = [
     intent: 'get_schedule',
     required: [
       matchAny(
-        `(?:my|${DAY_REFERENCE}) (?:daily |whole |full |next |upcoming |first )?(?:calendars?|schedule|agenda|itinerary|planner|diary|plans|appointments?|meetings|events|to do list)`,
+        `(?:my|${DAY_REFERENCE}) (?:daily |whole |full |next |upcoming |first )?(?:calendars?|schedule|agenda|itinerary|planner|diary|docket|plans|appointments?|meetings?|events?|activities|to do list)`,
         '(?:on|in|check|read|show|open|me) the (?:calendar|schedule|agenda|docket)(?! (?:of|for the (?!day|week|\\d)))',
-        `(?:calendars?|^schedule|the schedule|agenda|the plan|the books) (?:\\w+ ){0,3}${DAY_REFERENCE}`,
+        `(?:calendars?|^schedule|the schedule|agenda|the plan|the books|the rundown) (?:\\w+ ){0,3}${DAY_REFERENCE}`,
         `${DAY_REFERENCE} on (?:the )?calendar`,
         'calendar (?:events?|entries|items)',
         '^(?:(?:check|read|show|open) )?(?:calendar|schedule|agenda)$',
@@ -97,7 +99,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       SCHEDULE_CHANGE,
       HOW_TO_QUESTION,
       matchRequest('add|put|sync|share|print|send'),
-      matchAny('(?:what is the|today) date'),
+      matchAny('(?:what is the|today) date', 'sync\\w*'),
     ],
   },
   {
@@ -107,9 +109,11 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       matchAny(
         `(?:do i have|have i(?: got)?|did i|i have|i have got|am i) (?:\\w+ ){0,3}${SCHEDULE_ITEM}(?: (?:\\w+ ){0,4}${DAY_REFERENCE}| next| later|$)`,
         `(?:what|which|any|many) (?:\\w+ )?(?:appointments?|meetings?|events?|plans|tasks) (?:do i|have i|am i|i have|(?:are |is |there |scheduled |planned |set |for |on )*${DAY_REFERENCE}$)`,
-        `(?:what|anything|something)(?: \\w+){0,2} (?:planned|scheduled) (?:\\w+ ){0,2}${DAY_REFERENCE}`,
+        `(?:what|anything|something)(?: \\w+){0,2} (?:planned|scheduled) (?:\\w+ ){0,3}${DAY_REFERENCE}`,
         `(?:are there|is there an?|show|tell|give|read|list|check|find|get|pull)(?: me| up| out| about| the| all| of| upcoming)* (?:appointments?|meetings?|events?|plans|tasks) (?:set |scheduled |planned |for |on |me |i have )*${DAY_REFERENCE}`,
         'am i (?:free|busy|available|booked|doing (?:anything|something))',
+        `(?:what i (?:have|am doing|have to do|need to do)|anything important|for me to do|need to be anywhere) (?:on |for )?${DAY_REFERENCE}`,
+        'what (?:appointments|meetings|events) are (?:scheduled|planned|coming up)$',
         'when is my (?:\\w+ ){1,2}appointment',
       ),
     ],

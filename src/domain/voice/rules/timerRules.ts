@@ -23,7 +23,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
       TIMER,
       matchAny(
         'how (?:much|long|many|is)|left|remaining|check|status|still|yet',
-        '^(?:is|are|do i have|did i|when|what|which)',
+        '^(?:is (?:my|the|there)|are|do i have|did i|when (?:will|does|is)|what|which)',
       ),
     ],
     excluded: [
@@ -66,7 +66,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         `(?:let me know|(?:tell|alert|notify|remind|wake|warn|ping|buzz) me(?: up)?|beep|ring|buzz|chime|go off) (?:in|after|when|once) (?:it (?:is|has) been |about |exactly )?${DURATION}`,
-        `(?:in|after) ${DURATION} (?:please )?(?:let me know|(?:tell|alert|notify|wake) me)`,
+        `(?:in|after|when) ${DURATION} (?:is up |are up |please )?(?:let me know|(?:tell|alert|notify|wake) me)`,
       ),
     ],
     excluded: [matchAny('(?:minutes?|hours?|me|know) (?:to|that|about) (?!\\d)\\w+')],
@@ -78,9 +78,11 @@ export const TIMER_RULES: readonly IntentRule[] = [
       matchAny(DURATION),
       matchRequest(
         `(?:set|start|begin|put|count|time|give me|track)(?: it| me| up| off| out| for| to| a| the| my| time| timing| counting| clock| stopwatch)* ${DURATION}`,
-        'time (?:my|the|this)',
+        'time (?:my|the|this)|keep time',
+        `i need ${DURATION} timed`,
         `${DURATION} (?:on the clock|starting now|from now$)`,
       ),
     ],
+    excluded: [matchAny('workout|video|podcast|meditation|walk|break|recipe')],
   },
 ];

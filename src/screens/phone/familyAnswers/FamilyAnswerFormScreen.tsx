@@ -85,7 +85,7 @@ export function FamilyAnswerFormScreen({ route }: FamilyAnswerFormProps): ReactN
           <field.Text
             label="What Sunny says"
             placeholder="Dana comes every Sunday at noon."
-            hint='Use names instead of "I", since Sunny does the talking.'
+            hint="Use names instead of “I”, since Sunny does the talking."
             characterLimit={MAX_ANSWER_LENGTH}
             multiline
           />

@@ -3,19 +3,16 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { COLORS, FONT_FAMILIES } from '@/config/tokens';
 import { useConversation } from '@/hooks/voice/useConversation';
 import { recordTouchAtom } from '@/stores/activity';
 import { conversationAtom, updateConversationAtom } from '@/stores/conversation';
 
-import { HelpButton } from '../help/HelpButton';
-import { BackButton } from './BackButton';
 import { FittedFace } from './FittedFace';
+import { PromptPage } from './PromptPage';
 
 const MAX_TYPED_LENGTH = 300;
 
@@ -35,17 +32,9 @@ export function TypingView(): ReactElement {
   }
 
   return (
-    <TabletPage
-      color="purpleTint"
-      header={
-        <>
-          <BackButton onPress={() => updateConversation({ view: 'face' })} />
-          <FittedText isBold isCentered className="flex-1" maxHeight={scale(110)}>
-            {(reply.question && reply.text) ?? 'Type to Sunny'}
-          </FittedText>
-        </>
-      }
-      headerEnd={<HelpButton />}
+    <PromptPage
+      prompt={(reply.question && reply.text) ?? 'Type to Sunny'}
+      onBack={() => updateConversation({ view: 'face' })}
     >
       <View className="flex-row" style={{ gap: scale(24) }}>
         <TabletCard className="flex-1" style={{ padding: 0 }}>
@@ -83,6 +72,6 @@ export function TypingView(): ReactElement {
         />
       </View>
       <FittedFace className="flex-1" />
-    </TabletPage>
+    </PromptPage>
   );
 }

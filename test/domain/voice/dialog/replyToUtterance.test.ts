@@ -80,8 +80,17 @@ describe('calls', () => {
 });
 
 describe('media', () => {
+  test('a song that the tablet lacks is not replaced by another', () => {
+    expect(getReply('Play Blue Moon')).toMatchObject({ text: expect.stringMatching(/can't find/) });
+  });
+
+  test('"stop" stops music that is playing', () => {
+    expect(getReply('Stop', { isMusicPlaying: true }).handoff).toEqual({ target: 'home' });
+  });
+
   test.each([
     ['Play Moon River, please', { target: 'music', query: 'Moon River' }],
+    ['Put on some tunes', { target: 'music', query: '' }],
     ['Stop the music', { target: 'home' }],
     ['Play a video', { target: 'video' }],
     ['Show my photos', { target: 'photos' }],
@@ -92,7 +101,7 @@ describe('media', () => {
   test.each(['Play a hymn', 'Play a video', 'Show my photos'])(
     '"%s" on an empty tablet says why not',
     (utterance) => {
-      const context = { hasTracks: false, hasVideos: false, hasPhotos: false };
+      const context = { tracks: [], hasVideos: false, hasPhotos: false };
 
       expect(getReply(utterance, context)).toEqual({ text: expect.stringMatching(/ no .* yet/) });
     },

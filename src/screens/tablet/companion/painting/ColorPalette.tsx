@@ -26,8 +26,7 @@ export function ColorPalette({ selectedName, onSelect }: ColorPaletteProps): Rea
           {colors.map(({ name, value }) => (
             <TabletPressableCard
               key={name}
-              accessibilityLabel={name}
-              aria-selected={name === selectedName}
+              accessibilityLabel={name === selectedName ? `${name}, selected` : name}
               className="flex-1 items-center justify-center"
               style={{ backgroundColor: value, padding: 0, minWidth: minSize, minHeight: minSize }}
               onPress={() => onSelect(name)}

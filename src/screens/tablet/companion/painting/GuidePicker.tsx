@@ -6,13 +6,11 @@ import Svg from 'react-native-svg';
 import { IconBox } from '@/components/IconBox';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletPressableCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { getPaintColor, type PaintingGuide } from '@/domain/voice/companionContent';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
 
-import { HelpButton } from '../../help/HelpButton';
-import { BackButton } from '../BackButton';
+import { PromptPage } from '../PromptPage';
 import { BrushStroke, CANVAS_VIEW_BOX } from './PaintingCanvas';
 
 const PROMPT = 'What would you like to paint?';
@@ -44,18 +42,7 @@ export function GuidePicker({ guides, onSelect, onBack }: GuidePickerProps): Rea
   );
 
   return (
-    <TabletPage
-      color="purpleTint"
-      header={
-        <>
-          <BackButton onPress={onBack} />
-          <FittedText variant="tile" isCentered className="flex-1">
-            {PROMPT}
-          </FittedText>
-        </>
-      }
-      headerEnd={<HelpButton />}
-    >
+    <PromptPage prompt={PROMPT} onBack={onBack}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} className="flex-1 flex-row" style={{ gap: scale(24) }}>
           {row.map((guide) => (
@@ -76,6 +63,6 @@ export function GuidePicker({ guides, onSelect, onBack }: GuidePickerProps): Rea
           ))}
         </View>
       ))}
-    </TabletPage>
+    </PromptPage>
   );
 }

@@ -6,8 +6,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type Svg from 'react-native-svg';
 
-import { FittedText } from '@/components/tablet/FittedText';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { getPaintColor, type PaintingGuide } from '@/domain/voice/companionContent';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
@@ -15,9 +13,8 @@ import { useTapGuard } from '@/hooks/useTapGuard';
 import { useSendPainting } from '@/hooks/voice/useSendPainting';
 import { EMPTY_PAINTING, paintingsAtom, type Painting } from '@/stores/painting';
 
-import { HelpButton } from '../../help/HelpButton';
-import { BackButton } from '../BackButton';
 import { ChipButton } from '../ChipButton';
+import { PromptPage } from '../PromptPage';
 import { ColorPalette } from './ColorPalette';
 import { PaintingCanvas } from './PaintingCanvas';
 
@@ -58,29 +55,8 @@ export function PaintingEditor({ guide, onBack }: PaintingEditorProps): ReactEle
     if (pictureRef.current) void sendPainting(pictureRef.current);
   }
 
-  const instructionText = (
-    <FittedText
-      isBold
-      isCentered
-      className={isPortrait ? undefined : 'flex-1'}
-      maxHeight={scale(128)}
-    >
-      {instruction}
-    </FittedText>
-  );
-
   return (
-    <TabletPage
-      color="purpleTint"
-      header={
-        <>
-          <BackButton onPress={onBack} />
-          {!isPortrait && instructionText}
-        </>
-      }
-      headerEnd={<HelpButton />}
-    >
-      {isPortrait && <View style={{ height: scale(100) }}>{instructionText}</View>}
+    <PromptPage prompt={instruction} onBack={onBack}>
       <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row'} style={{ gap: scale(20) }}>
         <ColorPalette selectedName={colorName} onSelect={setChosenColorName} />
         <PaintingCanvas
@@ -119,6 +95,6 @@ export function PaintingEditor({ guide, onBack }: PaintingEditorProps): ReactEle
           )}
         </View>
       </View>
-    </TabletPage>
+    </PromptPage>
   );
 }
