@@ -41,7 +41,7 @@ const EXAMPLES_BY_RULE: Record<string, string[]> = {
   'brain teaser': ['Give me a riddle'],
   painting: ["Let's paint", 'I want to draw a picture'],
   'weather by name': ['Any news on the weather, Sunny?'],
-  'rain, snow or sun': ['Do I need an umbrella?', 'Will it snow on Friday?'],
+  'rain, snow or sun': ['Do I need an umbrella?', 'Will it snow today?'],
   'temperature outside': ['How many degrees is it out?', "What's it like outside?"],
   'time here': ['Got the time?', 'How late is it?'],
   'time in a place': ["What's the time like in Oslo?"],

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildListedTablet } from '../../api/accounts';
 import { buildErrorResponse, mockRoute } from '../../api/server';
-import { buildTablet } from '../../builders/tablets';
 import { FREE_FEATURES } from '../../support/createTestTablet';
 import { TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
@@ -14,7 +14,7 @@ const ANSWER = {
   ends_on: null,
 };
 
-function renderAnswers(answers: object[], tablet = buildTablet()) {
+function renderAnswers(answers: object[], tablet = buildListedTablet()) {
   mockRoute('get', `/tablets/${TABLET_ID}`, tablet);
   mockRoute('get', LIST_PATH, answers);
   return renderPhoneScreen('FamilyAnswers', { tabletId: TABLET_ID });
@@ -74,7 +74,7 @@ test('an answer past its last day is marked as ended', async () => {
 });
 
 test('a free tablet shows the upgrade prompt', async () => {
-  await renderAnswers([], buildTablet({ tier: 'free', features: FREE_FEATURES }));
+  await renderAnswers([], buildListedTablet({ tier: 'free', features: FREE_FEATURES }));
 
   expect(await screen.findByText('Upgrade to unlock')).toBeOnTheScreen();
 });

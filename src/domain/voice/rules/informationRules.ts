@@ -41,7 +41,7 @@ export const INFORMATION_RULES: readonly IntentRule[] = [
     intent: 'get_weather',
     required: [
       matchAny(
-        '(?:is|will|does|if|whether|when) (?:it|today|tonight|tomorrow) (?:(?:is|will|going|supposed?|expected|likely|to|be|look|like|still|currently|get|very|too|stop|start|a) )*(?:rain|snow|hail|sleet|storm|drizzl|freez|sunny|cloud|wind|fog|humid|hot|cold|warm|chilly|cool|icy|below freezing|nice (?:out|day|today|tomorrow))\\w*(?! (?:to|that|if|for (?:me|you)|in your))\\b',
+        '(?:is|will|does|if|whether|when) (?:it|today|tonight|tomorrow) (?:(?:is|will|going|supposed?|expected|likely|to|be|look|like|still|currently|get|very|too|stop|start|a) )*(?:rain|snow|hail|sleet|storm|drizzl|freez|sunny|cloud|wind|fog|humid|hot|cold|warm|chilly|cool|icy|below freezing|nice (?:out|day|today|tomorrow))\\w*(?! (?:to|that|if|for (?:me|you)|in your)\\b)\\b',
         'it (?:is|will) (?:going|supposed?) to (?:rain|snow)',
         '(?:chances?|odds|probability|likelihood|expect|expecting|any|there(?: be)?|much|getting) (?:of |for |it will )?(?:rain|snow|showers|sunshine|storms?|thunderstorms?|precipitation)',
         '(?:rain|snow|storms?) (?:is )?(?:today|tonight|tomorrow|expected|coming|this week\\w*)',
