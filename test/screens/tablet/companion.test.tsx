@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import Svg from 'react-native-svg';
 
 import { MINUTE_MS } from '@/domain/time';
 import { chooseScreenAtom, recordTouchAtom } from '@/stores/activity';
@@ -201,5 +202,49 @@ describe('a timer', () => {
 
     expect(screen.getByText('15:00')).toBeOnTheScreen();
     expect(sunny.microphone.sessionCount).toBe(0);
+  });
+});
+
+describe('painting', () => {
+  async function startPainting(title: string) {
+    const sunny = await openSunny();
+    await pressButton('Painting');
+    await pressButton(title);
+    const touch = { nativeEvent: { pageX: 40, pageY: 40, locationX: 10, locationY: 10 } };
+    fireEvent(screen.getByLabelText('Canvas'), 'responderGrant', touch);
+    fireEvent(screen.getByLabelText('Canvas'), 'responderRelease', touch);
+    return sunny;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('speaks each step of a guide and selects its color', async () => {
+    const sunny = await startPainting('Sailboat');
+
+    await pressButton('Next step');
+
+    expect(sunny.getLastSpokenText()).toBe('Set a brown boat on the water.');
+    expect(screen.getByRole('button', { name: 'Brown, selected' })).toBeOnTheScreen();
+  });
+
+  test('is still there after the screen has closed', async () => {
+    const sunny = await startPainting('Sailboat');
+    act(() => sunny.store.set(chooseScreenAtom, null));
+
+    await sunny.say("Hey Sunny, let's paint");
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  });
+
+  test('is kept when it cannot be sent', async () => {
+    jest.spyOn(Svg.prototype, 'toDataURL').mockImplementation(() => {
+      throw new Error('The export failed');
+    });
+    const sunny = await startPainting('My own idea');
+
+    await pressButton('Send to family');
+
+    expect(sunny.getLastSpokenText()).toMatch(/couldn't send it/);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
   });
 });
