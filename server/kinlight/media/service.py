@@ -16,7 +16,7 @@ from kinlight.media.models import Media, MediaKind
 from kinlight.media.processing.pipeline import process_file
 from kinlight.media.storage import MediaFiles, MediaStorage, delete_directories
 from kinlight.realtime.emit import publish_changes
-from kinlight.tablets.models import Tablet
+from kinlight.tablets.locking import lock_tablet
 from kinlight.transaction import Transaction
 
 # Decoding one large PNG takes several hundred megabytes.
@@ -33,12 +33,6 @@ def get_stored_files(transaction: Transaction, media: Media) -> MediaFiles:
 
 def get_uploader_id(access: TabletAccess) -> UUID | None:
     return access.account.id if access.account else None
-
-
-async def lock_tablet(transaction: Transaction, tablet_id: UUID) -> None:
-    """Serialize changes to a tablet's media, photos and tracks until the transaction ends."""
-    statement = select(Tablet.id).where(Tablet.id == tablet_id).with_for_update(key_share=True)
-    await transaction.session.execute(statement)
 
 
 async def sum_used_bytes(transaction: Transaction, tablet_id: UUID) -> int:

@@ -6,10 +6,11 @@ from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
 from kinlight.errors import ConflictError, NotFoundError
 from kinlight.media.models import Media, MediaKind
-from kinlight.media.service import delete_unused_media, get_attachable_media, lock_tablet
+from kinlight.media.service import delete_unused_media, get_attachable_media
 from kinlight.music.models import Track
 from kinlight.music.schemas import TrackCreate
 from kinlight.realtime.emit import publish_change
+from kinlight.tablets.locking import lock_tablet
 from kinlight.transaction import Transaction
 
 # The tablet stores the whole list, so it is bounded instead of paginated.

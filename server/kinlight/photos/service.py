@@ -7,10 +7,11 @@ from kinlight.access.service import TabletAccess
 from kinlight.database import match_ids
 from kinlight.errors import NotFoundError
 from kinlight.media.models import Media, MediaKind
-from kinlight.media.service import delete_unused_media, get_attachable_media, lock_tablet
+from kinlight.media.service import delete_unused_media, get_attachable_media
 from kinlight.photos.models import Photo
 from kinlight.photos.schemas import PhotoCreate, PhotoPageQuery, PhotoUpdate
 from kinlight.realtime.emit import publish_change
+from kinlight.tablets.locking import lock_tablet
 from kinlight.transaction import Transaction
 
 # The number of photos that a tablet keeps on disk.

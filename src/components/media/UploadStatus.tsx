@@ -36,7 +36,8 @@ function PendingUploadsCard({ queue, noun }: UploadStatusProps): ReactElement | 
   if (pendingCount === 0) return null;
 
   const countText = formatCount(pendingCount, noun);
-  const isWaiting = activity.state === 'waiting';
+  // The waiting text says that the files are saved, which is not yet true of those being prepared.
+  const isWaiting = activity.state === 'waiting' && queue.preparingCount === 0;
   const isUploading = activity.state === 'uploading' && activity.id === nextUpload?.id;
   return (
     <Card color={isWaiting ? 'yellowTint' : 'blue'} className="flex-row items-center gap-3">
