@@ -30,8 +30,13 @@ export function createDrawnStream(): { stream: MediaStream; stopDrawing(): void 
   if (!context) throw new Error('canvas.getContext("2d") returned null');
   const timer = setInterval(() => drawFrame(context, performance.now() / 1000), 1000 / FRAME_RATE);
   const audioContext = new AudioContext();
+  const audioDestination = audioContext.createMediaStreamDestination();
+  // A destination without a running source produces no samples.
+  const silence = new ConstantSourceNode(audioContext, { offset: 0 });
+  silence.connect(audioDestination);
+  silence.start();
   const stream = new MediaStream([
-    ...audioContext.createMediaStreamDestination().stream.getTracks(),
+    ...audioDestination.stream.getTracks(),
     ...canvas.captureStream(FRAME_RATE).getTracks(),
   ]);
   return {

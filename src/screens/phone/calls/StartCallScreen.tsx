@@ -31,11 +31,11 @@ function CallStarter({ tablet }: { tablet: TabletRead }): ReactNode {
   /** `PhoneCallHost` shows the call above the screen that opened this one. */
   function callTablet(): void {
     startCall({ tablet_id: tablet.id }, name);
-    navigation.goBack();
+    if (navigation.canGoBack()) navigation.goBack();
   }
 
   function openMessages(): void {
-    navigation.goBack();
+    if (navigation.canGoBack()) navigation.goBack();
     navigation.navigate('Messages', { tabletId: tablet.id });
   }
 
