@@ -14,7 +14,7 @@ function flattenPages({ pages }: InfiniteData<CallPage>): CallRead[] {
 export function useCallLog(tabletId: string): UseInfiniteQueryResult<CallRead[], unknown> {
   return useInfiniteQuery({
     ...listCallsInfiniteOptions({ path: { tablet_id: tabletId } }),
-    initialPageParam: {},
+    initialPageParam: { path: { tablet_id: tabletId } },
     getNextPageParam: (page) => page.next_cursor,
     select: flattenPages,
   });
