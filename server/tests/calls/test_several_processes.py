@@ -1,29 +1,20 @@
 """The phone and the tablet connect to two servers that share only PostgreSQL and Redis."""
 
 import asyncio
-import socket
 
 import pytest
-from redis.asyncio import Redis
 
 from kinlight.main import assemble_app, create_api
 from kinlight.runtime import Runtime
 from tests.calls.protocol import OFFER, ring_tablet, send_event
-from tests.sockets import TIMEOUT_S, serve_app
+from tests.redis_server import serve_redis, wait_for_subscribers
+from tests.sockets import serve_app
 
 
 @pytest.fixture
 async def redis_url():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    arguments = ["--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    process = await asyncio.create_subprocess_exec(
-        "redis-server", *arguments, stdout=asyncio.subprocess.PIPE
-    )
-    await process.stdout.readuntil(b"Ready to accept connections")
-    yield f"redis://127.0.0.1:{port}"
-    process.kill()
-    await process.communicate()
+    async with serve_redis() as url:
+        yield url
 
 
 @pytest.fixture
@@ -43,10 +34,7 @@ async def second_server_url(config, services):
 @pytest.fixture
 async def phone_socket(family, redis_url, second_server_url, connect_socket, tablet_socket):
     phone_socket = await connect_socket(family.caller.token, second_server_url)
-    # A server subscribes in the background after its first connection.
-    async with Redis.from_url(redis_url) as redis, asyncio.timeout(TIMEOUT_S):
-        while await redis.pubsub_numsub("socketio") != [(b"socketio", 2)]:
-            pass
+    await wait_for_subscribers(redis_url, 2)
     return phone_socket
 
 
