@@ -47,7 +47,8 @@ test('a permission denied on the tablet shows as a warning on the phone', async 
   await openTabletPage(phone, 'Settings');
 
   await tablet.evaluate("window.kinlight.device.setPermission('camera', 'denied')");
+  // Returning from the system settings resumes the app.
+  await tablet.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
 
-  // The next heartbeat reports it.
-  await expect(phone.getByText(/camera isn't allowed/).last()).toBeVisible({ timeout: 60_000 });
+  await expect(phone.getByText(/camera isn't allowed/).last()).toBeVisible();
 });

@@ -15,7 +15,7 @@ const test = base.extend<{ tier: 'free' | 'plus'; family: TestFamily; phone: Pag
   phone: async ({ family, openPhone }, use) => {
     const phone = await openPhone(family.owner);
     await openTabletPage(phone, 'Messages');
-    await expect(phone.getByText('Say hello')).toBeVisible();
+    await expect(phone.getByRole('heading', { name: 'Say hello' })).toBeVisible();
     await use(phone);
   },
 });

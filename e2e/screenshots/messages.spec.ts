@@ -15,7 +15,7 @@ test('messages', async ({ api, createFamily, openPhone, openTablet }) => {
   const waitForButtons = () =>
     expect(tablet.getByRole('button', { name: 'Thank you' })).toBeEnabled();
   await openTabletPage(phone, 'Messages');
-  await expect(phone.getByText('Say hello')).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'Say hello' })).toBeVisible();
   await captureScreen(phone, 'messages-empty');
 
   await sendText(phone, "Good morning, Mom! I'll call after work.");

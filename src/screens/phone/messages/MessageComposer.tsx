@@ -91,14 +91,13 @@ export function MessageComposer({ tabletId, tablet }: MessageComposerProps): Rea
         <TextInput
           accessibilityLabel="Message"
           placeholder={draft.attachment ? 'Add a caption' : 'Write a message'}
-          placeholderTextColor={COLORS.muted}
           cursorColor={COLORS.ink}
           multiline
           // A multiline input does not always shrink by itself once it is cleared.
           style={draft.body ? undefined : { height: 26 + 22 * fontScale }}
           value={draft.body}
           onChangeText={draft.setBody}
-          className="max-h-32 min-h-12 flex-1 rounded-control border-2 border-ink bg-surface px-3.5 py-[11px] font-medium text-[16px] text-ink"
+          className="max-h-32 min-h-12 flex-1 rounded-control border-2 border-ink bg-surface px-3.5 py-[11px] font-medium text-[16px] text-ink placeholder:text-muted"
         />
         <IconButton
           icon={SendHorizontal}

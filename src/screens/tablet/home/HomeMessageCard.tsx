@@ -20,7 +20,8 @@ export function HomeMessageCard({ message, onPress }: HomeMessageCardProps): Rea
   const [availableHeight, setAvailableHeight] = useState(Infinity);
   const padding = scale(16);
   const authorHeight = scale(44);
-  const contentHeight = availableHeight - 2 * (padding + OUTLINE_WIDTHS.tablet);
+  const margin = scale(12);
+  const contentHeight = availableHeight - 2 * (margin + padding + OUTLINE_WIDTHS.tablet);
   const isAuthorShown = contentHeight >= 2 * authorHeight;
 
   return (

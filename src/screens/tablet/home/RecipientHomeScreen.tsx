@@ -25,7 +25,7 @@ export function RecipientHomeScreen(): ReactElement {
     <TabletPage>
       <HomeNotices />
       <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row'} style={{ gap: scale(34) }}>
-        <View className="flex-1 justify-center" style={{ gap: scale(homeMessage ? 10 : 28) }}>
+        <View className="flex-1 justify-center" style={{ gap: homeMessage ? 0 : scale(28) }}>
           <DayClock />
           {homeMessage && (
             <HomeMessageCard message={homeMessage} onPress={() => setIsMessageOpen(true)} />
