@@ -22,7 +22,7 @@ export class FakeSpeechRecognition implements SpeechRecognition {
     this.request?.onPartialTranscript(transcript);
   }
 
-  endSession(hasFailed: boolean): void {
+  finishSession(hasFailed: boolean): void {
     const { request } = this;
     this.request = null;
     request?.onEnd(hasFailed);

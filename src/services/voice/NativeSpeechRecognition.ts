@@ -82,7 +82,7 @@ export class NativeSpeechRecognition implements SpeechRecognition {
   }
 
   private openSession(request: RecognitionRequest): void {
-    const endSession = (hasFailed: boolean): void => {
+    const finishSession = (hasFailed: boolean): void => {
       this.closeSession();
       request.onEnd(hasFailed);
     };
@@ -94,13 +94,15 @@ export class NativeSpeechRecognition implements SpeechRecognition {
         if (isFinal) return request.onTranscript(transcript);
         this.pauseTimeoutId = setTimeout(() => {
           request.onTranscript(transcript);
-          if (this.subscriptions.length > 0) endSession(false);
+          if (this.subscriptions.length > 0) finishSession(false);
         }, UTTERANCE_PAUSE_MS);
         request.onPartialTranscript(transcript);
       }),
       // iOS sends no `end` after some errors, so an error ends the session itself.
-      recognizer.addListener('error', ({ error }) => endSession(!SILENCE_ERRORS.includes(error))),
-      recognizer.addListener('end', () => endSession(false)),
+      recognizer.addListener('error', ({ error }) =>
+        finishSession(!SILENCE_ERRORS.includes(error)),
+      ),
+      recognizer.addListener('end', () => finishSession(false)),
     ];
     recognizer.start({
       lang: getRecognitionLocale(),

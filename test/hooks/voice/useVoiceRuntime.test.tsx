@@ -73,7 +73,7 @@ describe('the microphone', () => {
     const { microphone } = await renderSunny();
     jest.useFakeTimers();
 
-    act(() => microphone.endSession(false));
+    act(() => microphone.finishSession(false));
     act(() => jest.advanceTimersByTime(250));
 
     expect(microphone.isListening).toBe(true);
@@ -82,10 +82,10 @@ describe('the microphone', () => {
   test('waits longer after each failure', async () => {
     const { microphone } = await renderSunny();
     jest.useFakeTimers();
-    act(() => microphone.endSession(true));
+    act(() => microphone.finishSession(true));
     act(() => jest.advanceTimersByTime(250));
 
-    act(() => microphone.endSession(true));
+    act(() => microphone.finishSession(true));
     act(() => jest.advanceTimersByTime(250));
 
     expect(microphone.isListening).toBe(false);
@@ -96,7 +96,7 @@ describe('the microphone', () => {
     jest.useFakeTimers();
 
     for (let index = 0; index < MAX_RECOGNITION_FAILURE_COUNT; index += 1) {
-      act(() => microphone.endSession(true));
+      act(() => microphone.finishSession(true));
       act(() => jest.advanceTimersByTime(8000));
     }
 

@@ -237,10 +237,11 @@ describe('painting', () => {
   });
 
   test('is kept when it cannot be sent', async () => {
-    jest.spyOn(Svg.prototype, 'toDataURL').mockImplementation(() => {
+    const sunny = await startPainting('My own idea');
+    const [picture] = screen.getByLabelText('Canvas').findAllByType(Svg);
+    jest.spyOn(picture?.instance, 'toDataURL').mockImplementation(() => {
       throw new Error('The export failed');
     });
-    const sunny = await startPainting('My own idea');
 
     await pressButton('Send to family');
 
