@@ -20,16 +20,16 @@ interface PaintingSender {
 
 /** react-native-svg reports a failed export by never calling back. */
 function exportPicture(picture: Svg): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  return new Promise<string>((resolve, reject) => {
+    timeoutId = setTimeout(
       () => reject(new Error(`toDataURL did not finish in ${EXPORT_TIMEOUT_MS} ms`)),
       EXPORT_TIMEOUT_MS,
     );
     picture.toDataURL((base64) => {
-      clearTimeout(timeoutId);
       resolve(`data:image/png;base64,${base64.replace(/\s/g, '')}`);
     });
-  });
+  }).finally(() => clearTimeout(timeoutId));
 }
 
 /** Queues the painting of guide `title` for the family, and clears it only once it is on disk. */
