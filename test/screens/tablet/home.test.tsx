@@ -28,7 +28,7 @@ async function showHome(options?: Parameters<typeof createTestTablet>[0]) {
 }
 
 function listTileLabels() {
-  const [_clock, ...tiles] = screen.getAllByRole('button');
+  const tiles = screen.getAllByRole('button').slice(1); // The first button is the clock.
   return tiles.map((tile) => tile.props.accessibilityLabel);
 }
 

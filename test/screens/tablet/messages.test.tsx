@@ -108,7 +108,8 @@ test('playing videos goes from one to the next and skips text', async () => {
     buildMessage(SEEN),
     buildMessage({ ...SEEN, ...VIDEO, body: 'Birthday' }),
   );
-  act(() => store.set(playVideoMessagesAtom));
-  fireEvent(await screen.findByTestId('video-player'), 'end');
+  await act(async () => store.set(playVideoMessagesAtom));
+  const player = await screen.findByTestId('video-player');
+  await act(async () => fireEvent(player, 'end'));
   expect(await screen.findByText('Birthday')).toBeOnTheScreen();
 });
