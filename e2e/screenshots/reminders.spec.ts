@@ -73,3 +73,21 @@ test('reminders on the phone', async ({
   await expect(phone.getByText(/It may still prompt/)).toBeVisible();
   await captureScreen(phone, 'reminders-paused');
 });
+
+test('a reminder during a call', async ({
+  addReminder,
+  family,
+  openPhone,
+  openSyncedTablet,
+  setTime,
+}) => {
+  await addReminder({ title: LONGEST_TITLE });
+  const tablet = await openSyncedTablet();
+  await setTime(DUE_TIME);
+  const phone = await openPhone(family.owner);
+  await phone.getByRole('button', { name: /^Ruth,/ }).click();
+  await getButton(phone, 'Call').click();
+  await expect(phone.getByText(/^Connected/)).toBeVisible();
+  await expect(tablet.getByTestId('reminder-banner')).toBeVisible();
+  await captureScreen(tablet, 'reminder-banner');
+});

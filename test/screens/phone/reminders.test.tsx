@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OccurrenceRead, TabletRead } from '@/apis/generated';
 
@@ -22,11 +22,14 @@ async function renderReminders({
   const status = { is_tablet_synced: isSynced, resume_date: null };
   mockRoute('get', `${TABLET_PATH}/reminder-status`, status);
   mockRoute('post', '/reminders/preview', { occurrences: ['2027-01-12T14:00:00Z'] });
-  await renderPhoneScreen('Reminders', { tabletId: TABLET_ID });
+  const { queryClient } = await renderPhoneScreen('Reminders', { tabletId: TABLET_ID });
+  await screen.findByText(/ · (daily|custom repeat)$/);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }
 
 async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 async function openNewForm(title: string, tablet: Partial<TabletRead> = {}) {
@@ -65,7 +68,7 @@ test('a dose is marked done only after a confirmation', async () => {
   const countBeforeConfirmation = requestBodies.length;
   await pressControl("Yes, it's done");
 
-  await waitFor(() => expect(screen.queryByText('Mark as done')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Mark as done')).not.toBeOnTheScreen());
   expect([countBeforeConfirmation, requestBodies.length]).toEqual([0, 1]);
 });
 
