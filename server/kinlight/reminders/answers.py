@@ -32,8 +32,9 @@ from kinlight.reminders.service import get_reminder
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
 
+CLOCK_TOLERANCE = timedelta(minutes=1)
 # A wrong tablet clock must not postpone an alert beyond one snooze from now.
-MAX_DEADLINE_DELAY = SNOOZE_DURATION + RESPONSE_TIMEOUT + timedelta(minutes=1)
+MAX_DEADLINE_DELAY = SNOOZE_DURATION + RESPONSE_TIMEOUT + CLOCK_TOLERANCE
 
 
 async def record_reports(
@@ -51,7 +52,7 @@ async def record_reports(
         key = (report.reminder_id, report.local_date)
         if key not in events:
             reminder = reminders.get(report.reminder_id)
-            if reminder is None or not is_recordable(reminder, report):
+            if reminder is None or not is_recordable(reminder, report, transaction.now):
                 continue
             occurrence = Occurrence(report.local_date, report.due_at)
             events[key] = add_event(transaction, locked, reminder, occurrence)
@@ -87,18 +88,19 @@ async def load_reported_rows(
     )
 
 
-def is_recordable(reminder: Reminder, report: OccurrenceReport) -> bool:
+def is_recordable(reminder: Reminder, report: OccurrenceReport, now: datetime) -> bool:
     """Whether a report creates its event. Done always does, even from an outdated schedule."""
+    if report.state == "done":
+        return True
+    # A prompt that a fast tablet clock showed too early must not use up the occurrence.
+    if report.due_at > now + CLOCK_TOLERANCE:
+        return False
     is_offline_voice_occurrence = (
         reminder.source is ReminderSource.VOICE
         and reminder.enabled
         and report.local_date == reminder.start_date
     )
-    return (
-        report.state == "done"
-        or report.local_date == reminder.next_local_date
-        or is_offline_voice_occurrence
-    )
+    return report.local_date == reminder.next_local_date or is_offline_voice_occurrence
 
 
 def add_event(

@@ -8,14 +8,14 @@ from io import StringIO
 from fastapi.responses import PlainTextResponse
 from sqlalchemy import select
 
-from kinlight.access.rules import ROLES_BY_ACTION, Action, Role
+from kinlight.access.rules import Action, list_member_roles
 from kinlight.accounts.models import Account
 from kinlight.checkins.models import CheckIn
 from kinlight.errors import InvalidFieldsError
 from kinlight.reminders.models import CheckInQuestion, EventState, MissedReason, ReminderEvent
 from kinlight.reminders.queries import get_caregiver_name
 from kinlight.reminders.recurrence import to_local_date
-from kinlight.tablets.models import MemberRole, Tablet, TabletMember
+from kinlight.tablets.models import Tablet, TabletMember
 from kinlight.transaction import Transaction
 
 MAX_DAY_COUNT = 3660
@@ -45,7 +45,7 @@ STATUS_LABELS = {
     MissedReason.NOT_CONFIRMED: "Not confirmed: the tablet was offline",
 }
 
-HISTORY_ROLES = [role for role in MemberRole if Role(role) in ROLES_BY_ACTION[Action.VIEW_HISTORY]]
+HISTORY_ROLES = list_member_roles(Action.VIEW_HISTORY)
 
 CsvRow = dict[str, object]
 

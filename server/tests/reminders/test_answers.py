@@ -34,6 +34,21 @@ async def test_done_is_final(reminder_api, dose):
     assert await reminder_api.list_states() == ["done"]
 
 
+async def test_miss_reported_before_the_due_time_is_ignored(reminder_api, dose):
+    await reminder_api.send_reports(build_report(dose, "missed"))
+
+    assert await reminder_api.list_states() == ["pending"]
+
+
+async def test_miss_at_the_time_before_an_offline_edit_is_recorded(reminder_api, dose):
+    await reminder_api.update_reminder(dose, time_local="12:00")
+    await reminder_api.run_jobs_at("11:00")
+
+    await reminder_api.send_reports(build_report(dose, "missed"))
+
+    assert await reminder_api.list_states() == ["no_answer"]
+
+
 async def test_done_on_a_reminder_deleted_while_offline_is_recorded(reminder_api, dose):
     await reminder_api.delete_reminder(dose)
     await reminder_api.run_jobs_at("11:00")

@@ -63,7 +63,7 @@ async def test_any_delivery_ends_in_the_reported_state_with_one_alert(
     clock.set_time(to_instant("09:00"))
     api = ReminderApi(client, await builder.create_family(), runtime, builder)
     dose = await api.create_reminder(rrule="FREQ=DAILY;COUNT=1")
-    clock.set_time(DUE_AT)
+    await api.run_jobs_at("10:00")
 
     for state, snooze_count in data.draw(generate_deliveries(history)):
         minute_count, has_restarted = data.draw(steps)

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { OccurrenceReport } from '@/apis/generated';
+import { MINUTE_MS } from '@/domain/time';
 
 import {
   canSnooze,
@@ -11,6 +12,8 @@ import {
   SNOOZE_DURATION_MS,
   type Occurrence,
 } from './occurrences';
+
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 const occurrenceRecordSchema = occurrenceSchema.extend({
   state: occurrenceSchema.shape.state.exclude(['pending']),
@@ -51,6 +54,15 @@ function writeRecord(
   return { ...records, [occurrence.key]: { ...occurrence, isAcknowledged: false } };
 }
 
+/** A prompt that a fast clock showed too early must not use up the occurrence. Done stays final. */
+function dropPrematureRecords(records: OccurrenceRecords, now: number): OccurrenceRecords {
+  const entries = Object.entries(records);
+  const keptEntries = entries.filter(
+    ([, { state, dueAt }]) => state === 'done' || dueAt <= now + CLOCK_TOLERANCE_MS,
+  );
+  return keptEntries.length === entries.length ? records : Object.fromEntries(keptEntries);
+}
+
 /**
  * Records each occurrence that has become due as shown, and each shown one past its deadline as
  * missed. One that was never shown gets no record. Returns `records` itself when nothing changes.
@@ -60,9 +72,9 @@ export function advanceRecords(
   occurrences: Occurrence[],
   now: number,
 ): OccurrenceRecords {
-  let nextRecords = records;
+  let nextRecords = dropPrematureRecords(records, now);
   for (const syncedOccurrence of occurrences) {
-    const record = records[syncedOccurrence.key];
+    const record = nextRecords[syncedOccurrence.key];
     const occurrence = mergeRecord(syncedOccurrence, record);
     if (isDue(occurrence, now) && record?.state !== 'shown') {
       nextRecords = writeRecord(nextRecords, { ...occurrence, state: 'shown' });

@@ -73,7 +73,11 @@ test('each unanswered occurrence is shown exactly during its 15 minutes', () => 
   const property = fc.property(scenarioArbitrary, (scenario) => {
     for (const { now, due, previousRecords, scheduled } of simulateTablet(scenario).ticks) {
       const expectedKeys = scheduled
-        .map((occurrence) => previousRecords[occurrence.key] ?? occurrence)
+        .map((occurrence) => {
+          const record = previousRecords[occurrence.key];
+          const isPremature = record?.state !== 'done' && Number(record?.dueAt) > now + MINUTE_MS;
+          return record && !isPremature ? record : occurrence;
+        })
         .filter(({ state }) => state !== 'done' && state !== 'missed')
         .filter(({ promptAt }) => now >= promptAt && now - promptAt < 15 * MINUTE_MS)
         .map(({ key }) => key);

@@ -42,6 +42,14 @@ test('an occurrence that was never shown is not reported as missed', () => {
   expect(advanceRecords({}, [dose], getInstantAfter(20))).toEqual({});
 });
 
+test('a dose missed under a fast clock is shown at its real time after the correction', () => {
+  const missedRecords = advanceRecords(shownRecords, [dose], getInstantAfter(15));
+
+  const correctedRecords = advanceRecords(missedRecords, [dose], DUE_AT - HOUR_MS);
+
+  expect(listDue(correctedRecords, DUE_AT)).toHaveLength(1);
+});
+
 test('a snooze returns after 10 minutes with 15 minutes to answer', () => {
   const records = recordSnooze(shownRecords, dose, getInstantAfter(4));
 

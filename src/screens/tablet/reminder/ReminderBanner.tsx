@@ -19,7 +19,7 @@ import { timezoneAtom } from '@/stores/tablet';
 
 /** A due reminder during a call or meeting: one chime, no speech, and only Done. */
 export function ReminderBanner(): ReactNode {
-  const { scale } = useTabletScale();
+  const { scale, isPortrait } = useTabletScale();
   const insets = useSafeAreaInsets();
   const timezone = useAtomValue(timezoneAtom);
   const [occurrence, ...waitingOccurrences] = useAtomValue(dueRemindersAtom);
@@ -46,7 +46,7 @@ export function ReminderBanner(): ReactNode {
           Reminder for {formatTime(occurrence.dueAt, timezone)}
           {waitingOccurrences.length > 0 && ` · ${waitingOccurrences.length} more`}
         </TabletText>
-        <FittedText variant="tile" maxHeight={scale(100)}>
+        <FittedText variant="tile" maxHeight={scale(isPortrait ? 140 : 100)}>
           {occurrence.title}
         </FittedText>
       </View>
