@@ -19,6 +19,8 @@ export interface ApiServerOptions {
   databaseSuffix: string;
   environment?: Record<string, string>;
   isSeeded?: boolean;
+  /** The clock's first value. The sample data is dated relative to it. */
+  startTime?: string;
 }
 
 /** The real server, started through its dev entry on a database of its own. */
@@ -36,7 +38,8 @@ export class ApiServer {
   /** Starts a server on an emptied database. */
   static async launch(options: ApiServerOptions): Promise<ApiServer> {
     const server = new ApiServer(await findFreePort(), options);
-    await server.start(['--reset']);
+    const clockFlags = options.startTime ? ['--start-time', options.startTime] : [];
+    await server.start(['--reset', ...clockFlags]);
     return server;
   }
 

@@ -4,6 +4,7 @@ import asyncio
 import os
 import shutil
 from contextlib import suppress
+from datetime import datetime
 from pathlib import Path
 
 import typer
@@ -68,12 +69,19 @@ def run_dev_server(
     app_url: str = "http://localhost:8081",
     seed: bool = True,
     reset: bool = False,
+    start_time: str | None = None,
 ) -> None:
-    """Serve the API with stand-ins and the /dev tools. --reset first deletes all its data."""
+    """Serve the API with stand-ins and the /dev tools. --reset first deletes all its data.
+
+    --start-time sets the clock before seeding, to an ISO 8601 instant with an offset.
+    """
     os.environ.setdefault("DATABASE_URL", DEFAULT_DATABASE_URL)
     media_directory = prepare_storage(load_config(DatabaseConfig), reset)
+    dev_tools = DevTools(app_url)
+    if start_time:
+        dev_tools.clock.set_time(datetime.fromisoformat(start_time))
     with suppress(KeyboardInterrupt):
-        asyncio.run(serve_dev_app(host, port, media_directory, DevTools(app_url), seed))
+        asyncio.run(serve_dev_app(host, port, media_directory, dev_tools, seed))
 
 
 if __name__ == "__main__":
