@@ -30,8 +30,11 @@ export function MessageThreadScreen({ route }: StaticScreenProps<{ tabletId: str
   const recipientName = tablet?.recipient_name;
   const rows = useMemo(() => {
     const entries = outbox.filter((entry) => entry.tabletId === tabletId);
-    return buildThreadRows(thread.data ?? [], entries, timezone);
-  }, [thread.data, outbox, tabletId, timezone]);
+    const allRows = buildThreadRows(thread.data ?? [], entries, timezone);
+    // The list keeps its first visible row in position. An older page can continue the first day,
+    // which would move that day's separator up and the reader with it.
+    return thread.hasNextPage ? allRows.slice(1) : allRows;
+  }, [thread.data, thread.hasNextPage, outbox, tabletId, timezone]);
 
   function loadOlderMessages(): void {
     if (thread.hasNextPage && !thread.isError) void thread.fetchNextPage({ cancelRefetch: false });
