@@ -4,6 +4,7 @@ from anyio import to_thread
 
 from kinlight.jobs import JobRegistry
 from kinlight.media import service
+from kinlight.media.file_deletion import complete_pending_deletions
 from kinlight.media.models import Media
 from kinlight.transaction import Transaction
 
@@ -27,3 +28,9 @@ async def delete_incoming_files(transaction: Transaction) -> None:
     await to_thread.run_sync(
         storage.delete_incoming_files, transaction.now - INCOMING_FILE_RETENTION
     )
+
+
+@jobs.register(interval_s=600)
+async def delete_pending_files(transaction: Transaction) -> None:
+    """Delete what a process left behind when it was killed after committing a deletion."""
+    await complete_pending_deletions(transaction)

@@ -37,3 +37,12 @@ class Media(Base):
     height: Mapped[int | None]
     duration_s: Mapped[float | None]
     created_at: Mapped[datetime]
+
+
+class PendingDeletion(Base):
+    """A directory whose rows are deleted. It is recorded so that a crash cannot orphan it."""
+
+    __tablename__ = "pending_deletions"
+
+    # Relative to MEDIA_DIRECTORY.
+    path: Mapped[str] = mapped_column(primary_key=True)

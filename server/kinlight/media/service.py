@@ -1,6 +1,4 @@
 from dataclasses import asdict
-from functools import partial
-from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
@@ -11,6 +9,7 @@ from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
 from kinlight.database import Base
 from kinlight.media.errors import MediaNotAttachableError, MislabelledMediaError, QuotaExceededError
+from kinlight.media.file_deletion import delete_directories_after_commit
 from kinlight.media.limits import BYTES_PER_MB
 from kinlight.media.models import Media, MediaKind
 from kinlight.media.processing.pipeline import process_file
@@ -130,18 +129,14 @@ async def delete_media(transaction: Transaction, *conditions: ColumnElement[bool
     statement = delete(Media).where(*conditions).returning(Media)
     deleted_media = list(await transaction.session.scalars(statement))
     directories = [get_stored_files(transaction, media).directory for media in deleted_media]
-    delete_directories_after_commit(transaction, directories)
+    await delete_directories_after_commit(transaction, directories)
     return deleted_media
-
-
-def delete_directories_after_commit(transaction: Transaction, directories: list[Path]) -> None:
-    transaction.run_after_commit(partial(to_thread.run_sync, delete_directories, directories))
 
 
 async def delete_tablet_media(transaction: Transaction, tablet_id: UUID) -> None:
     """Delete the tablet's files after the commit. Called before the tablet's row is deleted."""
     directory = get_storage(transaction).get_tablet_directory(tablet_id)
-    delete_directories_after_commit(transaction, [directory])
+    await delete_directories_after_commit(transaction, [directory])
 
 
 async def delete_account_media(transaction: Transaction, account_id: UUID) -> None:

@@ -2,8 +2,8 @@ from contextlib import suppress
 
 import pytest
 
-from kinlight.media.jobs import delete_expired_uploads, delete_incoming_files
-from kinlight.media.models import Media
+from kinlight.media.jobs import delete_expired_uploads, delete_incoming_files, delete_pending_files
+from kinlight.media.models import Media, PendingDeletion
 from kinlight.media.service import delete_account_media, delete_tablet_media
 from kinlight.media.storage import MediaStorage
 from kinlight.photos.models import Photo
@@ -78,3 +78,20 @@ async def test_rolled_back_deletion_keeps_the_files(client, family, config, runt
             raise RuntimeError
 
     assert list_stored_keys(config) == {photo["media_key"]}
+
+
+async def test_deletion_interrupted_after_its_commit_is_completed(
+    client, family, builder, config, runtime, run_job
+):
+    await add_photo(client, family)
+    with suppress(RuntimeError):
+        async with open_transaction(runtime) as transaction:
+            await delete_account_media(transaction, family.owner.id)
+            await transaction.session.commit()
+            raise RuntimeError
+    assert list_stored_keys(config)
+
+    await run_job(delete_pending_files)
+
+    assert list_stored_keys(config) == set()
+    assert await builder.list_rows(PendingDeletion) == []

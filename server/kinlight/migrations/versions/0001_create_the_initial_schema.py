@@ -33,6 +33,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("secret_hash", name=op.f("uq_pairings_secret_hash")),
     )
     op.create_table(
+        "pending_deletions",
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("path", name=op.f("pk_pending_deletions")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -835,6 +840,7 @@ def downgrade() -> None:
     op.drop_table("account_sessions")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")
+    op.drop_table("pending_deletions")
     op.drop_table("pairings")
     op.drop_table("heartbeat_monitor")
     op.drop_table("accounts")
