@@ -1,19 +1,23 @@
 """The start of a call, in either direction."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
-from kinlight.access.rules import Action, Feature
+from kinlight.access.rules import Action, Feature, Role
 from kinlight.access.service import Principal, TabletAccess, authorize
 from kinlight.calls.models import Call, CallDirection, CallEndReason, CallState
 from kinlight.calls.parties import CallParty, is_approved_caller
 from kinlight.calls.schemas import CallRing, IncomingRing, RingReply, build_call_status
 from kinlight.calls.service import end_call, find_live_call, publish_call_log_change
 from kinlight.calls.turn import create_ice_servers
-from kinlight.errors import ConflictError, ForbiddenError, InvalidFieldsError
+from kinlight.errors import ConflictError, ForbiddenError, InvalidFieldsError, RateLimitedError
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
+
+MAX_UNANSWERED_RING_COUNT = 5
+UNANSWERED_RING_WINDOW = timedelta(minutes=10)
 
 
 async def start_call(transaction: Transaction, principal: Principal, ring: CallRing) -> RingReply:
@@ -26,6 +30,10 @@ async def start_call(transaction: Transaction, principal: Principal, ring: CallR
     )
     if await transaction.session.get(Call, ring.call_id):
         raise ConflictError("conflict", f"call_id {ring.call_id} is already in use")
+
+    # A caregiver is never limited, because their call may be the answer to a request for help.
+    if access.role is Role.CALLER:
+        await enforce_ring_limit(transaction, tablet.id, caller_id)
 
     refusal_reason = await find_refusal_reason(transaction, access)
     call = Call(
@@ -69,6 +77,22 @@ async def authorize_ring(
     if not await is_approved_caller(transaction, tablet_id, caller_id):
         raise ForbiddenError(f"Account {caller_id} is not a member with auto_answer on")
     return access, caller_id
+
+
+async def enforce_ring_limit(transaction: Transaction, tablet_id: UUID, caller_id: UUID) -> None:
+    """Count the rings that were declined or canceled; a busy or offline tablet disturbs nobody."""
+    result = await transaction.session.execute(
+        select(func.count()).where(
+            Call.tablet_id == tablet_id,
+            Call.started_at > transaction.now - UNANSWERED_RING_WINDOW,
+            Call.caller_id == caller_id,
+            Call.direction == CallDirection.TO_TABLET,
+            Call.answered_at.is_(None),
+            Call.end_reason.in_([CallEndReason.DECLINED, CallEndReason.HUNG_UP]),
+        )
+    )
+    if result.scalar_one() >= MAX_UNANSWERED_RING_COUNT:
+        raise RateLimitedError("unanswered_rings", int(UNANSWERED_RING_WINDOW.total_seconds()))
 
 
 async def find_refusal_reason(

@@ -85,3 +85,32 @@ async def test_caller_cannot_answer_their_own_call(phone_socket, ringing_call_id
 async def test_ring_confirmation_reaches_the_caller(tablet_socket, phone_socket, ringing_call_id):
     await send_event(tablet_socket, "call:ringing", ringing_call_id)
     assert await phone_socket.wait_for_event("call:ringing", call_id=ringing_call_id)
+
+
+async def decline_rings(tablet_socket, phone_socket, family, ring_count):
+    for _ in range(ring_count):
+        call_id = (await ring_tablet(phone_socket, family))["data"]["call_id"]
+        await send_event(tablet_socket, "call:end", call_id, reason="declined")
+
+
+async def test_caller_is_refused_after_five_declined_rings(family, tablet_socket, phone_socket):
+    await decline_rings(tablet_socket, phone_socket, family, 5)
+    assert (await ring_tablet(phone_socket, family))["code"] == "rate_limited"
+
+
+async def test_ring_limit_expires(clock, family, tablet_socket, phone_socket):
+    await decline_rings(tablet_socket, phone_socket, family, 5)
+    clock.advance(minutes=10)
+    assert (await ring_tablet(phone_socket, family))["ok"]
+
+
+async def test_caregiver_has_no_ring_limit(family, tablet_socket, connect_socket):
+    caregiver_socket = await connect_socket(family.caregiver.token)
+    await decline_rings(tablet_socket, caregiver_socket, family, 5)
+    assert (await ring_tablet(caregiver_socket, family))["ok"]
+
+
+async def test_calls_to_an_offline_tablet_are_not_limited(builder, family, phone_socket):
+    await builder.update_rows(Tablet, socket_id=None)
+    replies = [await ring_tablet(phone_socket, family) for _ in range(6)]
+    assert replies[-1]["data"]["end_reason"] == "unreachable"

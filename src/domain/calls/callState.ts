@@ -27,7 +27,12 @@ export type CallEndReason = (typeof CALL_END_REASONS)[number];
 
 /** Why a call ended: a stored reason, or one that only this device knows. */
 export type CallOutcome =
-  CallEndReason | 'capture_denied' | 'server_unreachable' | 'plus_required' | 'answered_elsewhere';
+  | CallEndReason
+  | 'capture_denied'
+  | 'server_unreachable'
+  | 'plus_required'
+  | 'rate_limited'
+  | 'answered_elsewhere';
 
 export interface MediaFlags {
   isMicrophoneOn: boolean;

@@ -77,6 +77,11 @@ export function getPhoneEndNotice({
         title: connectedAt === null ? "Calls aren't turned on for you" : 'Call ended',
         message: `A caregiver can turn on your calls to ${peerName} under Contacts.`,
       };
+    case 'rate_limited':
+      return {
+        title: 'Try again a little later',
+        message: `${peerName}'s tablet has rung several times already. You can call again in 10 minutes, or send a message now.`,
+      };
     case 'plus_required':
       return { title: 'Upgrade to unlock', message: 'Video calls are part of Kinlight Plus.' };
     default:

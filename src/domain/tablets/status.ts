@@ -30,3 +30,10 @@ export function describePresence(tablet: TabletRead, now: number): string {
   const batteryLevel = status?.battery_level ?? null;
   return batteryLevel === null ? 'Online' : `Online · battery ${batteryLevel}%`;
 }
+
+/** Says how a member whose `auto_answer` is off gets it turned on. */
+export function describeDisabledCalls({ role }: Pick<TabletRead, 'role'>): string {
+  if (role === 'owner') return 'To call, turn on your auto-answer in Contacts.';
+  const approver = role === 'caregiver' ? 'the owner' : 'a caregiver';
+  return `Calls are off until ${approver} turns them on for you.`;
+}

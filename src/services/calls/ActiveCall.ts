@@ -80,6 +80,7 @@ export class ActiveCall {
       this.startConnection(reply.ice_servers);
       if (this.state.side === 'phone') this.session.startNegotiation();
     } catch (error) {
+      if (getErrorCode(error) === 'rate_limited') return this.end('hung_up', 'rate_limited');
       // Only the reply may have been lost, in which case the other device is ringing.
       this.isRegistered = true;
       this.handleRequestFailure(error);

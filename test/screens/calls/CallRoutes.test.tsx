@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { CallRead, TabletListItemRead } from '@/apis/generated';
 
@@ -45,6 +45,20 @@ test('on the free tier, Call shows the upgrade prompt and does not ring', async 
   const app = await openCall(FREE_TIER);
   await screen.findByText('Upgrade to unlock');
   expect(listRequestPayloads(app, 'call:ring')).toHaveLength(0);
+});
+
+test('an upgrade offers the call and does not start it', async () => {
+  const app = await openCall(FREE_TIER);
+  await screen.findByText('Upgrade to unlock');
+  mockRoute('get', TABLET_PATH, buildListedTablet());
+  await act(() => app.queryClient.invalidateQueries());
+  await screen.findByRole('button', { name: 'Call Ruth' });
+  expect(listRequestPayloads(app, 'call:ring')).toHaveLength(0);
+});
+
+test('a caller who is not approved is told so instead of being warned about the night', async () => {
+  await openCall({ ...AT_NIGHT, role: 'caller', auto_answer: false });
+  expect(await screen.findByText(/^Calls are off until a caregiver/)).toBeOnTheScreen();
 });
 
 test("the log shows a call at the tablet's local time", async () => {

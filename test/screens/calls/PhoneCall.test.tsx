@@ -52,6 +52,7 @@ test.each([
 test.each([
   ['forbidden', "Calls aren't turned on for you"],
   ['upgrade_required', 'Upgrade to unlock'],
+  ['rate_limited', 'Try again a little later'],
 ])('a ring refused with %s shows "%s" and no retry', async (code, expectedTitle) => {
   const app = await renderPhone();
   app.services.socket.request.mockRejectedValue(new ApiRefusalError({ code, detail: code }));

@@ -27,6 +27,7 @@ const OUTCOME_ICONS: Record<CallOutcome, { icon: LucideIcon; color: ColorName }>
   answered_elsewhere: { icon: PhoneOff, color: 'purple' },
   declined: { icon: Clock, color: 'blue' },
   no_answer: { icon: Clock, color: 'blue' },
+  rate_limited: { icon: Clock, color: 'blue' },
   busy: { icon: Video, color: 'blue' },
   unreachable: { icon: WifiOff, color: 'orange' },
   connection_failed: { icon: WifiOff, color: 'orange' },
@@ -43,8 +44,10 @@ export function PhoneCallEnded({ call }: { call: CallState }): ReactElement {
   const dismissCall = useSetAtom(dismissCallAtom);
   const { tabletId, peerName } = call;
   const outcome = call.outcome ?? 'hung_up';
-  const canCall = outcome !== 'access_revoked' && outcome !== 'plus_required';
-  const isUnavailable = ['declined', 'busy', 'unreachable', 'no_answer'].includes(outcome);
+  const canCall = !['access_revoked', 'plus_required', 'rate_limited'].includes(outcome);
+  const isUnavailable = ['declined', 'busy', 'unreachable', 'no_answer', 'rate_limited'].includes(
+    outcome,
+  );
   const hasFailed = outcome === 'connection_failed' || outcome === 'server_unreachable';
 
   function openMessages(): void {

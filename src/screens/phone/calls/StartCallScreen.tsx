@@ -3,6 +3,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Moon from 'lucide-react-native/icons/moon';
 import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import type { TabletRead } from '@/apis/generated';
@@ -10,10 +11,12 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DetailPage } from '@/components/DetailPage';
+import { EmptyState } from '@/components/EmptyState';
 import { IconBox } from '@/components/IconBox';
 import { QueryState } from '@/components/QueryState';
 import { UpgradeCard } from '@/components/UpgradePrompt';
 import { isNightTime } from '@/domain/tablet/night';
+import { describeDisabledCalls } from '@/domain/tablets/status';
 import { formatLocalTime, getLocalTime } from '@/domain/time';
 import { useTablet } from '@/hooks/tablets/useTablet';
 import { startCallAtom } from '@/stores/call';
@@ -24,8 +27,10 @@ function CallStarter({ tablet }: { tablet: TabletRead }): ReactNode {
   const navigation = useNavigation();
   const startCall = useSetAtom(startCallAtom);
   const localTime = getLocalTime(useAtomValue(currentMinuteAtom), tablet.timezone);
-  // Decided once, so that a warning left open does not start a call when the night ends.
-  const [isNight] = useState(() => isNightTime(localTime, tablet.night_start, tablet.night_end));
+  const isNight = isNightTime(localTime, tablet.night_start, tablet.night_end);
+  const isUnlocked = tablet.features.includes('calls');
+  // Decided once, so that a later upgrade, approval or morning does not start a call unasked.
+  const [isImmediate] = useState(isUnlocked && tablet.auto_answer && !isNight);
   const name = tablet.recipient_name;
 
   /** `PhoneCallHost` shows the call above the screen that opened this one. */
@@ -41,10 +46,21 @@ function CallStarter({ tablet }: { tablet: TabletRead }): ReactNode {
 
   const callOnMount = useEffectEvent(callTablet);
   useEffect(() => {
-    if (!isNight) callOnMount();
-  }, [isNight]);
+    if (isImmediate) callOnMount();
+  }, [isImmediate]);
 
-  if (!isNight) return null;
+  if (isImmediate) return null;
+  if (!isUnlocked) return <UpgradeCard tabletId={tablet.id} featureName="video calls" />;
+  if (!tablet.auto_answer) {
+    const action = { label: 'Send a message', onPress: openMessages };
+    return <EmptyState icon={VideoOff} message={describeDisabledCalls(tablet)} action={action} />;
+  }
+  if (!isNight) {
+    const action = { label: `Call ${name}`, onPress: callTablet };
+    return (
+      <EmptyState icon={Video} iconColor="green" message="You can call now." action={action} />
+    );
+  }
   return (
     <>
       <Card color="purple" isFeatured className="gap-3 p-5">
@@ -75,13 +91,7 @@ export function StartCallScreen({ route }: StaticScreenProps<{ tabletId: string 
   return (
     <DetailPage title="Call">
       <QueryState query={useTablet(tabletId)}>
-        {(tablet) =>
-          tablet.features.includes('calls') ? (
-            <CallStarter tablet={tablet} />
-          ) : (
-            <UpgradeCard tabletId={tabletId} featureName="video calls" />
-          )
-        }
+        {(tablet) => <CallStarter tablet={tablet} />}
       </QueryState>
     </DetailPage>
   );

@@ -12,7 +12,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { PlusPill } from '@/components/StatusPill';
-import { describePresence, isCaregiver } from '@/domain/tablets/status';
+import { describeDisabledCalls, describePresence, isCaregiver } from '@/domain/tablets/status';
 import { formatTime } from '@/domain/time';
 import { useTabletOverview } from '@/hooks/tablets/useTabletOverview';
 import { currentMinuteAtom } from '@/stores/clock';
@@ -46,11 +46,7 @@ function CallControl({ tablet }: { tablet: TabletRead }): ReactElement {
         )}
       </View>
       {!isLocked && !tablet.auto_answer && (
-        <AppText variant="caption">
-          {isCaregiver(tablet)
-            ? 'To call, turn on your auto-answer in Contacts.'
-            : 'Calls are off until a caregiver turns them on for you.'}
-        </AppText>
+        <AppText variant="caption">{describeDisabledCalls(tablet)}</AppText>
       )}
     </>
   );
