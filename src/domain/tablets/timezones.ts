@@ -11,6 +11,18 @@ const US_TIMEZONE_NAMES: Record<string, string> = {
   'Pacific/Honolulu': 'Hawaii Time',
 };
 
+/** Abbreviations and large cities that people search for, and that name no IANA zone. */
+const US_TIMEZONE_KEYWORDS: Record<string, string> = {
+  'America/New_York':
+    'EST EDT NYC Atlanta Baltimore Boston Charlotte Cleveland Columbus Jacksonville Miami Orlando Philadelphia Pittsburgh Raleigh Tampa Washington DC',
+  'America/Chicago':
+    'CST CDT Austin Dallas Houston Kansas City Memphis Milwaukee Minneapolis Nashville New Orleans Oklahoma City Omaha San Antonio St Louis',
+  'America/Denver': 'MST MDT Albuquerque El Paso Salt Lake City',
+  'America/Phoenix': 'Tucson',
+  'America/Los_Angeles':
+    'PST PDT California Las Vegas Portland Oregon Sacramento San Diego San Francisco San Jose Seattle',
+};
+
 /** Formats "America/New_York" as "New York (Eastern Time)", "Europe/Oslo" as "Oslo (Europe)". */
 export function formatTimezoneName(timezone: string): string {
   const segments = timezone.replaceAll('_', ' ').split('/');
@@ -27,6 +39,9 @@ export function searchTimezones(
   const suggestions = [selectedTimezone, ...Object.keys(US_TIMEZONE_NAMES)];
   const candidates = searchText.trim() ? [...suggestions, ...timezones] : suggestions;
   return [...new Set(candidates)].filter((timezone) =>
-    matchesSearch(`${formatTimezoneName(timezone)} ${timezone}`, searchText),
+    matchesSearch(
+      [formatTimezoneName(timezone), timezone, US_TIMEZONE_KEYWORDS[timezone]].join(' '),
+      searchText,
+    ),
   );
 }
