@@ -9,7 +9,10 @@ import {
   type AccountRead,
 } from '@/apis/generated';
 import { getAccountOptions, getAccountQueryKey } from '@/apis/generated/@tanstack/react-query.gen';
+import type { Services } from '@/services/types';
 import { endSessionAtom } from '@/stores/session';
+
+import { useServices } from '../useServices';
 
 export function useAccount(): UseQueryResult<AccountRead, unknown> {
   return useQuery(getAccountOptions());
@@ -22,8 +25,17 @@ interface AccountActions {
   eraseAccount: () => Promise<void>;
 }
 
+async function waitForNetwork(network: Services['network']): Promise<void> {
+  let unsubscribe: (() => void) | undefined;
+  await new Promise<void>((resolve) => {
+    unsubscribe = network.subscribe((isConnected) => isConnected && resolve());
+  });
+  unsubscribe?.();
+}
+
 export function useAccountActions(): AccountActions {
   const queryClient = useQueryClient();
+  const { network } = useServices();
   const clearSession = useSetAtom(endSessionAtom);
   return {
     async renameAccount(displayName) {
@@ -32,8 +44,11 @@ export function useAccountActions(): AccountActions {
       queryClient.setQueryData(getAccountQueryKey(), data);
     },
     async signOut() {
-      // Signing out must work offline; the token is deleted from the phone either way.
-      await revokeSession({ throwOnError: false, 'axios-retry': { retries: 0 } });
+      // The token leaves the phone at once. Offline, its revocation waits for the network.
+      void revokeSession({
+        throwOnError: false,
+        'axios-retry': { onRetry: () => waitForNetwork(network) },
+      });
       await clearSession();
     },
     async eraseAccount() {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { hasSessionEndedAtom } from '@/stores/session';
@@ -49,12 +49,17 @@ describe('account', () => {
     expect(store.get(hasSessionEndedAtom)).toBe(false);
   });
 
-  test('signing out works without a network', async () => {
-    mockRoute('delete', '/auth/session', HttpResponse.error());
-    const { store } = await renderPhoneScreen('AccountOverview', undefined);
+  test('an offline sign-out is immediate, and revokes the session once back online', async () => {
+    const failedRequests = mockRoute('delete', '/auth/session', HttpResponse.error());
+    const { services, store } = await renderPhoneScreen('AccountOverview', undefined);
+    act(() => services.network.setConnected(false));
     await pressButton('Sign out');
     await pressButton('Yes, sign out');
     await waitFor(() => expect(store.get(hasSessionEndedAtom)).toBe(true));
+    await waitFor(() => expect(failedRequests).toHaveLength(1));
+    const requests = mockRoute('delete', '/auth/session');
+    act(() => services.network.setConnected(true));
+    await waitFor(() => expect(requests).toHaveLength(1));
   });
 
   test('other phones can be signed out', async () => {
