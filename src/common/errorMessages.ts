@@ -1,9 +1,12 @@
-/** The sentence that users see for each error `code` of the API. */
+/**
+ * The sentence that users see for each error `code` of the API. A code that comes with `fields`
+ * shows the field's sentence instead, and the codes of pairing and calls select a screen.
+ */
 export const ERROR_MESSAGES: Record<string, string> = {
   unauthorized: 'Please sign in again.',
   forbidden: "You don't have permission to do that.",
   not_found: "That's no longer available.",
-  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  rate_limited: 'Too many tries. Please wait a while and try again.',
 
   camera_permission_denied: "Kinlight can't use the camera. Allow it in your phone's Settings.",
   video_too_long: 'That video is too long. Trim it to 60 seconds or less.',
@@ -14,7 +17,8 @@ export const ERROR_MESSAGES: Record<string, string> = {
     "That kind of file won't play on the tablet. Use a photo, an MP4 video, or MP3, M4A, WAV or FLAC music.",
   file_missing: 'That file is no longer on this phone. Please choose it again.',
   device_storage_full: 'This phone is out of space. Free some up and try again.',
-  media_quota_exceeded: "This tablet's storage is full. Delete some photos or music to add more.",
+  media_quota_exceeded:
+    "This tablet's storage is full. Deleting some photos, videos or music makes room.",
   server_storage_full: "Kinlight can't store files right now. We'll keep trying.",
   media_not_found: "That upload didn't finish. Please add the file again.",
 
@@ -26,6 +30,10 @@ export const ERROR_MESSAGES: Record<string, string> = {
   body_too_large: 'That is too large to send.',
   unavailable: "Kinlight isn't answering right now. Please try again in a moment.",
   upgrade_required: 'This needs Kinlight Plus.',
+  owner_required: 'A tablet needs an owner. Transfer it to someone else first.',
+  approver_required: 'Only the owner, or a caregiver whose own calls are on, can turn on calls.',
+  upload_interrupted: "That upload didn't finish. Please try again.",
+  internal_error: 'Something went wrong on our side. Please try again.',
   too_many_meetings: 'This tablet already has 200 meetings. Delete one to add another.',
 
   mail_unavailable: "We couldn't send the e-mail. Try again in a few minutes.",

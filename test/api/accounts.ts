@@ -2,6 +2,7 @@ import type {
   AccountRead,
   ContactRead,
   InvitationRead,
+  ReceivedInvitationRead,
   TabletListItemRead,
   TabletSummaryRead,
 } from '@/apis/generated';
@@ -39,11 +40,16 @@ export const CALLER_CONTACT: ContactRead = {
 export const INVITATION: InvitationRead = {
   id: '5e8b2f14-9d7c-4a36-8f01-c3b6a9d2e745',
   tablet_id: TABLET_ID,
-  recipient_name: 'Ruth',
   email: 'marcus@example.com',
   role: 'caregiver',
-  inviter_name: 'Dana',
   expires_at: '2027-01-25T14:00:00Z',
+};
+
+export const RECEIVED_INVITATION: ReceivedInvitationRead = {
+  id: INVITATION.id,
+  inviter_name: 'Dana',
+  role: 'caregiver',
+  recipient_names: ['Ruth'],
 };
 
 export function buildSummary(overrides: Partial<TabletSummaryRead> = {}): TabletSummaryRead {

@@ -1,3 +1,5 @@
+"""The inviter's side of invitations."""
+
 from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
@@ -7,8 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kinlight.access.rules import Action
 from kinlight.accounts.models import Account
-from kinlight.contacts.mails import compose_acceptance_mail, compose_invitation_mail
-from kinlight.contacts.members import publish_member_changes
+from kinlight.contacts.mails import compose_invitation_mail
 from kinlight.contacts.models import Invitation
 from kinlight.contacts.schemas import InvitationCreate
 from kinlight.database import match_ids
@@ -82,40 +83,15 @@ async def invite_to_tablet(
     return invitation
 
 
-async def consume_invitation(
-    transaction: Transaction, invitation_id: UUID, is_visible: ColumnElement[bool]
-) -> Invitation:
-    """Delete and return a pending invitation that satisfies `is_visible`."""
-    invitation = await transaction.session.scalar(
-        select(Invitation)
-        .where(Invitation.id == invitation_id, Invitation.expires_at > transaction.now, is_visible)
-        .with_for_update(of=Invitation)
-    )
-    if invitation is None:
-        raise NotFoundError("Invitation")
-    await transaction.session.delete(invitation)
-    await publish_invitation_changes(transaction, invitation.email, [invitation.tablet_id])
-    return invitation
-
-
-async def accept_invitation(
-    transaction: Transaction, account: Account, invitation_id: UUID
+async def withdraw_invitation(
+    transaction: Transaction, tablet_id: UUID, invitation_id: UUID
 ) -> None:
-    is_visible = Invitation.email == account.email
-    invitation = await consume_invitation(transaction, invitation_id, is_visible)
-    # auto_answer starts off: a mistyped address must not be able to open the tablet's camera.
-    transaction.session.add(
-        TabletMember(
-            tablet_id=invitation.tablet_id,
-            account_id=account.id,
-            role=invitation.role,
-            auto_answer=False,
-            created_at=transaction.now,
-        )
+    invitations = await list_invitations(
+        transaction, Invitation.tablet_id == tablet_id, Invitation.id == invitation_id
     )
-    await enqueue_mails(transaction, [compose_acceptance_mail(invitation, account)])
-    await publish_member_changes(transaction, [invitation.tablet_id])
-    publish_account_change(transaction, "alerts", [account.id])
+    if not invitations:
+        raise NotFoundError("Invitation")
+    await withdraw_invitations(transaction, invitations[0].email, [tablet_id])
 
 
 async def withdraw_invitations(

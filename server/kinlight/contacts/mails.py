@@ -7,7 +7,9 @@ from kinlight.tablets.models import MemberRole, Tablet
 
 ROLE_DESCRIPTIONS = {
     MemberRole.CAREGIVER: "As a caregiver, you can set reminders, see check-ins and get alerts.",
-    MemberRole.CALLER: "As a caller, you can send messages and photos, and make video calls.",
+    MemberRole.CALLER: (
+        "As a caller, you can send messages, and make video calls once a caregiver turns them on."
+    ),
 }
 
 
@@ -15,12 +17,16 @@ def get_sender_name(account: Account) -> str:
     return account.display_name or account.email
 
 
+def describe_tablets(tablets: Sequence[Tablet]) -> str:
+    is_single = len(tablets) == 1
+    return f"{tablets[0].recipient_name}'s tablet" if is_single else f"{len(tablets)} tablets"
+
+
 def compose_invitation_mail(
     inviter: Account, tablets: Sequence[Tablet], email: str, role: MemberRole, lifetime_days: int
 ) -> QueuedMail:
     inviter_name = get_sender_name(inviter)
-    is_single = len(tablets) == 1
-    target = f"{tablets[0].recipient_name}'s tablet" if is_single else f"{len(tablets)} tablets"
+    target = describe_tablets(tablets)
     return QueuedMail(
         to=email,
         subject=f"{inviter_name} invited you to Kinlight",
@@ -35,16 +41,20 @@ def compose_invitation_mail(
     )
 
 
-def compose_acceptance_mail(invitation: Invitation, invitee: Account) -> QueuedMail:
+def compose_acceptance_mail(batch: Sequence[Invitation], invitee: Account) -> QueuedMail:
     invitee_name = get_sender_name(invitee)
+    target = describe_tablets([invitation.tablet for invitation in batch])
+    next_step = (
+        "open Contacts in Kinlight and turn on auto-answer for them"
+        if len(batch) == 1
+        else 'open Account in Kinlight, then "People on many tablets", and choose "Allow calls"'
+    )
     return QueuedMail(
-        to=invitation.inviter.email,
+        to=batch[0].inviter.email,
         subject=f"{invitee_name} accepted your Kinlight invitation",
         body=(
-            f"{invitee_name} ({invitee.email}) joined {invitation.recipient_name}'s tablet "
-            f"as a {invitation.role}.\n\n"
-            "They can't call the tablet yet. If this is the person you meant to invite, "
-            "open Contacts in Kinlight and turn on auto-answer for them.\n"
+            f"{invitee_name} ({invitee.email}) joined {target} as a {batch[0].role}.\n\n"
+            f"They can't make calls yet. If this is the person you meant to invite, {next_step}.\n"
         ),
-        tablet_id=invitation.tablet_id,
+        tablet_id=batch[0].tablet_id,
     )

@@ -27,7 +27,3 @@ class Invitation(Base):
     @property
     def recipient_name(self) -> str:
         return self.tablet.recipient_name
-
-    @property
-    def inviter_name(self) -> str:
-        return self.inviter.display_name

@@ -6,17 +6,18 @@ from fastapi import APIRouter
 from kinlight.access.dependencies import CurrentAccount, require_access
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
-from kinlight.contacts import bulk, invitations, members
+from kinlight.contacts import bulk, invitations, members, received
 from kinlight.contacts.models import Invitation
 from kinlight.contacts.schemas import (
+    BulkContactCreate,
     BulkInvitationCreate,
-    BulkRemovalCreate,
     BulkResultRead,
     ContactListRead,
     ContactRead,
     ContactUpdate,
     InvitationCreate,
     InvitationRead,
+    ReceivedInvitationRead,
 )
 from kinlight.transaction import RequestTransaction
 
@@ -76,31 +77,29 @@ async def create_invitation(
 async def withdraw_invitation(
     transaction: RequestTransaction, access: ManagerAccess, invitation_id: UUID
 ) -> None:
-    is_visible = Invitation.tablet_id == access.tablet.id
-    await invitations.consume_invitation(transaction, invitation_id, is_visible)
+    await invitations.withdraw_invitation(transaction, access.tablet.id, invitation_id)
 
 
 @router.get("/invitations")
 async def list_received_invitations(
     transaction: RequestTransaction, account: CurrentAccount
-) -> list[InvitationRead]:
-    pending = await invitations.list_invitations(transaction, Invitation.email == account.email)
-    return [InvitationRead.model_validate(invitation) for invitation in pending]
+) -> list[ReceivedInvitationRead]:
+    """An invitation to many tablets is one item."""
+    return await received.list_received_invitations(transaction, account)
 
 
 @router.post("/invitations/{invitation_id}/acceptance", status_code=204)
 async def accept_invitation(
     transaction: RequestTransaction, account: CurrentAccount, invitation_id: UUID
 ) -> None:
-    await invitations.accept_invitation(transaction, account, invitation_id)
+    await received.accept_batch(transaction, account, invitation_id)
 
 
 @router.delete("/invitations/{invitation_id}", status_code=204)
 async def decline_invitation(
     transaction: RequestTransaction, account: CurrentAccount, invitation_id: UUID
 ) -> None:
-    is_visible = Invitation.email == account.email
-    await invitations.consume_invitation(transaction, invitation_id, is_visible)
+    await received.consume_batch(transaction, account, invitation_id)
 
 
 @router.post("/contacts/bulk-invitations")
@@ -110,9 +109,17 @@ async def invite_to_tablets(
     return await bulk.invite_person(transaction, account, body)
 
 
+@router.post("/contacts/bulk-approvals")
+async def approve_on_tablets(
+    transaction: RequestTransaction, account: CurrentAccount, body: BulkContactCreate
+) -> BulkResultRead:
+    """Turns on `auto_answer` on those of the tablets that the person has joined."""
+    return await bulk.approve_person(transaction, account, body)
+
+
 @router.post("/contacts/bulk-removals")
 async def remove_from_tablets(
-    transaction: RequestTransaction, account: CurrentAccount, body: BulkRemovalCreate
+    transaction: RequestTransaction, account: CurrentAccount, body: BulkContactCreate
 ) -> BulkResultRead:
     """Removes memberships and withdraws pending invitations."""
     return await bulk.remove_person(transaction, account, body)

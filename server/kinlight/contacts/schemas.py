@@ -34,11 +34,16 @@ class InvitationCreate(ApiModel):
 class InvitationRead(ApiModel):
     id: UUID
     tablet_id: UUID
-    recipient_name: str
     email: str
     role: MemberRole
-    inviter_name: str
     expires_at: datetime
+
+
+class ReceivedInvitationRead(ApiModel):
+    id: UUID
+    inviter_name: str
+    role: MemberRole
+    recipient_names: list[str] = Field(description="One for each tablet that an answer applies to.")
 
 
 class ContactListRead(ApiModel):
@@ -50,13 +55,11 @@ class BulkInvitationCreate(InvitationCreate):
     tablet_ids: TabletIds
 
 
-class BulkRemovalCreate(ApiModel):
+class BulkContactCreate(ApiModel):
     email: Email
     tablet_ids: TabletIds
 
 
 class BulkResultRead(ApiModel):
-    changed_count: int = Field(description="Tablets on which the person was invited or removed.")
-    unchanged_count: int = Field(
-        description="Tablets that they already belong to (invite), or own or are not on (remove)."
-    )
+    changed_count: int = Field(description="Tablets on which the person's access changed.")
+    unchanged_count: int = Field(description="Tablets to which the operation did not apply.")

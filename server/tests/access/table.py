@@ -65,6 +65,7 @@ HTTP_CASES = [
     Case("accept_invitation", allow_accounts("stranger")),
     Case("decline_invitation", allow_accounts("stranger")),
     Case("invite_to_tablets", CAREGIVER_ACCOUNTS, BULK),
+    Case("approve_on_tablets", CAREGIVER_ACCOUNTS, BULK),
     Case("remove_from_tablets", CAREGIVER_ACCOUNTS, BULK),
     # Reminders
     Case("preview_reminder", ANY_TOKEN, PREVIEW),

@@ -47,7 +47,7 @@ async def test_invitation_waits_for_a_later_sign_up(client, builder, create_invi
 
     [invitation] = (await client.get("/invitations", headers=invitee.headers)).json()
 
-    assert (invitation["inviter_name"], invitation["recipient_name"]) == ("Dana", "Ruth")
+    assert (invitation["inviter_name"], invitation["recipient_names"]) == ("Dana", ["Ruth"])
 
 
 async def test_pending_invitation_grants_no_access(client, family, invitee, create_invitation):

@@ -2,6 +2,7 @@ import pytest
 
 from kinlight.mail.jobs import deliver_outbox_mails
 from kinlight.mail.outbox import QueuedMail, enqueue_mails
+from kinlight.tablets.models import TabletMember
 from kinlight.transaction import open_transaction
 
 
@@ -25,6 +26,34 @@ async def test_caregiver_turns_off_auto_answer(client, family, update_contact):
     await update_contact(family.caregiver, family.caller, auto_answer=False)
 
     assert not (await client.get(family.url, headers=family.caller.headers)).json()["auto_answer"]
+
+
+@pytest.mark.parametrize("contact_role", ["caregiver", "caller"])
+async def test_unapproved_caregiver_cannot_turn_on_auto_answer(
+    builder, family, update_contact, contact_role
+):
+    await builder.update_rows(TabletMember, auto_answer=False)
+    contact = getattr(family, contact_role)
+
+    response = await update_contact(family.caregiver, contact, auto_answer=True)
+
+    assert response.json()["code"] == "approver_required"
+
+
+async def test_approved_caregiver_turns_on_auto_answer(family, update_contact):
+    await update_contact(family.owner, family.caller, auto_answer=False)
+
+    response = await update_contact(family.caregiver, family.caller, auto_answer=True)
+
+    assert response.json()["auto_answer"]
+
+
+async def test_owner_turns_their_own_auto_answer_back_on(family, update_contact):
+    await update_contact(family.owner, family.owner, auto_answer=False)
+
+    response = await update_contact(family.owner, family.owner, auto_answer=True)
+
+    assert response.json()["auto_answer"]
 
 
 async def test_demoted_caregiver_loses_the_settings(client, family, update_contact):

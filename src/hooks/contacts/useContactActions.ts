@@ -1,5 +1,6 @@
 import {
   acceptInvitation,
+  approveOnTablets,
   createInvitation,
   declineInvitation,
   deleteContact,
@@ -13,17 +14,26 @@ import {
   type ContactUpdate,
   type InvitationCreate,
 } from '@/apis/generated';
+import { isPermanentRefusal } from '@/common/errors';
 import type { BulkChange } from '@/domain/contacts/schemas';
 
 import { useInvalidateResources } from '../useInvalidateResources';
+
+const MEMBERSHIP_RESOURCES = ['contacts', 'tablets', 'accounts'];
 
 /** Returns a function that awaits a membership request, then refetches what it changed. */
 function useMembershipRequest(): <TData>(request: Promise<{ data: TData }>) => Promise<TData> {
   const invalidateResources = useInvalidateResources();
   return async (request) => {
-    const { data } = await request;
-    await invalidateResources('contacts', 'tablets', 'accounts');
-    return data;
+    try {
+      const { data } = await request;
+      await invalidateResources(...MEMBERSHIP_RESOURCES);
+      return data;
+    } catch (error) {
+      // An invitation expires without a change event, so a refusal means that the list is stale.
+      if (isPermanentRefusal(error)) void invalidateResources(...MEMBERSHIP_RESOURCES);
+      throw error;
+    }
   };
 }
 
@@ -62,8 +72,14 @@ export function useAnswerInvitation(
 
 export function useApplyBulkChange(): (change: BulkChange) => Promise<BulkResultRead> {
   const send = useMembershipRequest();
-  return ({ operation, role, ...body }) =>
-    operation === 'invite'
-      ? send(inviteToTablets({ body: { ...body, role }, throwOnError: true }))
-      : send(removeFromTablets({ body, throwOnError: true }));
+  return ({ operation, role, ...body }) => {
+    switch (operation) {
+      case 'invite':
+        return send(inviteToTablets({ body: { ...body, role }, throwOnError: true }));
+      case 'approve':
+        return send(approveOnTablets({ body, throwOnError: true }));
+      case 'remove':
+        return send(removeFromTablets({ body, throwOnError: true }));
+    }
+  };
 }

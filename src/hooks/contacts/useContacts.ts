@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ContactListRead, InvitationRead } from '@/apis/generated';
+import type { ContactListRead, ReceivedInvitationRead } from '@/apis/generated';
 import {
   listContactsOptions,
   listReceivedInvitationsOptions,
@@ -10,6 +10,6 @@ export function useContacts(tabletId: string): UseQueryResult<ContactListRead, u
   return useQuery(listContactsOptions({ path: { tablet_id: tabletId } }));
 }
 
-export function useReceivedInvitations(): UseQueryResult<InvitationRead[], unknown> {
+export function useReceivedInvitations(): UseQueryResult<ReceivedInvitationRead[], unknown> {
   return useQuery(listReceivedInvitationsOptions());
 }

@@ -80,6 +80,14 @@ describe('People on many tablets', () => {
     expect(requests).toMatchObject([{ tablet_ids: [TABLET_ID, managedTablet.id] }]);
   });
 
+  test('calls are turned on for all tablets in one step', async () => {
+    mockRoute('post', '/contacts/bulk-approvals', { changed_count: 2, unchanged_count: 0 });
+    fireEvent.press(screen.getByRole('radio', { name: 'Allow calls' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'All tablets' }));
+    await pressButton('Turn on their calls');
+    expect(await screen.findByText('Calls turned on for 2 tablets.')).toBeOnTheScreen();
+  });
+
   test('a removal reports the tablets that it skipped', async () => {
     mockRoute('post', '/contacts/bulk-removals', { changed_count: 1, unchanged_count: 1 });
     fireEvent.press(screen.getByRole('radio', { name: 'Remove' }));
@@ -88,4 +96,13 @@ describe('People on many tablets', () => {
     await pressButton('Remove');
     expect(await screen.findByText(/^Removed from 1 tablet. Skipped 1/)).toBeOnTheScreen();
   });
+});
+
+test('"All tablets" includes those that a long checklist does not show', async () => {
+  const tablets = Array.from({ length: 52 }, () => buildListedTablet({ id: randomUUID() }));
+  mockRoute('get', '/tablets', tablets);
+  await renderPhoneScreen('BulkContacts', undefined);
+  await screen.findByText('Showing 50 of 52. Search to find the others.');
+  fireEvent.press(screen.getByLabelText('All tablets'));
+  expect(await screen.findByText('Tablets (52 chosen)')).toBeOnTheScreen();
 });

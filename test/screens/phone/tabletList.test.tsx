@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { hasNetworkAtom } from '@/stores/connection';
 
-import { buildListedTablet, INVITATION, mockAccountRoutes } from '../../api/accounts';
+import { buildListedTablet, mockAccountRoutes, RECEIVED_INVITATION } from '../../api/accounts';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
@@ -39,9 +39,27 @@ test('an offline phone warns that the statuses may be out of date', async () => 
 
 test('a received invitation can be declined', async () => {
   mockAccountRoutes([]);
-  mockRoute('get', '/invitations', [INVITATION]);
-  const requests = mockRoute('delete', `/invitations/${INVITATION.id}`);
+  mockRoute('get', '/invitations', [RECEIVED_INVITATION]);
+  const requests = mockRoute('delete', `/invitations/${RECEIVED_INVITATION.id}`);
   await renderPhoneScreen('TabletList', undefined);
   await pressButton(/^Decline/);
   await waitFor(() => expect(requests).toHaveLength(1));
+});
+
+test('an invitation to many tablets is one card, in place of the empty state', async () => {
+  mockAccountRoutes([]);
+  mockRoute('get', '/invitations', [{ ...RECEIVED_INVITATION, recipient_names: ['Ruth', 'Sam'] }]);
+  await renderPhoneScreen('TabletList', undefined);
+  expect(await screen.findByText('Dana invited you to 2 tablets')).toBeOnTheScreen();
+  expect(screen.queryByText('Add your first tablet')).toBeNull();
+});
+
+test('an invitation that has expired leaves the list when it is answered', async () => {
+  mockAccountRoutes([]);
+  mockRoute('get', '/invitations', [RECEIVED_INVITATION]);
+  await renderPhoneScreen('TabletList', undefined);
+  await screen.findByText(/invited you/);
+  mockRoute('get', '/invitations', []);
+  await pressButton(/^Accept/);
+  expect(await screen.findByText('Add your first tablet')).toBeOnTheScreen();
 });

@@ -72,7 +72,7 @@ export function AccountOverviewScreen(): ReactElement {
           {managedTabletCount > 1 && (
             <SettingsRow
               label="People on many tablets"
-              description="Invite or remove in one step"
+              description="Invite, allow calls or remove"
               icon={UsersRound}
               iconColor="orange"
               onPress={() => navigation.navigate('BulkContacts')}

@@ -45,7 +45,8 @@ function DeletionSummary({ preview }: { preview: DeletionPreviewRead }): ReactEl
               {joinedTablets.map((tablet) => tablet.recipient_name).join(', ')}
             </AppText>
             <AppText color="muted">
-              Your messages and photos are removed. Reminders you set up keep running.
+              The messages, photos and music you added are removed. Reminders you set up keep
+              running.
             </AppText>
           </Card>
         </>

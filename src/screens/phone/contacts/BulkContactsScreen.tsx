@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 
 import type { BulkResultRead } from '@/apis/generated';
@@ -24,15 +25,33 @@ import { TabletChecklistField } from './TabletChecklistField';
 
 const OPERATION_OPTIONS = [
   { value: 'invite', label: 'Invite', icon: UserPlus },
+  { value: 'approve', label: 'Allow calls', icon: Video },
   { value: 'remove', label: 'Remove', icon: UserMinus },
 ];
 
+const OPERATION_TEXTS = {
+  invite: {
+    submitLabel: 'Send invitation',
+    resultPrefix: 'Invited to',
+    skipReason: "they're already on",
+  },
+  approve: {
+    submitLabel: 'Turn on their calls',
+    resultPrefix: 'Calls turned on for',
+    skipReason: "they own, haven't joined or can already call",
+  },
+  remove: {
+    submitLabel: 'Remove this person',
+    resultPrefix: 'Removed from',
+    skipReason: "they own or aren't on",
+  },
+};
+
 function describeResult({ operation }: BulkChange, result: BulkResultRead): string {
-  const changed = formatCount(result.changed_count, 'tablet');
-  const summary = operation === 'invite' ? `Invited to ${changed}.` : `Removed from ${changed}.`;
+  const { resultPrefix, skipReason } = OPERATION_TEXTS[operation];
+  const summary = `${resultPrefix} ${formatCount(result.changed_count, 'tablet')}.`;
   if (result.unchanged_count === 0) return summary;
-  const reason = operation === 'invite' ? "they're already on" : "they own or aren't on";
-  return `${summary} Skipped ${result.unchanged_count} that ${reason}.`;
+  return `${summary} Skipped ${result.unchanged_count} that ${skipReason}.`;
 }
 
 export function BulkContactsScreen(): ReactElement {
@@ -63,7 +82,7 @@ export function BulkContactsScreen(): ReactElement {
     },
   });
   useDiscardGuard(form);
-  const isInviting = useStore(form.store, (state) => state.values.operation === 'invite');
+  const operation = useStore(form.store, (state) => state.values.operation);
 
   return (
     <DetailPage
@@ -71,8 +90,8 @@ export function BulkContactsScreen(): ReactElement {
       footer={
         <SubmitButton
           form={form}
-          label={isInviting ? 'Send invitation' : 'Remove this person'}
-          variant={isInviting ? 'primary' : 'danger'}
+          label={OPERATION_TEXTS[operation].submitLabel}
+          variant={operation === 'remove' ? 'danger' : 'primary'}
         />
       }
     >
@@ -82,7 +101,7 @@ export function BulkContactsScreen(): ReactElement {
       <form.AppField name="email">
         {(field) => <field.Text {...EMAIL_INPUT_PROPS} label="E-mail address" />}
       </form.AppField>
-      {isInviting && (
+      {operation === 'invite' && (
         <form.AppField name="role">
           {(field) => <RoleChips value={field.state.value} onChange={field.handleChange} />}
         </form.AppField>

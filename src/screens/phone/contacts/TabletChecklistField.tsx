@@ -9,10 +9,15 @@ import { SettingsCard } from '@/components/SettingsCard';
 import { SwitchRow } from '@/components/SwitchRow';
 import { MIN_SEARCHABLE_TABLET_COUNT, searchTablets } from '@/domain/tablets/attention';
 
+const MAX_VISIBLE_ROW_COUNT = 50;
+
 export function TabletChecklistField({ tablets }: { tablets: TabletRead[] }): ReactElement {
   const { value: selectedIds, onChange, error } = useFieldBinding<string[]>();
   const [searchText, setSearchText] = useState('');
-  const matches = searchTablets(tablets, searchText);
+  // The list arrives in order of urgency, which would move rows while they are being checked.
+  const matches = searchTablets(tablets, searchText).sort((first, second) =>
+    first.recipient_name.localeCompare(second.recipient_name, 'en', { numeric: true }),
+  );
   const matchIds = matches.map((tablet) => tablet.id);
 
   function setSelected(tabletIds: string[], isSelected: boolean): void {
@@ -38,7 +43,7 @@ export function TabletChecklistField({ tablets }: { tablets: TabletRead[] }): Re
             value={matchIds.every((id) => selectedIds.includes(id))}
             onChange={(isSelected) => setSelected(matchIds, isSelected)}
           />
-          {matches.map((tablet) => (
+          {matches.slice(0, MAX_VISIBLE_ROW_COUNT).map((tablet) => (
             <SwitchRow
               key={tablet.id}
               role="checkbox"
@@ -49,6 +54,11 @@ export function TabletChecklistField({ tablets }: { tablets: TabletRead[] }): Re
             />
           ))}
         </SettingsCard>
+      )}
+      {matches.length > MAX_VISIBLE_ROW_COUNT && (
+        <AppText color="muted">
+          {`Showing ${MAX_VISIBLE_ROW_COUNT} of ${matches.length}. Search to find the others.`}
+        </AppText>
       )}
     </>
   );

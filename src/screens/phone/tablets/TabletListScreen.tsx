@@ -67,7 +67,12 @@ export function TabletListScreen(): ReactElement {
         }
         ListEmptyComponent={
           <QueryState query={tabletsQuery}>
-            {() => <EmptyTabletList isFiltered={tablets.length > 0} />}
+            {() =>
+              // An invited person's next step is to accept, not to add a tablet.
+              (tablets.length > 0 || invitations.length === 0) && (
+                <EmptyTabletList isFiltered={tablets.length > 0} />
+              )
+            }
           </QueryState>
         }
         renderItem={({ item: row }) =>
