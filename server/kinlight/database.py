@@ -25,6 +25,8 @@ from kinlight.config import DatabaseConfig
 
 CONNECT_TIMEOUT_S = 5
 POOL_TIMEOUT_S = 15
+# Frees the row locks of a process that froze or lost its network, which jobs would skip for hours.
+IDLE_TRANSACTION_TIMEOUT_MS = 60_000
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 TabletForeignKey = Annotated[UUID, mapped_column(ForeignKey("tablets.id", ondelete="CASCADE"))]
@@ -67,7 +69,12 @@ def create_engine(config: DatabaseConfig) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_S,
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_S},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_S,
+            "server_settings": {
+                "idle_in_transaction_session_timeout": str(IDLE_TRANSACTION_TIMEOUT_MS)
+            },
+        },
     )
 
 

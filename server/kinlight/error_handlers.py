@@ -14,6 +14,7 @@ from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from kinlight.errors import ApiError, ConflictError, InvalidFieldsError
+from kinlight.logs import describe_exception, get_sqlstate
 
 logger = logging.getLogger(__name__)
 
@@ -27,10 +28,11 @@ FIELD_SENTENCES = {
     "less_than_equal": "Use {le} or less.",
     "value_error": "{error}",
 }
-# SQLSTATE classes: integrity violation, transaction rollback (deadlock).
-CONFLICT_SQLSTATE_CLASSES = ("23", "40")
-# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57")
+# Integrity constraint violation.
+CONFLICT_SQLSTATE_CLASS = "23"
+# Connection exception, invalid transaction state (a read-only replica), transaction rollback (a
+# deadlock), insufficient resources, operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "25", "40", "53", "57")
 
 
 def describe_field_error(error: Mapping[str, Any]) -> str:
@@ -52,6 +54,15 @@ def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidFie
     return InvalidFieldsError(fields)
 
 
+def is_transient_error(error: Exception) -> bool:
+    """Whether the same work can succeed later. Clients retry a 5xx, and discard a 4xx."""
+    return (
+        isinstance(error, OSError | exc.TimeoutError | exc.InterfaceError)
+        or get_sqlstate(error).startswith(TRANSIENT_SQLSTATE_CLASSES)
+        or getattr(error, "connection_invalidated", False)
+    )
+
+
 def convert_exception(error: Exception) -> ApiError:
     if isinstance(error, ApiError):
         return error
@@ -63,18 +74,12 @@ def convert_exception(error: Exception) -> ApiError:
         api_error.headers.update(error.headers or {})
         return api_error
 
-    sqlstate = getattr(getattr(error, "orig", error), "sqlstate", None) or ""
-    if isinstance(error, StaleDataError) or sqlstate.startswith(CONFLICT_SQLSTATE_CLASSES):
-        # PostgreSQL's message can quote row values, so only the SQLSTATE is logged.
-        logger.warning("Write conflict: %s, SQLSTATE %s", type(error).__name__, sqlstate)
-        return ConflictError("conflict", "The request conflicts with a concurrent change")
-    if (
-        isinstance(error, OSError | exc.TimeoutError | exc.InterfaceError)
-        or sqlstate.startswith(UNAVAILABLE_SQLSTATE_CLASSES)
-        or getattr(error, "connection_invalidated", False)
-    ):
-        logger.error("Dependency unavailable: %r", error)
+    if is_transient_error(error):
+        logger.error("Dependency unavailable: %s", describe_exception(error))
         return ApiError(503, "unavailable", "The database or storage is unavailable")
+    if isinstance(error, StaleDataError) or get_sqlstate(error).startswith(CONFLICT_SQLSTATE_CLASS):
+        logger.warning("Write conflict: %s", describe_exception(error))
+        return ConflictError("conflict", "The request conflicts with a concurrent change")
     logger.error("Unhandled exception", exc_info=error)
     return ApiError(500, "internal_error", "Internal server error")
 

@@ -27,6 +27,7 @@ from kinlight.pairing.router import router as pairing_router
 from kinlight.photos.router import router as photos_router
 from kinlight.presence.jobs import jobs as presence_jobs
 from kinlight.rate_limits.jobs import jobs as rate_limits_jobs
+from kinlight.realtime.jobs import jobs as realtime_jobs
 from kinlight.reminders.jobs import jobs as reminders_jobs
 from kinlight.reminders.router import router as reminders_router
 from kinlight.settings.router import router as settings_router
@@ -71,5 +72,6 @@ JOB_REGISTRIES = (
     pairing_jobs,
     presence_jobs,
     rate_limits_jobs,
+    realtime_jobs,
     reminders_jobs,
 )

@@ -1,11 +1,19 @@
 import logging
-from collections.abc import Awaitable, Callable, Iterable
+from collections.abc import Awaitable, Callable, Iterable, Sequence
 from datetime import UTC
+from uuid import UUID
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import select
 
+from kinlight.error_handlers import is_transient_error
+from kinlight.job_isolation import restrict_to_tablets
+from kinlight.logs import describe_exception
 from kinlight.runtime import Runtime
+from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction, open_transaction
+
+logger = logging.getLogger(__name__)
 
 # A job that handles one batch returns True while more rows are due.
 Job = Callable[[Transaction], Awaitable[bool | None]]
@@ -25,11 +33,42 @@ class JobRegistry:
         return add_job
 
 
-async def run_job(runtime: Runtime, job: Job) -> None:
+async def run_batches(runtime: Runtime, job: Job, tablet_ids: Sequence[UUID] | None = None) -> None:
     has_more: bool | None = True
     while has_more:
         async with open_transaction(runtime) as transaction:
+            if tablet_ids is not None:
+                restrict_to_tablets(transaction.session, tablet_ids)
             has_more = await job(transaction)
+
+
+async def run_by_bisection(runtime: Runtime, job: Job, tablet_ids: Sequence[UUID]) -> None:
+    """Run `job` for all of `tablet_ids` except those on which it fails, and log each of those."""
+    try:
+        await run_batches(runtime, job, tablet_ids)
+    except Exception as error:
+        if is_transient_error(error) or not tablet_ids:
+            raise
+        if len(tablet_ids) == 1:
+            logger.exception("Job %s failed for tablet %s", job.__name__, tablet_ids[0])
+            return
+        middle_index = len(tablet_ids) // 2
+        await run_by_bisection(runtime, job, tablet_ids[:middle_index])
+        await run_by_bisection(runtime, job, tablet_ids[middle_index:])
+
+
+async def run_job(runtime: Runtime, job: Job) -> None:
+    try:
+        await run_batches(runtime, job)
+    except Exception as error:
+        if is_transient_error(error):
+            logger.warning("Job %s postponed: %s", job.__name__, describe_exception(error))
+            return
+        # A job that fails without any tablet's rows would fail for each, so it raises here.
+        await run_batches(runtime, job, tablet_ids=[])
+        async with open_transaction(runtime) as transaction:
+            tablet_ids = list(await transaction.session.scalars(select(Tablet.id)))
+        await run_by_bisection(runtime, job, tablet_ids)
 
 
 def create_scheduler(runtime: Runtime, registries: Iterable[JobRegistry]) -> AsyncIOScheduler:

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from kinlight.config import Config
 from kinlight.database import create_engine
-from kinlight.realtime.server import create_socket_server
+from kinlight.realtime.server import SocketServer
 from kinlight.services import Services
 
 
@@ -18,7 +18,7 @@ class Runtime:
         self.started_at = services.clock.now()
         self.engine = create_engine(config)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
-        self.socket_server = create_socket_server(config.redis_url)
+        self.socket_server = SocketServer(config.redis_url)
 
     @cached_property
     def http_client(self) -> httpx.AsyncClient:

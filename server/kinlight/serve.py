@@ -3,6 +3,7 @@ import logging
 import uvicorn
 from starlette.types import ASGIApp
 
+from kinlight.logs import configure_logging
 from kinlight.realtime.server import MAX_MESSAGE_BYTES
 
 SHUTDOWN_TIMEOUT_S = 5
@@ -10,7 +11,7 @@ KEEP_ALIVE_TIMEOUT_S = 75
 
 
 def create_http_server(app: ASGIApp, host: str, port: int) -> uvicorn.Server:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    configure_logging()
     return uvicorn.Server(
         uvicorn.Config(
             app,

@@ -8,6 +8,7 @@ from datetime import datetime
 from sqlalchemy import select
 
 from kinlight.access.rules import Action
+from kinlight.logs import describe_exception
 from kinlight.presence.schemas import Heartbeat
 from kinlight.realtime.emit import publish_changes
 from kinlight.runtime import Runtime
@@ -106,7 +107,9 @@ class PresenceWriter:
                 async with open_transaction(self._runtime) as transaction:
                     token_hashes = await store_reports(transaction, [entry[0] for entry in batch])
             except Exception as error:
-                logger.warning("Batch of %d presence reports failed: %r", len(batch), error)
+                logger.warning(
+                    "Batch of %d presence reports failed: %s", len(batch), describe_exception(error)
+                )
                 for _, result in batch:
                     if result is not None:
                         result.set_exception(error)

@@ -10,8 +10,8 @@ from sqlalchemy import select
 
 from kinlight.access.rules import ROLES_BY_ACTION, Action, Role, list_member_roles
 from kinlight.database import match_ids
+from kinlight.realtime.revoking_manager import REVOKED_EVENT
 from kinlight.realtime.rooms import get_account_room, get_device_room
-from kinlight.realtime.server import REVOKED_EVENT
 from kinlight.schemas import ApiModel
 from kinlight.tablets.models import TabletMember
 from kinlight.transaction import Transaction

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from kinlight.alerts.models import Alert
 from kinlight.tablets.models import Tablet, Tier
+from tests.access.cases import ALLOWED
 from tests.media.files import create_audio, upload_file
 
 NOW = "2027-01-11T14:00:00Z"
@@ -49,6 +50,10 @@ class Scenario:
         if name not in self._values:
             self._values[name] = str(await getattr(self, f"create_{name}")())
         return self._values[name]
+
+    def select_allowed_actor(self, case):
+        names = [name for name, outcome in case.plus_outcomes.items() if outcome == ALLOWED]
+        return self.actors["owner" if "owner" in names else names[0]]
 
     def set_uploader(self, actor):
         """Only its uploader may attach a file, so each actor needs uploads of their own."""

@@ -4,7 +4,6 @@ import json
 
 import pytest
 
-from tests.access.cases import ALLOWED
 from tests.access.table import HTTP_CASES, SOCKET_CASES
 
 MALFORMED_VALUES = [
@@ -23,17 +22,22 @@ MALFORMED_VALUES = [
 ]
 
 
+def list_malformed_variants(payload):
+    """Replace each field in turn, those of nested objects included."""
+    return [
+        payload | {name: variant}
+        for name, value in payload.items()
+        for variant in MALFORMED_VALUES
+        + (list_malformed_variants(value) if isinstance(value, dict) else [])
+    ]
+
+
 def list_field_names(api, operation):
     content = operation.get("requestBody", {}).get("content", {})
     if "application/json" not in content:
         return []
     schema_name = content["application/json"]["schema"]["$ref"].rpartition("/")[2]
     return list(api.openapi()["components"]["schemas"][schema_name]["properties"])
-
-
-def select_actor(scenario, case):
-    names = [name for name, outcome in case.plus_outcomes.items() if outcome == ALLOWED]
-    return scenario.actors["owner" if "owner" in names else names[0]]
 
 
 @pytest.mark.parametrize(
@@ -44,7 +48,7 @@ async def test_malformed_field_is_no_server_error(
 ):
     scenario = await create_scenario()
     request = await build_request(case, scenario)
-    headers = select_actor(scenario, case).headers | {"Content-Type": "application/json"}
+    headers = scenario.select_allowed_actor(case).headers | {"Content-Type": "application/json"}
     failures = []
 
     for name in list_field_names(api, operations[case.operation_id][2]):
@@ -62,9 +66,13 @@ async def test_malformed_field_is_no_server_error(
 @pytest.mark.parametrize("case", SOCKET_CASES, ids=lambda case: case.name)
 async def test_malformed_payload_is_no_server_error(create_scenario, connect_socket, case):
     scenario = await create_scenario()
-    socket = await connect_socket(select_actor(scenario, case).token)
+    socket = await connect_socket(scenario.select_allowed_actor(case).token)
     payload = await scenario.fill_placeholders(case.body)
-    payloads = [payload | {name: value} for name in payload for value in MALFORMED_VALUES]
+    if case.name not in ("heartbeat", "call:ring"):
+        ring = payload | {"tablet_id": str(scenario.family.tablet.id)}
+        phone_socket = await connect_socket(scenario.family.caller.token)
+        assert (await phone_socket.call("call:ring", ring))["ok"]
+    payloads = list_malformed_variants(payload)
 
     acknowledgements = [
         await socket.call(case.name, data) for data in [*payloads, *MALFORMED_VALUES, b"\x00"]

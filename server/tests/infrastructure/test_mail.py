@@ -73,8 +73,18 @@ async def test_unexpected_failure_of_one_mail_does_not_repeat_the_others(
     assert [mail.subject for mail in mailer.sent] == ["Alert"]
 
 
-@pytest.mark.parametrize(("reply", "is_permanent"), [("550 Unknown", True), ("450 Busy", False)])
-async def test_refused_recipient_is_classified_by_reply_code(reply, is_permanent):
+@pytest.mark.parametrize(
+    ("reply", "is_permanent"),
+    [
+        ("550 5.1.1 User unknown", True),
+        ("450 Busy", False),
+        ("530 Authentication required", False),
+        ("554 5.7.1 Relay access denied", False),
+        ("550 relay not permitted", False),
+        ("550 5.7.1 Client host blocked", False),
+    ],
+)
+async def test_only_a_bad_address_is_a_permanent_failure(reply, is_permanent):
     with pytest.raises(MailDeliveryError) as caught:
         await send_over_smtp(RefusingInbox(reply), MAIL)
 
