@@ -7,8 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 from kinlight.access.rules import Action, Feature
 from kinlight.access.service import TabletAccess
 from kinlight.errors import ConflictError, InvalidFieldsError, NotFoundError
-from kinlight.media.models import MediaKind
-from kinlight.media.service import get_attachable_media
+from kinlight.media.models import Media, MediaKind
+from kinlight.media.service import delete_unused_media, get_attachable_media
 from kinlight.messages.models import Message, MessageKind, QuickReply
 from kinlight.messages.notifications import publish_message_change, request_call
 from kinlight.messages.schemas import MessageCreate
@@ -127,7 +127,8 @@ async def mark_message_seen(
 
 
 async def delete_message(transaction: Transaction, access: TabletAccess, message_id: UUID) -> None:
-    """A member deletes any message that they can see. The media job then deletes its file."""
+    """A member deletes any message that they can see."""
     message = await get_message(transaction, access, message_id)
     await transaction.session.delete(message)
+    await delete_unused_media(transaction, Media.key == message.media_key)
     await publish_message_change(transaction, message)

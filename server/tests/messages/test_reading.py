@@ -5,6 +5,7 @@ import pytest
 from kinlight.messages.inbox import RECENT_LIMIT
 from kinlight.messages.models import Message, MessageKind
 from kinlight.tablets.models import Tablet, Tier
+from tests.media.files import list_stored_files
 from tests.messages.helpers import list_inbox, list_thread, send_photo, send_reply, send_text
 
 
@@ -113,6 +114,12 @@ async def test_deleted_message_leaves_the_inbox(client, family):
         client, family, await send_text(client, family, family.caller), family.caller
     )
     assert await list_inbox(client, family) == []
+
+
+async def test_deleting_a_message_deletes_its_file(client, family, config):
+    message = (await send_photo(client, family, family.caller)).json()
+    await delete_message(client, family, message, family.caller)
+    assert list_stored_files(config) == []
 
 
 async def test_caller_cannot_delete_another_member_message(client, family):
