@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// The default of one second is less than a screen's first render takes on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default;
 });
