@@ -1,16 +1,22 @@
 """Reminder and check-in history as CSV, in each tablet's time zone."""
 
+import asyncio
 import csv
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from io import StringIO
+from typing import Any
+from uuid import UUID
 
 from fastapi.responses import PlainTextResponse
-from sqlalchemy import select
+from sqlalchemy import Row, Select, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kinlight.access.rules import Action, list_member_roles
 from kinlight.accounts.models import Account
 from kinlight.checkins.models import CheckIn
+from kinlight.database import match_ids
 from kinlight.errors import InvalidFieldsError
 from kinlight.reminders.models import CheckInQuestion, EventState, MissedReason, ReminderEvent
 from kinlight.reminders.queries import get_caregiver_name
@@ -47,6 +53,34 @@ STATUS_LABELS = {
 
 HISTORY_ROLES = list_member_roles(Action.VIEW_HISTORY)
 
+# Columns, not entities: loading a facility's history as entities takes several times as long.
+SELECT_EVENTS = (
+    select(
+        ReminderEvent.due_at,
+        ReminderEvent.kind,
+        ReminderEvent.title,
+        ReminderEvent.state,
+        ReminderEvent.missed_reason,
+        ReminderEvent.snooze_count,
+        ReminderEvent.acted_at,
+        ReminderEvent.is_done_by_caregiver,
+        Account.display_name,
+    )
+    .outerjoin(Account, Account.id == ReminderEvent.done_by)
+    .order_by(ReminderEvent.title)
+)
+SELECT_CHECK_INS = select(
+    CheckIn.started_at,
+    CheckIn.meds_taken,
+    CheckIn.meals,
+    CheckIn.mood,
+    CheckIn.pain,
+    CheckIn.activity,
+    CheckIn.unsure_questions,
+)
+
+HistoryRow = Row[*tuple[Any, ...]]
+RowsByTablet = defaultdict[UUID, list[HistoryRow]]
 CsvRow = dict[str, object]
 
 
@@ -69,13 +103,49 @@ async def export_history(
 ) -> str:
     if len(tablets) * day_count > MAX_TABLET_DAY_COUNT:
         raise InvalidFieldsError({"day_count": "That's too much for one file. Choose fewer days."})
+    start_dates = {
+        tablet.id: to_local_date(transaction.now, tablet.timezone) - timedelta(days=day_count - 1)
+        for tablet in tablets
+    }
+    events = await load_rows(
+        transaction, SELECT_EVENTS, ReminderEvent.tablet_id, ReminderEvent.local_date, start_dates
+    )
+    check_ins = await load_rows(
+        transaction, SELECT_CHECK_INS, CheckIn.tablet_id, CheckIn.date, start_dates
+    )
+    # Formatting a large export takes seconds, which would hold the event loop.
+    return await asyncio.to_thread(format_csv, tablets, events, check_ins)
+
+
+async def load_rows(
+    transaction: Transaction,
+    statement: Select[*tuple[Any, ...]],
+    tablet_column: InstrumentedAttribute[UUID],
+    date_column: InstrumentedAttribute[date],
+    start_dates: dict[UUID, date],
+) -> RowsByTablet:
+    """Return each tablet's rows from its own start date, in one query."""
+    rows = await transaction.session.execute(
+        statement.add_columns(tablet_column, date_column.label("local_date")).where(
+            match_ids(tablet_column, start_dates),
+            date_column >= min(start_dates.values(), default=date.max),
+        )
+    )
+    rows_by_tablet: RowsByTablet = defaultdict(list)
+    for row in rows:
+        if row.local_date >= start_dates[row.tablet_id]:
+            rows_by_tablet[row.tablet_id].append(row)
+    return rows_by_tablet
+
+
+def format_csv(tablets: Sequence[Tablet], events: RowsByTablet, check_ins: RowsByTablet) -> str:
     output = StringIO()
     writer = csv.DictWriter(output, COLUMNS)
     writer.writeheader()
-    # One tablet at a time, so that a large export does not hold the event loop.
     for tablet in tablets:
-        start_date = to_local_date(transaction.now, tablet.timezone) - timedelta(days=day_count - 1)
-        for row in await list_rows(transaction, tablet, start_date):
+        rows = [build_event_row(tablet, event) for event in events[tablet.id]]
+        rows += [build_check_in_row(tablet, check_in) for check_in in check_ins[tablet.id]]
+        for row in sorted(rows, key=lambda row: (row["Date"], row["Time"])):
             writer.writerow({column: escape_formula(value) for column, value in row.items()})
     return BYTE_ORDER_MARK + output.getvalue()
 
@@ -83,21 +153,6 @@ async def export_history(
 def escape_formula(value: object) -> object:
     """A leading apostrophe makes a spreadsheet treat the cell as text."""
     return f"'{value}" if isinstance(value, str) and value.startswith(FORMULA_PREFIXES) else value
-
-
-async def list_rows(transaction: Transaction, tablet: Tablet, start_date: date) -> list[CsvRow]:
-    events = await transaction.session.execute(
-        select(ReminderEvent, Account.display_name)
-        .outerjoin(Account, Account.id == ReminderEvent.done_by)
-        .where(ReminderEvent.tablet_id == tablet.id, ReminderEvent.local_date >= start_date)
-        .order_by(ReminderEvent.title)
-    )
-    check_ins = await transaction.session.scalars(
-        select(CheckIn).where(CheckIn.tablet_id == tablet.id, CheckIn.date >= start_date)
-    )
-    rows = [build_event_row(tablet, event, display_name) for event, display_name in events]
-    rows += [build_check_in_row(tablet, check_in) for check_in in check_ins]
-    return sorted(rows, key=lambda row: (row["Date"], row["Time"]))
 
 
 def build_base_row(tablet: Tablet, instant: datetime) -> CsvRow:
@@ -110,7 +165,7 @@ def build_base_row(tablet: Tablet, instant: datetime) -> CsvRow:
     }
 
 
-def build_event_row(tablet: Tablet, event: ReminderEvent, display_name: str | None) -> CsvRow:
+def build_event_row(tablet: Tablet, event: HistoryRow) -> CsvRow:
     row = build_base_row(tablet, event.due_at) | {
         "Type": event.kind.capitalize().replace("Checkin", "Check-in"),
         "Reminder": event.title,
@@ -120,11 +175,11 @@ def build_event_row(tablet: Tablet, event: ReminderEvent, display_name: str | No
     if event.acted_at:
         row["Done at"] = f"{event.acted_at.astimezone(tablet.zone):%Y-%m-%d %H:%M}"
         is_remote = event.is_done_by_caregiver
-        row["Marked done by"] = get_caregiver_name(display_name) if is_remote else "Tablet"
+        row["Marked done by"] = get_caregiver_name(event.display_name) if is_remote else "Tablet"
     return row
 
 
-def build_check_in_row(tablet: Tablet, check_in: CheckIn) -> CsvRow:
+def build_check_in_row(tablet: Tablet, check_in: HistoryRow) -> CsvRow:
     answers = {
         CheckInQuestion.MEDICATION: {True: "Yes", False: "No", None: None}[check_in.meds_taken],
         CheckInQuestion.MEALS: check_in.meals,

@@ -99,3 +99,17 @@ async def test_export_over_the_size_limit_is_refused(reminder_api, monkeypatch):
     response = await reminder_api.request("GET", "/history-export")
 
     assert list(response.json()["fields"]) == ["day_count"]
+
+
+async def test_account_export_has_the_same_query_count_for_more_tablets(
+    client, builder, family, executed_statements
+):
+    async def count_export_queries():
+        executed_statements.clear()
+        await client.get("/history-export", headers=family.owner.headers)
+        return len(executed_statements)
+
+    expected_count = await count_export_queries()
+    await builder.create_tablet(family.owner)
+
+    assert await count_export_queries() == expected_count
