@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -22,6 +23,10 @@ from kinlight.serve import create_http_server
 from kinlight.services import create_production_services
 from kinlight.subscription.service import grant_plus
 from kinlight.transaction import open_transaction
+
+# At Python's default of 700, full collections recur every few seconds while many sockets are open,
+# and each one stops the process for as long as it takes to visit them all.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 ConfigT = TypeVar("ConfigT", bound=DatabaseConfig)
 
@@ -83,6 +88,7 @@ def run_server(
     except OSError as error:
         exit_with_error(f"Cannot create MEDIA_DIRECTORY: {error}")
     app = create_app(config, create_production_services(config))
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     typer.echo(f"Serving on http://{host}:{port}")
     create_http_server(app, host, port).run()
 

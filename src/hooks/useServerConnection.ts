@@ -29,9 +29,13 @@ export function useServerConnection(): void {
 
   useEffect(() => {
     const connection = connectRealtime(async () => ({ token: await store.set(loadAuthTokenAtom) }));
-    connection.subscribe('connect', () => {
-      store.set(isSocketConnectedAtom, true);
-      void invalidateAllResources(queryClient);
+    connection.subscribe('connect', () => store.set(isSocketConnectedAtom, true));
+    // Follows each connection. The server delays it while many tablets reconnect at once.
+    connection.subscribe('sync:due', () => void invalidateAllResources(queryClient));
+    connection.subscribe('connect_error', (error) => {
+      // The token was revoked while offline; the next request's 401 ends the session.
+      const isUnauthorized = error instanceof Error && error.message === 'unauthorized';
+      if (isUnauthorized) void invalidateAllResources(queryClient);
     });
     connection.subscribe('disconnect', (reason) => {
       store.set(isSocketConnectedAtom, false);
@@ -50,13 +54,12 @@ export function useServerConnection(): void {
   useEffect(() => {
     store.set(isServerUnreachableAtom, false);
     if (isSocketConnected) return;
-    const timeoutId = setTimeout(() => {
-      store.set(isServerUnreachableAtom, true);
-      // A token revoked while offline is refused at connection; only a request reveals why.
-      void invalidateAllResources(queryClient);
-    }, UNREACHABLE_DELAY_MS);
+    const timeoutId = setTimeout(
+      () => store.set(isServerUnreachableAtom, true),
+      UNREACHABLE_DELAY_MS,
+    );
     return () => clearTimeout(timeoutId);
-  }, [isSocketConnected, queryClient, store]);
+  }, [isSocketConnected, store]);
 
   useSocketEvent('resource:changed', resourceChangeSchema, (change) => {
     void invalidateResource(queryClient, change.resource, change.tablet_id);

@@ -18,6 +18,7 @@ from kinlight.presence.schemas import Heartbeat
 from kinlight.presence.writer import PresenceReport, PresenceWriter
 from kinlight.realtime.events import EventRoute, EventRouter, PayloadT
 from kinlight.realtime.rooms import get_account_room, get_device_room, get_token_room
+from kinlight.realtime.sync_queue import SyncQueue
 from kinlight.runtime import Runtime
 from kinlight.transaction import open_transaction
 
@@ -66,6 +67,7 @@ class SocketGateway:
         self._runtime = runtime
         self._server = runtime.socket_server
         self._presence_writer = PresenceWriter(runtime)
+        self._sync_queue = SyncQueue(runtime)
         self._connections: dict[str, Connection] = {}
 
     def register_handlers(self, routers: Iterable[EventRouter]) -> None:
@@ -100,6 +102,8 @@ class SocketGateway:
         except Exception as error:
             raise SocketRefusedError(convert_exception(error).body.code) from None
         self._connections[socket_id] = connection
+        # A phone goes first, since someone is looking at it.
+        self._sync_queue.enqueue_socket(socket_id, is_urgent=connection.tablet_id is None)
 
     async def _authenticate_connection(self, connection: Connection) -> list[str]:
         """Return the rooms that the connection joins."""
