@@ -17,6 +17,19 @@ from kinlight.tablets.models import MemberRole, TabletMember
 from kinlight.transaction import Transaction
 
 ROLE_ORDER = list(MemberRole)
+# The resources of which a removed or demoted member's phone must drop its copy.
+RESTRICTED_RESOURCES = (
+    "alerts",
+    "calls",
+    "check-ins",
+    "companion",
+    "meetings",
+    "messages",
+    "music",
+    "photos",
+    "reminders",
+    "settings",
+)
 
 
 async def list_members(
@@ -72,7 +85,8 @@ async def revoke_caregiver_effects(
             match_ids(OutboxMail.tablet_id, tablet_ids), OutboxMail.recipient == account.email
         )
     )
-    publish_account_change(transaction, "alerts", [account.id])
+    for resource in RESTRICTED_RESOURCES:
+        publish_account_change(transaction, resource, [account.id])
 
 
 def require_approver(access: TabletAccess) -> None:

@@ -63,6 +63,16 @@ async def test_demoted_caregiver_loses_the_settings(client, family, update_conta
     assert response.status_code == 403
 
 
+async def test_demoted_caregiver_is_told_to_refetch_health_data(
+    family, update_contact, connect_socket
+):
+    socket = await connect_socket(family.caregiver.token)
+
+    await update_contact(family.owner, family.caregiver, role="caller")
+
+    assert await socket.wait_for_event("resource:changed", resource="check-ins")
+
+
 async def test_caregiver_cannot_change_the_owner(family, update_contact):
     response = await update_contact(family.caregiver, family.owner, auto_answer=False)
 

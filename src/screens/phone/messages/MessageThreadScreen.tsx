@@ -4,7 +4,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/common/errors';
+import { getErrorCode, getErrorMessage } from '@/common/errors';
 import { ActionButton } from '@/components/ActionButton';
 import { DetailPage } from '@/components/DetailPage';
 import { EmptyState } from '@/components/EmptyState';
@@ -36,6 +36,9 @@ export function MessageThreadScreen({ route }: StaticScreenProps<{ tabletId: str
     return thread.hasNextPage ? allRows.slice(1) : allRows;
   }, [thread.data, thread.hasNextPage, outbox, tabletId, timezone]);
 
+  const isRevoked = getErrorCode(thread.error) === 'not_found';
+  const hasRows = rows.length > 0 && !isRevoked;
+
   function loadOlderMessages(): void {
     if (thread.hasNextPage && !thread.isError) void thread.fetchNextPage({ cancelRefetch: false });
   }
@@ -45,13 +48,15 @@ export function MessageThreadScreen({ route }: StaticScreenProps<{ tabletId: str
       title={recipientName ? `Messages with ${recipientName}` : 'Messages'}
       isScrollable={false}
       footer={
-        <>
-          {tablet && <DeliveryNotice tablet={tablet} />}
-          <MessageComposer tabletId={tabletId} tablet={tablet} />
-        </>
+        !isRevoked && (
+          <>
+            {tablet && <DeliveryNotice tablet={tablet} />}
+            <MessageComposer tabletId={tabletId} tablet={tablet} />
+          </>
+        )
       }
     >
-      {rows.length > 0 && thread.error ? (
+      {hasRows && thread.error ? (
         <View className="px-5 pb-2">
           <Notice tone="unknown" message={getErrorMessage(thread.error)}>
             <ActionButton
@@ -64,7 +69,7 @@ export function MessageThreadScreen({ route }: StaticScreenProps<{ tabletId: str
           </Notice>
         </View>
       ) : null}
-      {rows.length > 0 ? (
+      {hasRows ? (
         <ThreadList
           tabletId={tabletId}
           rows={rows}
