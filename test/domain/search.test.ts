@@ -1,5 +1,8 @@
 import { matchesSearch } from '@/domain/search';
+import { searchTablets } from '@/domain/tablets/attention';
 import { searchTimezones } from '@/domain/tablets/timezones';
+
+import { buildListedTablet } from '../api/accounts';
 
 test.each([
   ["Pat O'Brien", 'o\u2019brien'],
@@ -17,4 +20,15 @@ test.each([
   ['EDT', 'America/New_York'],
 ])('the zone search "%s" finds %s', (searchText, expectedTimezone) => {
   expect(searchTimezones(['UTC'], 'UTC', searchText)).toEqual([expectedTimezone]);
+});
+
+test.each([
+  ['mary b', ['Mary B.']],
+  ['boston', ['Mary B.', 'Mary C.']],
+])('the tablet search "%s" finds %j', (searchText, expectedNames) => {
+  const tablets = ['Mary B.', 'Mary C.'].map((recipient_name) =>
+    buildListedTablet({ recipient_name, weather_city: 'Boston' }),
+  );
+  const matches = searchTablets(tablets, searchText);
+  expect(matches.map((tablet) => tablet.recipient_name)).toEqual(expectedNames);
 });

@@ -6,6 +6,8 @@ const MAX_NAME_LENGTH = 60;
 
 export const emailSchema = z
   .string()
+  // Mail apps copy an address as "Name <address>".
+  .overwrite((text) => /^[^<]*<([^<>]+)>\s*$/.exec(text)?.[1] ?? text)
   .trim()
   .toLowerCase()
   .min(1, 'Enter an e-mail address.')

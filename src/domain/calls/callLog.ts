@@ -20,7 +20,7 @@ const UNCONNECTED_RESULTS: Record<CallEndReason, CallResult> = {
   access_revoked: { label: 'Not allowed', tone: 'missed' },
 };
 
-function formatMinutes(durationMs: number): string {
+export function formatMinutes(durationMs: number): string {
   if (durationMs < MINUTE_MS) return 'Under 1 min';
   const minuteCount = Math.round(durationMs / MINUTE_MS);
   if (minuteCount < 60) return `${minuteCount} min`;

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../time';
 
+import { formatMinutes } from './callLog';
 import type { CallState } from './callState';
 
 export interface CallNotice {
@@ -88,7 +89,7 @@ export function getPhoneEndNotice({
       if (connectedAt === null || endedAt === null) return { title: 'Call ended' };
       return {
         title: 'Call ended',
-        message: `${peerName} · ${formatCallDuration(endedAt - connectedAt)}`,
+        message: `${peerName} · ${formatMinutes(endedAt - connectedAt)}`,
       };
   }
 }

@@ -30,6 +30,11 @@ export function pruneReceipts(inbox: MessageRead[], receipts: Receipts): Receipt
   return Object.fromEntries(Object.entries(receipts).filter(([id]) => unseenIds.has(id)));
 }
 
+/** The tablet cannot open a link, whose length would shrink the text and be spelled out aloud. */
+export function replaceLinks(text: string): string {
+  return text.replace(/\b(?:https?:\/\/|www\.)\S+/gi, '(a link)');
+}
+
 const KIND_PHRASES: Record<MessageRead['kind'], string> = {
   text: 'A message',
   photo: 'A photo',
@@ -37,7 +42,7 @@ const KIND_PHRASES: Record<MessageRead['kind'], string> = {
 };
 
 export function buildAnnouncement({ kind, sender_name, body }: MessageRead): string {
-  return `${KIND_PHRASES[kind]} from ${sender_name}. ${body ?? ''}`.trim();
+  return `${KIND_PHRASES[kind]} from ${sender_name}. ${replaceLinks(body ?? '')}`.trim();
 }
 
 /** The tablet does not scroll, so line breaks could push the end of a text off its screen. */

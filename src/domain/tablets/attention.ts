@@ -13,6 +13,9 @@ export function searchTablets<TTablet extends TabletRead>(
   tablets: TTablet[],
   searchText: string,
 ): TTablet[] {
+  // A care home's tablets share a city, whose letters would match every initial: "Mary B".
+  const nameMatches = tablets.filter((tablet) => matchesSearch(tablet.recipient_name, searchText));
+  if (nameMatches.length > 0) return nameMatches;
   return tablets.filter((tablet) =>
     matchesSearch(`${tablet.recipient_name} ${tablet.weather_city}`, searchText),
   );

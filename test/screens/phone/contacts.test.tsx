@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildListedTablet,
@@ -10,6 +10,7 @@ import {
   TABLET_PATH,
 } from '../../api/accounts';
 import { buildErrorResponse, mockRoute } from '../../api/server';
+import { buildMessage } from '../../builders/messages';
 import { fillField, pressButton } from '../../support/interactions';
 import { TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
@@ -29,6 +30,15 @@ describe('Contacts', () => {
     await pressButton('Send invitation');
     await screen.findByText('Invitation sent to sam@example.com.');
     expect(requests).toEqual([{ email: 'sam@example.com', role: 'caller' }]);
+  });
+
+  test('an address pasted with its name is invited', async () => {
+    const requests = mockRoute('post', `${TABLET_PATH}/invitations`, INVITATION);
+    await pressButton('Invite someone');
+    await fillField('E-mail address', 'Sam Lee <Sam@example.com> ');
+    await pressButton('Send invitation');
+    await screen.findByText(/^Invitation sent/);
+    expect(requests).toMatchObject([{ email: 'sam@example.com' }]);
   });
 
   test('a refused auto-answer change reverts the switch', async () => {
@@ -105,4 +115,16 @@ test('"All tablets" includes those that a long checklist does not show', async (
   await screen.findByText('Showing 50 of 52. Search to find the others.');
   fireEvent.press(screen.getByLabelText('All tablets'));
   expect(await screen.findByText('Tablets (52 chosen)')).toBeOnTheScreen();
+});
+
+test("a removed member's open thread loses its messages and its composer", async () => {
+  mockAccountRoutes();
+  mockRoute('get', `${TABLET_PATH}/messages`, { items: [buildMessage()], next_cursor: null });
+  const { queryClient } = await renderPhoneScreen('Messages', { tabletId: TABLET_ID });
+  await screen.findByText('See you at noon');
+  mockRoute('get', `${TABLET_PATH}/messages`, buildErrorResponse(404, 'not_found'));
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText("That's no longer available.");
+  expect(screen.queryByText('See you at noon')).toBeNull();
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });

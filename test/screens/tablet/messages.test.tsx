@@ -40,6 +40,18 @@ test('new messages show oldest first', async () => {
   expect(await screen.findByText('Newer')).toBeOnTheScreen();
 });
 
+test('a link is neither shown nor read aloud', async () => {
+  const { services } = await receiveMessages(
+    buildMessage({ body: 'See https://example.com/a?b=1' }),
+  );
+  expect(await screen.findByText('See (a link)')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(services.speechSynthesis.speak).toHaveBeenCalledWith(
+      expect.stringMatching(/See \(a link\)$/),
+    ),
+  );
+});
+
 test('closing a message reports it seen once', async () => {
   const seenReports = mockRoute('put', SEEN_PATH);
   await receiveMessages(buildMessage());

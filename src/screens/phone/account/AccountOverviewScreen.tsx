@@ -57,7 +57,8 @@ export function AccountOverviewScreen(): ReactElement {
       {managedTabletCount > 0 && (
         <SettingsCard title="Caregiving">
           <SettingsRow
-            label="Alert e-mails"
+            label="Alert settings"
+            description="Choose what is e-mailed to you"
             icon={Mail}
             iconColor="yellow"
             onPress={() => navigation.navigate('AlertPreferences')}

@@ -6,7 +6,7 @@ import { MediaImage } from '@/components/media/MediaImage';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { flattenLines } from '@/domain/messages/inbox';
+import { flattenLines, replaceLinks } from '@/domain/messages/inbox';
 
 import { MessageVideo } from './MessageVideo';
 
@@ -37,7 +37,7 @@ export function MessageContent({
   const { scale, isPortrait } = useTabletScale();
   const [hasFailed, setHasFailed] = useState(false);
   const { kind, body, media_key: mediaKey, sender_name: senderName } = message;
-  const text = flattenLines(body ?? '');
+  const text = flattenLines(replaceLinks(body ?? ''));
 
   return (
     <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row'} style={{ gap: scale(20) }}>
