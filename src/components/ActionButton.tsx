@@ -48,6 +48,8 @@ export function ActionButton({
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
+      // A busy button ignores presses but stays legible.
+      style={isLoading && { opacity: 1 }}
       shadowOffset={variant === 'primary' && !isCompact ? SHADOW_OFFSETS.phone : 0}
       className={mergeClassNames(
         'flex-row items-center justify-center gap-2 border-2 py-2',

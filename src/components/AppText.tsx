@@ -5,6 +5,10 @@ import { COLORS, type ColorName } from '@/config/tokens';
 
 import { mergeClassNames } from './mergeClassNames';
 
+export const MAX_FONT_SCALE = 2;
+/** For text that is large already, or pinned so that it takes room from the content. */
+export const MAX_TITLE_FONT_SCALE = 1.3;
+
 const VARIANT_CLASSES = {
   title: 'font-bold text-4xl leading-[44px] tracking-tight',
   heading: 'font-bold text-2xl',
@@ -31,7 +35,9 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'title' ? 1.3 : 2}
+      maxFontSizeMultiplier={
+        variant === 'title' || variant === 'heading' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
+      }
       className={mergeClassNames('text-ink', VARIANT_CLASSES[variant], className)}
       style={[
         color && { color: COLORS[color] },

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { PhonePage, type PhonePageProps } from './PhonePage';
 
@@ -19,9 +19,17 @@ export function DetailPage({ title, action, onBack, ...pageProps }: DetailPagePr
   const header = (
     <View className="flex-row items-center gap-3 px-5 pb-2.5">
       <IconButton icon={ArrowLeft} label="Back" onPress={onBack ?? (() => navigation.goBack())} />
-      <AppText role="heading" variant="cardTitle" numberOfLines={2} className="flex-1 text-center">
-        {title}
-      </AppText>
+      <View className="flex-1">
+        <AppText
+          role="heading"
+          variant="cardTitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          className="text-center"
+        >
+          {title}
+        </AppText>
+      </View>
       {action ? <IconButton color="green" {...action} /> : <View className="w-12" />}
     </View>
   );

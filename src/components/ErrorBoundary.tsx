@@ -10,6 +10,8 @@ const RECOVERY_DELAY_MS = 5 * SECOND_MS;
 
 interface ErrorBoundaryProps {
   onError(error: unknown): void;
+  /** Replaces the default message. */
+  fallback?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
+    if (this.props.fallback) return this.props.fallback;
     return (
       <View className="flex-1 items-center justify-center gap-6 bg-page p-8">
         <AppText variant="title" className="text-center">

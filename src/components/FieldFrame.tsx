@@ -1,3 +1,4 @@
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,12 @@ export function getInputBoxClasses(error: string | undefined): string {
   );
 }
 
+interface FieldFrameProps extends FieldProps {
+  /** Shown at the end of the label's line. */
+  labelAccessory?: ReactNode;
+  children: ReactNode;
+}
+
 /** The label above an input, and the error or hint beneath it. */
 export function FieldFrame({
   label,
@@ -26,14 +33,21 @@ export function FieldFrame({
   error,
   className,
   testID,
+  labelAccessory,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps): ReactElement {
+  useScreenReaderAnnouncement(error);
   return (
     <View testID={testID} className={mergeClassNames('gap-1.5', className)}>
-      <AppText variant="label">{label}</AppText>
+      <View className="flex-row items-end gap-2">
+        <AppText variant="label" className="flex-1">
+          {label}
+        </AppText>
+        {labelAccessory}
+      </View>
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" color="red">
+        <AppText role="alert" variant="label" color="red">
           {error}
         </AppText>
       ) : null}

@@ -1,3 +1,4 @@
+import { mergeClassNames } from './mergeClassNames';
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,6 +16,7 @@ interface NoticeProps {
   icon?: LucideIcon;
   /** Controls shown under the message. */
   children?: ReactNode;
+  className?: string;
   testID?: string;
 }
 
@@ -24,13 +26,14 @@ export function Notice({
   tone = 'upcoming',
   icon = Info,
   children,
+  className,
   testID,
 }: NoticeProps): ReactElement {
   const { background, foreground } = STATUS_COLORS[tone];
   return (
     <View
       testID={testID}
-      className="gap-3 rounded-control p-3"
+      className={mergeClassNames('gap-3 rounded-control p-3', className)}
       style={{ backgroundColor: COLORS[background] }}
     >
       <View className="flex-row gap-2">

@@ -1,12 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The page margins, for the `contentContainerStyle` of a list on a page that does not scroll. */
@@ -24,8 +18,7 @@ export interface PhonePageProps {
   footer?: ReactNode;
   /** Pass false when a child scrolls (FlashList); the child then applies the margins. */
   isScrollable?: boolean;
-  onRefresh?: () => void;
-  isRefreshing?: boolean;
+
   testID?: string;
 }
 
@@ -35,8 +28,7 @@ export function PhonePage({
   header,
   footer,
   isScrollable = true,
-  onRefresh,
-  isRefreshing = false,
+
   testID,
 }: PhonePageProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -65,9 +57,6 @@ export function PhonePage({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[LIST_CONTENT_STYLE, { flexGrow: 1, gap: 14 }]}
-            refreshControl={
-              onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
-            }
           >
             {children}
           </ScrollView>

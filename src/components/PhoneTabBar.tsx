@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
 const TAB_ICONS: Record<string, LucideIcon> = { Tablets: Tablet, Alerts: Bell, Account: User };
@@ -32,14 +32,21 @@ function Tab({ name, badge, isSelected, onPress }: TabProps): ReactElement {
       <View>
         <AppIcon icon={TAB_ICONS[name] ?? Tablet} size={24} color={color} />
         {badge ? (
-          <View className="absolute -top-2 left-3.5 min-w-6 items-center rounded-full border-2 border-ink bg-orange px-1">
+          <View
+            aria-hidden
+            className="absolute -top-2 left-3.5 min-w-6 items-center rounded-full border-2 border-ink bg-orange px-1"
+          >
             <AppText variant="label" allowFontScaling={false}>
               {badge}
             </AppText>
           </View>
         ) : null}
       </View>
-      <AppText variant={isSelected ? 'label' : 'caption'} color={color} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant={isSelected ? 'label' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
         {name}
       </AppText>
     </Touchable>

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { CachedQuery } from './StaleDataNotice';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,9 +13,7 @@ import { SkeletonList } from './Skeleton';
 const REVOCATION_CODES = ['not_found', 'forbidden'];
 
 interface QueryStateProps<TData> {
-  query: Pick<UseQueryResult<TData, unknown>, 'data' | 'error' | 'fetchStatus'> & {
-    refetch: () => unknown;
-  };
+  query: CachedQuery<TData>;
   children: (data: TData) => ReactNode;
   skeleton?: ReactNode;
   /** Applies the page margins to the placeholder states, on a page that does not scroll. */

@@ -1,3 +1,4 @@
+import { MAX_FONT_SCALE } from './AppText';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
@@ -17,6 +18,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
       <TextInput
         accessibilityLabel={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         autoCapitalize="none"
         clearButtonMode="while-editing"

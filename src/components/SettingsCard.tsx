@@ -1,9 +1,10 @@
+import { StatusPill, type StatusTone } from './StatusPill';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, ActivityIndicator } from 'react-native';
 
-import type { ColorName } from '@/config/tokens';
+import { COLORS, type ColorName } from '@/config/tokens';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -42,6 +43,8 @@ export interface RowProps {
 
 interface SettingsRowProps extends RowProps {
   value?: string;
+  /** Shows `value` as a status pill. */
+  valueTone?: StatusTone;
   /** Shown at the end of the row, in place of the chevron. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -55,6 +58,7 @@ export function SettingsRow({
   icon,
   iconColor = 'purple',
   value,
+  valueTone,
   trailing,
   isDestructive = false,
   isLoading = false,
@@ -62,20 +66,28 @@ export function SettingsRow({
   testID,
 }: SettingsRowProps): ReactElement {
   const content = (
-    <View testID={testID} className="min-h-14 flex-row items-center gap-3 py-2.5">
+    <View testID={testID} className="min-h-14 flex-row items-center gap-3 py-2">
       {icon && <IconBox icon={icon} color={isDestructive ? 'red' : iconColor} size={40} />}
       <View className="flex-1">
-        <AppText variant="bodyStrong" color={isDestructive ? 'red' : 'ink'}>
-          {label}
-        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText
+            variant="bodyStrong"
+            color={isDestructive ? 'red' : 'ink'}
+            className="max-w-full"
+          >
+            {label}
+          </AppText>
+          {value && valueTone ? <StatusPill label={value} tone={valueTone} /> : null}
+          {value && !valueTone ? <AppText className="max-w-full">{value}</AppText> : null}
+        </View>
         {description ? (
           <AppText variant="caption" color="muted">
             {description}
           </AppText>
         ) : null}
       </View>
-      {value ? <AppText className="max-w-[45%] text-right">{value}</AppText> : null}
-      {trailing ?? (onPress && <AppIcon icon={ChevronRight} size={20} />)}
+      {isLoading && <ActivityIndicator aria-hidden color={COLORS.ink} />}
+      {trailing ?? (onPress && !isLoading && <AppIcon icon={ChevronRight} size={20} />)}
     </View>
   );
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/config/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from './AppText';
 import { IconBox } from './IconBox';
 import { IconButton } from './IconButton';
 import { SlideIn } from './SlideIn';
@@ -53,23 +53,30 @@ export function SheetFrame({
         <SlideIn offsetY={80}>
           <View
             testID={testID}
+            onAccessibilityEscape={onClose}
             className="shrink rounded-t-panel border-x-2 border-t-4 border-ink bg-page"
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: insets.bottom + 12 }}
           >
             <View className="flex-row items-center gap-3 p-5 pb-3">
               <IconBox icon={icon} color={iconColor} size={48} />
-              <AppText role="heading" variant="cardTitle" className="flex-1">
+              <AppText
+                role="heading"
+                variant="cardTitle"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                className="flex-1"
+              >
                 {title}
               </AppText>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3.5 px-5 pb-5 pt-1"
+              contentContainerClassName="gap-3.5 px-5 pb-2 pt-1"
             >
               {children}
             </ScrollView>
-            {footer ? <View className="gap-3 px-5 pb-5">{footer}</View> : null}
+            {footer ? <View className="gap-3 px-5 pb-2 pt-3">{footer}</View> : null}
           </View>
         </SlideIn>
       </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { COLORS } from '@/config/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldFrame, getInputBoxClasses, type FieldProps } from './FieldFrame';
 import { mergeClassNames } from './mergeClassNames';
 
@@ -22,10 +22,27 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const characterCount = [...(inputProps.value ?? '')].length;
+  const counter = characterLimit !== undefined && (
+    <AppText
+      accessibilityLabel={`${characterCount} of ${characterLimit} characters`}
+      variant="caption"
+      color={characterCount > characterLimit ? 'red' : 'muted'}
+    >
+      {characterCount}/{characterLimit}
+    </AppText>
+  );
   return (
-    <FieldFrame label={label} hint={hint} error={error} className={className}>
+    <FieldFrame
+      label={label}
+      labelAccessory={counter}
+      hint={hint}
+      error={error}
+      className={className}
+    >
       <TextInput
         accessibilityLabel={label}
+        accessibilityHint={error ?? hint}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={COLORS.ink}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={mergeClassNames(
@@ -35,15 +52,6 @@ export function TextField({
         )}
         {...inputProps}
       />
-      {characterLimit !== undefined && (
-        <AppText
-          variant="caption"
-          color={characterCount > characterLimit ? 'red' : 'muted'}
-          className="absolute right-0 top-0"
-        >
-          {characterCount}/{characterLimit}
-        </AppText>
-      )}
     </FieldFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Footprints from 'lucide-react-native/icons/footprints';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -16,6 +16,6 @@ interface ReminderKindStyle {
 export const REMINDER_KIND_STYLES: Record<Occurrence['kind'], ReminderKindStyle> = {
   medication: { icon: Pill, color: 'yellow', label: 'Medication' },
   appointment: { icon: Stethoscope, color: 'orange', label: 'Appointment' },
-  routine: { icon: Footprints, color: 'blue', label: 'Routine' },
+  routine: { icon: AlarmClock, color: 'blue', label: 'Routine' },
   checkin: { icon: HeartPulse, color: 'purple', label: 'Check-in' },
 };

@@ -1,3 +1,4 @@
+import { useFocusOnError } from './useFocusOnError';
 import type { ReactElement } from 'react';
 
 import { ChipGroup, MultiChipGroup, type ChipGroupProps } from '../ChipGroup';
@@ -17,7 +18,7 @@ type ChipValue = string | number;
 
 function FormText(props: Unbound<TextFieldProps>): ReactElement {
   const { onChange, ...binding } = useFieldBinding<string>();
-  return <TextField {...props} {...binding} onChangeText={onChange} />;
+  return <TextField ref={useFocusOnError()} {...props} {...binding} onChangeText={onChange} />;
 }
 
 function FormChips(props: Unbound<ChipGroupProps<ChipValue>>): ReactElement {

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+import { hasNetworkAtom } from '@/stores/connection';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
@@ -66,7 +68,18 @@ describe('the Alerts tab', () => {
     mockRoute('get', '/alerts', REFUSAL);
     await act(() => invalidateResource(app.queryClient, 'alerts'));
 
-    expect(await screen.findByText(/can't check for new alerts/)).toBeOnTheScreen();
+    expect(await screen.findByText(/may be out of date/)).toBeOnTheScreen();
+    expect(screen.queryByText('No new alerts')).not.toBeOnTheScreen();
+  });
+
+  it('stops saying that there is nothing new when the phone goes offline', async () => {
+    mockAlerts([]);
+    const app = await renderPhoneScreen('AlertList', undefined);
+    await screen.findByText('No new alerts');
+
+    await act(async () => app.store.set(hasNetworkAtom, false));
+
+    expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
     expect(screen.queryByText('No new alerts')).not.toBeOnTheScreen();
   });
 });
@@ -114,6 +127,12 @@ describe('a Help alert while the app is open', () => {
     const { services } = await showOverlay();
 
     await waitFor(() => expect(services.sounds.playSound).toHaveBeenCalledWith('chime'));
+  });
+
+  it('is announced to a screen reader', async () => {
+    await showOverlay();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(HELP_ALERT.title);
   });
 
   it('closes when another caregiver is on it', async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { hasNetworkAtom } from '@/stores/connection';
+import { fireEvent, screen, act } from '@testing-library/react-native';
 
 import type { CheckInRead } from '@/apis/generated';
 
@@ -33,6 +34,17 @@ describe('check-ins on the phone', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Sunday, January 10' }));
 
     expect(await screen.findByLabelText('Mood: Good')).toBeOnTheScreen();
+  });
+
+  it('warns that the answers may be out of date while the phone is offline', async () => {
+    mockOwnedTablet();
+    mockRoute('get', PATH, [YESTERDAY]);
+    const { store } = await renderCheckIns();
+    await screen.findByTestId('check-in-chart');
+
+    await act(async () => store.set(hasNetworkAtom, false));
+
+    expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
   });
 
   it("takes today from the tablet's time zone", async () => {

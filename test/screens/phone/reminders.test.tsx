@@ -81,7 +81,7 @@ test('chosen weekdays are saved as a weekly rule', async () => {
 
   await pressControl('Save reminder');
 
-  await screen.findByText('Reminder saved');
+  await screen.findByText('Reminder saved.');
   expect(requestBodies).toMatchObject([{ title: 'Vitamin D', rrule: 'FREQ=WEEKLY;BYDAY=MO,TH' }]);
 });
 
@@ -125,6 +125,6 @@ test('editing keeps a rule that the form cannot express', async () => {
 
   await pressControl('Save reminder');
 
-  await screen.findByText('Reminder saved');
+  await screen.findByText('Reminder saved.');
   expect(requestBodies).toMatchObject([{ title: 'Monthly injection', rrule: reminder.rrule }]);
 });

@@ -1,15 +1,13 @@
+import { StaleDataNotice, useIsDataStale } from '@/components/StaleDataNotice';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
 import { PageTitle } from '@/components/ListPage';
-import { Notice } from '@/components/Notice';
 import { LIST_CONTENT_STYLE, ListSeparator, PhonePage } from '@/components/PhonePage';
 import { QueryState } from '@/components/QueryState';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -42,7 +40,7 @@ export function AlertListScreen(): ReactNode {
   // Earlier alerts follow only once every open one is listed.
   const lastQuery = openQuery.hasNextPage ? openQuery : earlierQuery;
   const earlierAlerts = openQuery.hasNextPage ? [] : (earlierQuery.data ?? []);
-  const hasFailed = openQuery.isError || earlierQuery.isError;
+  const isStale = useIsDataStale(openQuery);
 
   function refreshAlerts(): void {
     setIsRefreshing(true);
@@ -64,17 +62,13 @@ export function AlertListScreen(): ReactNode {
           onPress: () => navigation.navigate('AlertPreferences'),
         }}
       />
-      {openQuery.data && hasFailed && (
-        <Notice tone="unknown" icon={WifiOff} message="We can't check for new alerts right now.">
-          <ActionButton
-            label="Retry"
-            variant="secondary"
-            isCompact
-            isLoading={isRefreshing}
-            onPress={refreshAlerts}
-          />
-        </Notice>
-      )}
+      <StaleDataNotice
+        query={{
+          ...openQuery,
+          error: openQuery.error ?? earlierQuery.error,
+          refetch: refreshAlerts,
+        }}
+      />
     </View>
   );
 
@@ -85,7 +79,7 @@ export function AlertListScreen(): ReactNode {
           <FlashList
             // "No new alerts" would be a guess while the list cannot be refreshed.
             data={buildAlertRows(openAlerts, earlierAlerts).filter(
-              (row) => row !== 'none' || !hasFailed,
+              (row) => row !== 'none' || !isStale,
             )}
             renderItem={renderRow}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}

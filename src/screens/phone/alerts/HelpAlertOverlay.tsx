@@ -1,7 +1,6 @@
+import { TopmostLayer } from '@/components/TopmostLayer';
 import { useAtomValue } from 'jotai';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { useState, type ReactNode } from 'react';
 
 import type { AlertRead } from '@/apis/generated/types.gen';
 import { MINUTE_MS } from '@/domain/time';
@@ -12,18 +11,6 @@ import { nowAtom } from '@/stores/clock';
 import { HelpAlertPrompt } from './HelpAlertPrompt';
 
 const SNOOZE_DURATION_MS = 2 * MINUTE_MS;
-
-function TopmostLayer(props: { children: ReactNode; onRequestClose: () => void }): ReactElement {
-  // iOS refuses to present a modal while a sheet or a picker is open.
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-        {props.children}
-      </FullWindowOverlay>
-    );
-  }
-  return <Modal statusBarTranslucent navigationBarTranslucent {...props} />;
-}
 
 function HelpAlertQueue({ alerts }: { alerts: AlertRead[] }): ReactNode {
   const now = useAtomValue(nowAtom);
@@ -36,7 +23,7 @@ function HelpAlertQueue({ alerts }: { alerts: AlertRead[] }): ReactNode {
     setSnoozeEndTimes({ ...snoozeEndTimes, [alert.id]: getCurrentTime() + SNOOZE_DURATION_MS });
 
   return (
-    <TopmostLayer onRequestClose={snoozeAlert}>
+    <TopmostLayer label={alert.title} onRequestClose={snoozeAlert}>
       <HelpAlertPrompt key={alert.id} alert={alert} onSnooze={snoozeAlert} />
     </TopmostLayer>
   );

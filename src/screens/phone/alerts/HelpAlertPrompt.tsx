@@ -1,8 +1,9 @@
+import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import { useNavigation } from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
 import Video from 'lucide-react-native/icons/video';
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AlertRead } from '@/apis/generated/types.gen';
@@ -33,37 +34,37 @@ export function HelpAlertPrompt({ alert, onSnooze }: HelpAlertPromptProps): Reac
   const isDisabled = !useTapGuard(alert.id) || isPending;
   const canCall = tablet?.is_online && tablet.auto_answer && tablet.features.includes('calls');
   useHelpAlarm();
-  useEffect(() => Keyboard.dismiss(), []);
+  useScreenReaderAnnouncement(alert.title);
 
   return (
-    <View
+    <ScrollView
       role="alert"
       testID="help-alert"
-      className="flex-1 gap-4 bg-red px-5"
-      style={{ paddingTop: insets.top + 20, paddingBottom: insets.bottom + 20 }}
+      className="flex-1 bg-red"
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 16,
+        paddingHorizontal: 20,
+        paddingTop: insets.top + 20,
+        paddingBottom: insets.bottom + 20,
+      }}
     >
-      <ScrollView contentContainerClassName="grow items-center justify-center gap-3">
+      <View className="grow items-center justify-center gap-3">
         <IconBox icon={Hand} size={88} />
         <AppText
           role="heading"
           variant={alert.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
           color="surface"
-          className="text-center"
+          className="w-full text-center"
         >
           {alert.title}
         </AppText>
         <AppText variant="bodyStrong" color="surface" className="text-center">
           {alert.body}
         </AppText>
-      </ScrollView>
+      </View>
       <Card className="w-full max-w-xl gap-3 self-center">
-        {error ? (
-          <Notice tone="missed" message={getErrorMessage(error)} />
-        ) : (
-          <AppText variant="caption" className="text-center">
-            The tablet will say that you have seen this. Kinlight does not call emergency services.
-          </AppText>
-        )}
+        {error ? <Notice tone="missed" message={getErrorMessage(error)} /> : null}
         <ActionButton
           label="I'm on it"
           isLoading={isPending}
@@ -86,7 +87,10 @@ export function HelpAlertPrompt({ alert, onSnooze }: HelpAlertPromptProps): Reac
           isDisabled={isDisabled}
           onPress={onSnooze}
         />
+        <AppText variant="caption" color="muted" className="text-center">
+          The tablet will say that you have seen this. Kinlight does not call emergency services.
+        </AppText>
       </Card>
-    </View>
+    </ScrollView>
   );
 }

@@ -1,3 +1,4 @@
+import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,16 +37,13 @@ export function CallFrame({ color, header, footer, children }: CallFrameProps): 
 }
 
 export function CallTitle({ title, message }: { title: string; message?: string }): ReactElement {
+  useScreenReaderAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <>
       <AppText role="heading" variant="heading" className="text-center text-3xl">
         {title}
       </AppText>
-      {message ? (
-        <AppText aria-live="polite" className="max-w-md text-center text-lg">
-          {message}
-        </AppText>
-      ) : null}
+      {message ? <AppText className="max-w-md text-center text-lg">{message}</AppText> : null}
     </>
   );
 }

@@ -1,3 +1,6 @@
+import { ActionButton } from '@/components/ActionButton';
+import { TimezoneNotice } from '@/components/TimezoneNotice';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
@@ -6,14 +9,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CallRead, TabletRead } from '@/apis/generated';
-import { ActionButton } from '@/components/ActionButton';
 import { DetailPage } from '@/components/DetailPage';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
 import { LIST_CONTENT_STYLE, ListSeparator } from '@/components/PhonePage';
 import { QueryState } from '@/components/QueryState';
 import { SectionLabel } from '@/components/SectionLabel';
-import { formatRelativeDate, getLocalDate, getTimezoneLabel } from '@/domain/time';
+import { formatRelativeDate, getLocalDate } from '@/domain/time';
 import { useCallLog } from '@/hooks/calls/useCallLog';
 import { useTablet } from '@/hooks/tablets/useTablet';
 import { currentMinuteAtom } from '@/stores/clock';
@@ -23,7 +24,7 @@ import { CallLogRow } from './CallLogRow';
 function CallList({ tablet, onCall }: { tablet: TabletRead; onCall: () => void }): ReactNode {
   const query = useCallLog(tablet.id);
   const now = useAtomValue(currentMinuteAtom);
-  const timezoneLabel = getTimezoneLabel(now, tablet.timezone);
+
   const today = getLocalDate(now, tablet.timezone);
 
   function getCallDate(call: CallRead | undefined): string | undefined {
@@ -57,10 +58,18 @@ function CallList({ tablet, onCall }: { tablet: TabletRead; onCall: () => void }
             if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
           }}
           ListHeaderComponent={
-            timezoneLabel && calls.length > 0 ? (
-              <View className="pb-3">
-                <Notice message={`Times are in ${timezoneLabel}.`} />
-              </View>
+            <>
+              <StaleDataNotice query={query} className="mb-3.5" />
+              {calls.length > 0 && <TimezoneNotice tablet={tablet} className="mb-3.5" />}
+            </>
+          }
+          ListFooterComponent={
+            query.isFetchNextPageError ? (
+              <ActionButton
+                label="Retry older calls"
+                variant="text"
+                onPress={() => void query.fetchNextPage()}
+              />
             ) : null
           }
           ListEmptyComponent={
@@ -71,15 +80,6 @@ function CallList({ tablet, onCall }: { tablet: TabletRead; onCall: () => void }
               message={`Calls to and from ${tablet.recipient_name} will be listed here.`}
               action={{ label: 'Start a call', onPress: onCall }}
             />
-          }
-          ListFooterComponent={
-            query.isFetchNextPageError ? (
-              <ActionButton
-                label="Retry older calls"
-                variant="text"
-                onPress={() => void query.fetchNextPage()}
-              />
-            ) : null
           }
         />
       )}

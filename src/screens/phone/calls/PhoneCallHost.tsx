@@ -1,7 +1,7 @@
+import { TopmostLayer } from '@/components/TopmostLayer';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard, Modal, Platform, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { CallState } from '@/domain/calls/callState';
 import { useCallEvents } from '@/hooks/calls/useCallEvents';
@@ -42,22 +42,10 @@ export function PhoneCallHost(): ReactElement | null {
   useCallEvents('phone');
   useRingtone(isIncomingRing(call));
 
-  useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
-  }, [isVisible]);
-
   if (!isVisible || !activeCall) return null;
-  const content = <View className="absolute inset-0 bg-ink">{renderCall(call, activeCall)}</View>;
-  // iOS cannot present a modal while a sheet's modal is open.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={`Call with ${call.peerName}`}
-      onRequestClose={dismissCall}
-    >
-      {content}
-    </Modal>
+    <TopmostLayer label={`Call with ${call.peerName}`} onRequestClose={dismissCall}>
+      <View className="absolute inset-0 bg-ink">{renderCall(call, activeCall)}</View>
+    </TopmostLayer>
   );
 }

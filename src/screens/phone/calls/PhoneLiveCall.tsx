@@ -1,3 +1,4 @@
+import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -36,6 +37,7 @@ function CallStatusCard({ call }: { call: CallState }): ReactElement {
   const now = useAtomValue(nowAtom);
   const isConnected = call.phase === 'connected';
   const duration = isConnected ? ` · ${formatCallDuration(now - (call.connectedAt ?? now))}` : '';
+  useScreenReaderAnnouncement(PHASE_LABELS[call.phase]);
   return (
     <Card color={call.phase === 'reconnecting' ? 'yellow' : 'surface'} className="shrink px-4 py-2">
       <AppText role="heading" variant="bodyStrong" numberOfLines={1}>

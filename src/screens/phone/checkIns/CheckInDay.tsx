@@ -1,3 +1,4 @@
+import { CardGrid } from '@/components/CardGrid';
 import Activity from 'lucide-react-native/icons/activity';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Minus from 'lucide-react-native/icons/minus';
@@ -12,7 +13,6 @@ import { Card } from '@/components/Card';
 import { Face } from '@/components/checkIn/Face';
 import { IconBox } from '@/components/IconBox';
 import { SettingsCard, SettingsRow } from '@/components/SettingsCard';
-import { StatusPill } from '@/components/StatusPill';
 import type { ColorName } from '@/config/tokens';
 import { formatAnswer } from '@/domain/checkIn/answerLabels';
 import { CONCERNING_PAIN_SCORE } from '@/domain/checkIn/questions';
@@ -38,7 +38,7 @@ function ScoreCard({ label, value, color, picture }: ScoreCardProps): ReactEleme
       role="summary"
       aria-label={`${label}: ${value}`}
       color={color}
-      className="flex-1 flex-row items-center gap-2 p-3"
+      className="grow flex-row items-center gap-2 p-3"
     >
       {picture}
       <View className="flex-1">
@@ -67,7 +67,7 @@ export function CheckInDay({ checkIn, timezone }: CheckInDayProps): ReactElement
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <CardGrid>
         <ScoreCard
           label="Mood"
           value={formatAnswer(checkIn, 'mood')}
@@ -80,20 +80,18 @@ export function CheckInDay({ checkIn, timezone }: CheckInDayProps): ReactElement
           color={pain !== null && pain >= CONCERNING_PAIN_SCORE ? 'orange' : 'purple'}
           picture={<IconBox icon={Activity} size={40} />}
         />
-      </View>
+      </CardGrid>
       <SettingsCard>
-        {ANSWER_ROWS.map(({ question, ...rowProps }) => {
-          const answer = formatAnswer(checkIn, question);
-          return question === 'medication' && checkIn.meds_taken === false ? (
-            <SettingsRow
-              key={question}
-              {...rowProps}
-              trailing={<StatusPill label={answer} tone="missed" />}
-            />
-          ) : (
-            <SettingsRow key={question} {...rowProps} value={answer} />
-          );
-        })}
+        {ANSWER_ROWS.map(({ question, ...rowProps }) => (
+          <SettingsRow
+            key={question}
+            {...rowProps}
+            value={formatAnswer(checkIn, question)}
+            valueTone={
+              question === 'medication' && checkIn.meds_taken === false ? 'missed' : undefined
+            }
+          />
+        ))}
       </SettingsCard>
       <AppText variant="caption" color="muted" className="-my-1.5 text-center">
         Answered at {formatTime(answered_at, timezone)} {getTimezoneLabel(answered_at, timezone)}

@@ -1,3 +1,4 @@
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -8,7 +9,7 @@ import type { TabletRead } from '@/apis/generated/types.gen';
 import { DetailPage } from '@/components/DetailPage';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { UpgradeCard } from '@/components/UpgradePrompt';
 import { WeekStrip } from '@/components/WeekStrip';
 import { buildTrend, getTrendEndDate } from '@/domain/checkIn/trend';
@@ -22,14 +23,14 @@ import { TrendChart } from './TrendChart';
 
 function CheckInsSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="gap-3.5">
+    <SkeletonGroup className="gap-3.5">
       <View className="flex-row gap-3">
         <Skeleton className="h-20 flex-1 rounded-card" />
         <Skeleton className="h-20 flex-1 rounded-card" />
       </View>
       <Skeleton className="h-48 rounded-card" />
       <Skeleton className="h-64 rounded-card" />
-    </View>
+    </SkeletonGroup>
   );
 }
 
@@ -79,6 +80,7 @@ function CheckInHistory({ tablet }: { tablet: TabletRead }): ReactElement {
   return (
     <>
       <WeekStrip selectedDate={date} today={today} maxDate={today} onSelect={setChosenDate} />
+      <StaleDataNotice query={query} />
       <QueryState query={query} skeleton={<CheckInsSkeleton />}>
         {(checkIns) => {
           const checkIn = checkIns.find((candidate) => candidate.date === date);

@@ -11,7 +11,7 @@ import { describeTrendDay, getTrendStartDate, type TrendDay } from '@/domain/che
 import { formatLocalDate } from '@/domain/time';
 
 const AXIS_WIDTH = 22;
-const PLOT_HEIGHT = 140;
+const PLOT_HEIGHT = 120;
 const PLOT_MARGIN = 10;
 const AXIS_SCORES = [0, 5, 10];
 /** A score of 0 still draws a bar, which tells "no pain" from "no answer". */

@@ -1,3 +1,4 @@
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -30,6 +31,7 @@ export function ContactsScreen({ route }: StaticScreenProps<{ tabletId: string }
       <QueryState query={contactsQuery}>
         {({ members, invitations }) => (
           <>
+            <StaleDataNotice query={contactsQuery} />
             {members.map((contact) => (
               <ContactCard key={contact.account_id} tabletId={tabletId} contact={contact} />
             ))}

@@ -1,15 +1,14 @@
+import { DeleteButton } from '@/components/DeleteButton';
+import { useShowToast } from '@/stores/toasts';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
 import type { FamilyAnswerRead } from '@/apis/generated';
-import { ActionButton } from '@/components/ActionButton';
 import { DetailPage } from '@/components/DetailPage';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useConfirmation } from '@/components/useConfirmation';
 import { addDays, getDeviceTimezone, getLocalDate } from '@/domain/time';
 import {
   familyAnswerFormSchema,
@@ -17,7 +16,6 @@ import {
   MAX_QUESTION_LENGTH,
 } from '@/domain/voice/familyAnswers';
 import { useTablet } from '@/hooks/tablets/useTablet';
-import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useFamilyAnswerActions } from '@/hooks/voice/useFamilyAnswers';
 import { currentMinuteAtom } from '@/stores/clock';
@@ -28,7 +26,7 @@ export function FamilyAnswerFormScreen({ route }: FamilyAnswerFormProps): ReactN
   const { tabletId, answer } = route.params;
   const navigation = useNavigation();
   const { createId } = useServices();
-  const requestConfirmation = useConfirmation();
+  const showToast = useShowToast();
   const [answerId] = useState(() => answer?.id ?? createId());
   const { saveAnswer, deleteAnswer } = useFamilyAnswerActions(tabletId, answerId);
   const timezone = useTablet(tabletId).data?.timezone ?? getDeviceTimezone();
@@ -43,26 +41,16 @@ export function FamilyAnswerFormScreen({ route }: FamilyAnswerFormProps): ReactN
     },
     onSubmit: async (values) => {
       await saveAnswer(values);
+      showToast({ tone: 'success', message: 'Answer saved.' });
       navigation.goBack();
     },
   });
   useDiscardGuard(form);
 
-  const deletion = useAction(async () => {
+  async function deleteAndClose(): Promise<void> {
     await deleteAnswer();
     form.reset();
     navigation.goBack();
-  });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this answer?',
-      message: 'Sunny will stop giving it.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-      icon: Trash2,
-    });
-    if (isConfirmed) deletion.run();
   }
 
   return (
@@ -102,12 +90,10 @@ export function FamilyAnswerFormScreen({ route }: FamilyAnswerFormProps): ReactN
         )}
       </form.AppField>
       {answer && (
-        <ActionButton
-          label="Delete answer"
-          variant="dangerOutline"
-          icon={Trash2}
-          isLoading={deletion.isPending}
-          onPress={() => void confirmDeletion()}
+        <DeleteButton
+          noun="answer"
+          message="Sunny will stop giving it."
+          onDelete={deleteAndClose}
         />
       )}
     </DetailPage>

@@ -1,3 +1,4 @@
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
@@ -70,14 +71,16 @@ export function FamilyAnswersScreen({ route }: StaticScreenProps<{ tabletId: str
     <DetailPage
       title="Family answers"
       action={isUnlocked ? { icon: Plus, label: ADD_LABEL, onPress: () => openForm() } : undefined}
-      onRefresh={answersQuery.refetch}
     >
       <QueryState query={tabletQuery}>
         {(tablet) =>
           isUnlocked ? (
             <QueryState query={answersQuery}>
               {(answers) => (
-                <FamilyAnswerList tablet={tablet} answers={answers} onOpenForm={openForm} />
+                <>
+                  <StaleDataNotice query={answersQuery} />
+                  <FamilyAnswerList tablet={tablet} answers={answers} onOpenForm={openForm} />
+                </>
               )}
             </QueryState>
           ) : (

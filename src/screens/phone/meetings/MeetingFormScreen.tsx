@@ -1,19 +1,17 @@
+import { DeleteButton } from '@/components/DeleteButton';
+import { useShowToast } from '@/stores/toasts';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import type { MeetingRead } from '@/apis/generated';
-import { ActionButton } from '@/components/ActionButton';
 import { DetailPage } from '@/components/DetailPage';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useConfirmation } from '@/components/useConfirmation';
 import { buildMeetingFormValues, createMeetingFormSchema } from '@/domain/meetings/meetingForm';
 import type { InvitationDetails } from '@/domain/meetings/parseInvitation';
 import { getTimezoneLabel } from '@/domain/time';
 import { useMeetingActions } from '@/hooks/meetings/useMeetings';
-import { useAction } from '@/hooks/useAction';
 import { useGetCurrentTime } from '@/hooks/useClock';
 import { useServices } from '@/hooks/useServices';
 
@@ -36,7 +34,7 @@ type MeetingFormProps = StaticScreenProps<{
 export function MeetingFormScreen({ route }: MeetingFormProps): ReactNode {
   const { tabletId, timezone, meeting } = route.params;
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const showToast = useShowToast();
   const { createId } = useServices();
   const [id] = useState(() => meeting?.id ?? createId());
   const [openedAt] = useState(useGetCurrentTime());
@@ -47,23 +45,17 @@ export function MeetingFormScreen({ route }: MeetingFormProps): ReactNode {
     defaultValues: buildMeetingFormValues(meeting, timezone, openedAt),
     onSubmit: async (body) => {
       await saveMeeting(body);
+      showToast({ tone: 'success', message: 'Meeting saved.' });
       navigation.goBack();
     },
   });
   useDiscardGuard(form);
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this meeting?',
-      message: "The tablet won't join it.",
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  async function deleteAndClose(): Promise<void> {
     await deleteMeeting();
     form.reset();
     navigation.goBack();
-  });
+  }
 
   function applyInvitation({ title, meetingId, passcode }: InvitationDetails): void {
     if (title && !form.getFieldValue('title')) form.setFieldValue('title', title);
@@ -97,12 +89,10 @@ export function MeetingFormScreen({ route }: MeetingFormProps): ReactNode {
         )}
       </form.AppField>
       {meeting && (
-        <ActionButton
-          label="Delete meeting"
-          icon={Trash}
-          variant="dangerOutline"
-          isLoading={deletion.isPending}
-          onPress={() => deletion.run()}
+        <DeleteButton
+          noun="meeting"
+          message="The tablet won't join it."
+          onDelete={deleteAndClose}
         />
       )}
     </DetailPage>

@@ -1,3 +1,6 @@
+import { AppText } from '@/components/AppText';
+import { TimezoneNotice } from '@/components/TimezoneNotice';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -39,6 +42,7 @@ function MeetingSections({ tablet, meetings, onOpenForm }: MeetingSectionsProps)
 
   return (
     <>
+      {meetings.length > 0 && <TimezoneNotice tablet={tablet} />}
       {upcomingMeetings.length === 0 ? (
         <EmptyState
           icon={Calendar}
@@ -49,9 +53,7 @@ function MeetingSections({ tablet, meetings, onOpenForm }: MeetingSectionsProps)
         />
       ) : (
         <>
-          <Notice
-            message={`${tablet.recipient_name}'s tablet joins by itself, one minute early.`}
-          />
+          <AppText color="muted">{`${tablet.recipient_name}'s tablet joins by itself, one minute early.`}</AppText>
           <SectionLabel>Coming up</SectionLabel>
           {upcomingMeetings.map(renderRow)}
         </>
@@ -81,6 +83,7 @@ export function MeetingListScreen({ route }: StaticScreenProps<{ tabletId: strin
       <QueryState query={scheduleQuery}>
         {({ meetings, is_meeting_service_configured, classes_url }) => (
           <>
+            <StaleDataNotice query={scheduleQuery} />
             {is_meeting_service_configured ? (
               <MeetingSections tablet={tablet} meetings={meetings} onOpenForm={openForm} />
             ) : (

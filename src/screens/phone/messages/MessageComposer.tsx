@@ -90,7 +90,7 @@ export function MessageComposer({ tabletId, tablet }: MessageComposerProps): Rea
         />
         <TextInput
           accessibilityLabel="Message"
-          placeholder={draft.attachment ? 'Add a caption' : 'Write a message'}
+          placeholder={draft.attachment ? 'Add a caption' : 'Message'}
           cursorColor={COLORS.ink}
           multiline
           // A multiline input does not always shrink by itself once it is cleared.

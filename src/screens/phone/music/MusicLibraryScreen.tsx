@@ -1,3 +1,6 @@
+import { formatTrackTime } from '@/domain/music/tracks';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
+import { ListRow } from '@/components/ListRow';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Music from 'lucide-react-native/icons/music';
@@ -20,7 +23,6 @@ import { useUploadQueue } from '@/hooks/media/useUploadQueue';
 import { useTrackList } from '@/hooks/music/useTracks';
 import { useTablet } from '@/hooks/tablets/useTablet';
 
-import { TrackRow } from './TrackRow';
 import { TrackSheet } from './TrackSheet';
 
 export function MusicLibraryScreen({
@@ -42,6 +44,7 @@ export function MusicLibraryScreen({
     return (
       <View className="gap-3.5 pb-3.5">
         {isLocked && <UpgradeCard tabletId={tabletId} featureName="music" />}
+        <StaleDataNotice query={query} />
         <UploadStatus queue={queue} noun="song" />
         {trackCount > 0 && (
           <View>
@@ -52,7 +55,7 @@ export function MusicLibraryScreen({
         {trackCount === 0 && !isLocked && (
           <EmptyState
             icon={Music}
-            iconColor="yellow"
+            iconColor="green"
             title="No songs yet"
             message="The tablet hides its Music tile until you add a song. MP3, M4A, WAV and FLAC files work."
             action={{ ...addAction, label: 'Choose songs' }}
@@ -70,7 +73,13 @@ export function MusicLibraryScreen({
             data={tracks}
             keyExtractor={(track) => track.id}
             renderItem={({ item }) => (
-              <TrackRow track={item} onPress={() => setEditedTrack(item)} />
+              <ListRow
+                icon={Music}
+                iconColor="green"
+                title={item.title}
+                details={[formatTrackTime(item.duration_s)]}
+                onPress={() => setEditedTrack(item)}
+              />
             )}
             contentContainerStyle={LIST_CONTENT_STYLE}
             ItemSeparatorComponent={ListSeparator}

@@ -1,18 +1,15 @@
+import { DeleteButton } from '@/components/DeleteButton';
 import Music from 'lucide-react-native/icons/music';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import type { TrackRead } from '@/apis/generated';
-import { ActionButton } from '@/components/ActionButton';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useAppForm } from '@/components/form/useAppForm';
 import { useConfirmDiscard } from '@/components/form/useDiscardGuard';
 import { Sheet } from '@/components/Sheet';
-import { useConfirmation } from '@/components/useConfirmation';
 import { MAX_TRACK_TITLE_LENGTH } from '@/domain/music/tracks';
 import { useTrackActions } from '@/hooks/music/useTracks';
-import { useAction } from '@/hooks/useAction';
 
 const titleFormSchema = z.object({ title: z.string().trim().min(1, 'Enter a title.') });
 
@@ -24,30 +21,19 @@ interface TrackSheetProps {
 
 export function TrackSheet({ tabletId, track, onClose }: TrackSheetProps): ReactElement {
   const { renameTrack, removeTrack } = useTrackActions(tabletId, track.id);
-  const requestConfirmation = useConfirmation();
+
   const form = useAppForm({
     schema: titleFormSchema,
     defaultValues: { title: track.title },
     onSubmit: ({ title }) => renameTrack(title).then(onClose),
   });
   const confirmDiscard = useConfirmDiscard(form);
-  const deletion = useAction(() => removeTrack().then(onClose));
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this song?',
-      message: `"${track.title}" will no longer play on the tablet.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.run();
-  }
 
   return (
     <Sheet
       title="Song"
       icon={Music}
-      iconColor="yellow"
+      iconColor="green"
       onClose={() => confirmDiscard(onClose)}
       footer={<SubmitButton form={form} label="Save title" />}
     >
@@ -60,13 +46,10 @@ export function TrackSheet({ tabletId, track, onClose }: TrackSheetProps): React
           />
         )}
       </form.AppField>
-      <ActionButton
-        isCompact
-        label="Delete song"
-        icon={Trash}
-        variant="dangerOutline"
-        isLoading={deletion.isPending}
-        onPress={() => void confirmDeletion()}
+      <DeleteButton
+        noun="song"
+        message={`“${track.title}” will no longer play on the tablet.`}
+        onDelete={() => removeTrack().then(onClose)}
       />
     </Sheet>
   );

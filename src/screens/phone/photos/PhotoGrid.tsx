@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PhotoRead } from '@/apis/generated';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 
 import { PhotoTile } from './PhotoTile';
 import type { GridController } from './useGridMode';
@@ -50,12 +50,12 @@ export function PhotoGrid({
 
 export function PhotoGridSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="-mx-1 flex-row flex-wrap">
+    <SkeletonGroup className="-mx-1 flex-row flex-wrap">
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
         <View key={index} className="w-1/3 p-1">
           <Skeleton className="aspect-square rounded-control" />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
@@ -97,7 +98,12 @@ export function PhotoLibraryScreen({
           <PhotoGrid
             photos={photos}
             controller={controller}
-            header={renderSummary(totalCount)}
+            header={
+              <>
+                <StaleDataNotice query={query} />
+                {renderSummary(totalCount)}
+              </>
+            }
             footer={
               query.isFetchNextPageError ? (
                 <ErrorState error={query.error} onRetry={loadNextPage} />

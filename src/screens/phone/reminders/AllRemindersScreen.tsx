@@ -45,7 +45,7 @@ export function AllRemindersScreen({ route }: StaticScreenProps<{ tabletId: stri
       title="All reminders"
       action={{ icon: Plus, label: 'Add reminder', onPress: () => openForm() }}
     >
-      {tablet && <ReminderNotices tablet={tablet} isStale={remindersQuery.isRefetchError} />}
+      {tablet && <ReminderNotices tablet={tablet} query={remindersQuery} />}
       <QueryState query={remindersQuery}>
         {(reminders) =>
           reminders.length === 0 ? (

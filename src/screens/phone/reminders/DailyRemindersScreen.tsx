@@ -59,7 +59,7 @@ function DayView({ tablet, onAdd }: { tablet: TabletRead; onAdd: () => void }): 
           onPress={() => setChosenDate(null)}
         />
       )}
-      <ReminderNotices tablet={tablet} isStale={occurrencesQuery.isRefetchError} />
+      <ReminderNotices tablet={tablet} query={occurrencesQuery} />
       <QueryState query={occurrencesQuery}>
         {(occurrences) =>
           occurrences.length > 0 ? (

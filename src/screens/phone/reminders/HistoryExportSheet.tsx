@@ -50,7 +50,7 @@ export function HistoryExportSheet({ tabletId, onClose }: HistoryExportSheetProp
         with people you trust.
       </AppText>
       <ChipGroup
-        label="The last"
+        label="How far back"
         options={PERIOD_OPTIONS}
         value={dayCount}
         onChange={setDayCount}

@@ -1,12 +1,12 @@
+import { DeleteButton } from '@/components/DeleteButton';
+import { TimezoneNotice } from '@/components/TimezoneNotice';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useAtomValue } from 'jotai';
 import Bell from 'lucide-react-native/icons/bell';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 
 import type { CheckInQuestion, ReminderRead, TabletRead } from '@/apis/generated';
-import { ActionButton } from '@/components/ActionButton';
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
 import { DetailPage } from '@/components/DetailPage';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -15,7 +15,6 @@ import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { REMINDER_KIND_STYLES } from '@/components/reminderKindStyles';
 import { SettingsCard } from '@/components/SettingsCard';
 import { useUpgradePrompt } from '@/components/UpgradePrompt';
-import { useConfirmation } from '@/components/useConfirmation';
 import { REMINDER_KINDS } from '@/domain/reminders/occurrences';
 import {
   buildFormValues,
@@ -25,12 +24,11 @@ import {
 } from '@/domain/reminders/reminderForm';
 import { getLocalDate } from '@/domain/time';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
-import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { currentMinuteAtom } from '@/stores/clock';
 import { useShowToast } from '@/stores/toasts';
 
-import { PauseNotice, TimezoneNotice } from './ReminderNotices';
+import { PauseNotice } from './ReminderNotices';
 import { TimingFields } from './TimingFields';
 import { UpcomingDates } from './UpcomingDates';
 
@@ -60,7 +58,7 @@ interface ReminderEditorProps {
 export function ReminderEditor({ tablet, reminder }: ReminderEditorProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const requestConfirmation = useConfirmation();
+
   const showUpgradePrompt = useUpgradePrompt(tablet.id);
   const { addReminder, editReminder, removeReminder } = useReminderActions(tablet.id);
   const today = getLocalDate(useAtomValue(currentMinuteAtom), tablet.timezone);
@@ -72,26 +70,18 @@ export function ReminderEditor({ tablet, reminder }: ReminderEditorProps): React
     defaultValues,
     onSubmit: async (draft) => {
       await (reminder ? editReminder(reminder.id, draft) : addReminder(newReminderId, draft));
-      showToast({ tone: 'success', message: 'Reminder saved' });
+      showToast({ tone: 'success', message: 'Reminder saved.' });
       navigation.goBack();
     },
   });
   useDiscardGuard(form);
   const values = useStore(form.store, (state) => state.values);
 
-  const deletion = useAction(async ({ id, title }: ReminderRead) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this reminder?',
-      message: `“${title}” will stop. Its history stays.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-      icon: Trash,
-    });
-    if (!isConfirmed) return;
-    await removeReminder(id);
+  async function deleteAndClose(reminderId: string): Promise<void> {
+    await removeReminder(reminderId);
     form.reset();
     navigation.goBack();
-  });
+  }
 
   function selectKind(kind: ReminderRead['kind']): void {
     const isLocked = kind === 'checkin' && !tablet.features.includes('check_ins');
@@ -139,12 +129,10 @@ export function ReminderEditor({ tablet, reminder }: ReminderEditorProps): React
         </form.AppField>
       </SettingsCard>
       {reminder && (
-        <ActionButton
-          label="Delete reminder"
-          variant="dangerOutline"
-          icon={Trash}
-          isLoading={deletion.isPending}
-          onPress={() => deletion.run(reminder)}
+        <DeleteButton
+          noun="reminder"
+          message={`“${reminder.title}” will stop. Its history stays.`}
+          onDelete={() => deleteAndClose(reminder.id)}
         />
       )}
     </DetailPage>

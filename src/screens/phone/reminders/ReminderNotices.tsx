@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai';
+import { TimezoneNotice } from '@/components/TimezoneNotice';
+import { StaleDataNotice, useIsDataStale, type CachedQuery } from '@/components/StaleDataNotice';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Globe from 'lucide-react-native/icons/globe';
 import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,33 +11,23 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
-import { formatLocalDate, formatTime, getTimezoneLabel } from '@/domain/time';
+import { formatLocalDate } from '@/domain/time';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useReminderStatus } from '@/hooks/reminders/useReminderQueries';
 import { useAction } from '@/hooks/useAction';
-import { currentMinuteAtom } from '@/stores/clock';
-import { isOfflineAtom } from '@/stores/connection';
 
 interface ReminderNoticesProps {
   tablet: TabletRead;
-  /** Whether the data on screen failed to refresh. */
-  isStale: boolean;
+  /** The query whose data is on screen. */
+  query: CachedQuery;
 }
 
-export function ReminderNotices({ tablet, isStale }: ReminderNoticesProps): ReactNode {
-  const isPhoneOffline = useAtomValue(isOfflineAtom);
+export function ReminderNotices({ tablet, query }: ReminderNoticesProps): ReactNode {
+  const isStale = useIsDataStale(query);
   return (
     <>
       <PauseNotice tabletId={tablet.id} />
-      {isStale || isPhoneOffline ? (
-        <Notice
-          tone="unknown"
-          icon={WifiOff}
-          message="Your phone can't reach Kinlight, so this may be out of date."
-        />
-      ) : (
-        <SyncStatus tablet={tablet} />
-      )}
+      {isStale ? <StaleDataNotice query={query} /> : <SyncStatus tablet={tablet} />}
       <TimezoneNotice tablet={tablet} />
     </>
   );
@@ -85,13 +74,4 @@ export function PauseNotice({ tabletId }: { tabletId: string }): ReactNode {
       />
     </Notice>
   );
-}
-
-/** Renders only when the phone's own clock differs from the tablet's. */
-export function TimezoneNotice({ tablet }: { tablet: TabletRead }): ReactNode {
-  const now = useAtomValue(currentMinuteAtom);
-  const label = getTimezoneLabel(now, tablet.timezone);
-  if (!label) return null;
-  const message = `Times are in ${label}. It's ${formatTime(now, tablet.timezone)} for ${tablet.recipient_name}.`;
-  return <Notice icon={Globe} message={message} />;
 }

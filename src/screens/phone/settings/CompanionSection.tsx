@@ -1,5 +1,5 @@
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useNavigation } from '@react-navigation/native';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Music from 'lucide-react-native/icons/music';
@@ -63,7 +63,7 @@ export function CompanionSection({ tablet, settings }: SettingsSectionProps): Re
         <SettingsRow
           label="Family answers"
           description="What Sunny says to repeated questions"
-          icon={MessagesSquare}
+          icon={MessageCircleQuestionMark}
           iconColor="purple"
           trailing={tablet.features.includes('companion') ? undefined : <PlusPill />}
           onPress={() => navigation.navigate('FamilyAnswers', { tabletId: tablet.id })}
@@ -72,7 +72,7 @@ export function CompanionSection({ tablet, settings }: SettingsSectionProps): Re
           label="Music"
           description="Songs to play on the tablet"
           icon={Music}
-          iconColor="orange"
+          iconColor="green"
           trailing={tablet.features.includes('music') ? undefined : <PlusPill />}
           onPress={() => navigation.navigate('Music', { tabletId: tablet.id })}
         />

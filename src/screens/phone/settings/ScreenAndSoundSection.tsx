@@ -1,3 +1,4 @@
+import { AppText } from '@/components/AppText';
 import Moon from 'lucide-react-native/icons/moon';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -84,6 +85,11 @@ export function ScreenAndSoundSection(props: SettingsSectionProps): ReactElement
           onChange={(volume) => applySettings({ volume })}
         />
       </SettingsCard>
+      {weatherReport?.weather && (
+        <AppText variant="caption" color="muted">
+          Weather data by Open-Meteo.com (CC BY 4.0)
+        </AppText>
+      )}
       {settings.volume <= LOW_VOLUME_PERCENT && (
         <Notice
           tone="unknown"

@@ -1,3 +1,4 @@
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -28,6 +29,7 @@ export function TabletSettingsScreen({
           <QueryState query={settingsQuery}>
             {(settings) => (
               <>
+                <StaleDataNotice query={settingsQuery} />
                 <DeviceWarnings tablet={tablet} />
                 <HomeMessageSection tablet={tablet} settings={settings} />
                 <SlideshowSection tablet={tablet} settings={settings} />

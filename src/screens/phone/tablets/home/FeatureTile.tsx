@@ -28,7 +28,7 @@ export function FeatureTile({
     <PressableCard
       accessibilityLabel={label}
       accessibilityHint={isLocked ? 'Needs Kinlight Plus' : detail}
-      className="grow basis-[45%] justify-between gap-2 p-3"
+      className="grow justify-between gap-2 p-3"
       {...cardProps}
     >
       <View className="flex-row items-center justify-between gap-1">
@@ -41,7 +41,7 @@ export function FeatureTile({
           </AppText>
         )}
       </View>
-      <AppText variant="cardTitle" maxFontSizeMultiplier={1.2} className="text-lg">
+      <AppText variant="cardTitle" className="text-lg">
         {label}
       </AppText>
     </PressableCard>

@@ -1,14 +1,14 @@
+import { CardGrid } from '@/components/CardGrid';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { TabletRead } from '@/apis/generated';
 import { DetailPage } from '@/components/DetailPage';
 import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useUpgradePrompt } from '@/components/UpgradePrompt';
 import { getPlanState } from '@/domain/tablets/plan';
@@ -32,7 +32,7 @@ function TileGrid({ tablet }: { tablet: TabletRead }): ReactElement {
   const tiles = isCaregiver(tablet) ? CAREGIVER_TILES : CALLER_TILES;
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <CardGrid>
       {tiles.map(({ route, requirement, ...tile }) => {
         const isLocked =
           requirement !== undefined && !tablet.features.includes(requirement.feature);
@@ -50,7 +50,7 @@ function TileGrid({ tablet }: { tablet: TabletRead }): ReactElement {
           />
         );
       })}
-    </View>
+    </CardGrid>
   );
 }
 
@@ -63,12 +63,12 @@ function PlusExpiryNotice({ tablet }: { tablet: TabletRead }): ReactNode {
 
 function TabletHomeSkeleton(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" className="flex-row flex-wrap gap-3">
+    <SkeletonGroup className="flex-row flex-wrap gap-3">
       <Skeleton className="h-44 w-full rounded-card" />
       {CAREGIVER_TILES.slice(0, 6).map(({ route }) => (
         <Skeleton key={route} className="h-24 grow basis-[45%] rounded-card" />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -57,7 +57,7 @@ export const CAREGIVER_TILES: TileDefinition[] = [
     label: 'Meetings',
     icon: Calendar,
     color: 'blue',
-    requirement: { feature: 'meetings', featureName: 'family meetings' },
+    requirement: { feature: 'meetings', featureName: 'meetings and classes' },
   },
   {
     route: 'Music',
@@ -71,7 +71,7 @@ export const CAREGIVER_TILES: TileDefinition[] = [
     label: 'Family answers',
     icon: MessageCircleQuestionMark,
     color: 'purple',
-    requirement: { feature: 'companion', featureName: 'Sunny, the talking companion' },
+    requirement: { feature: 'companion', featureName: 'Sunny, the voice companion' },
   },
   { route: 'TabletSettings', label: 'Settings', icon: Settings, color: 'surface' },
   { route: 'Subscription', label: 'Subscription', icon: Crown, color: 'yellow' },

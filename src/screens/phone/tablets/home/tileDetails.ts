@@ -60,6 +60,7 @@ export function getTileDetails(
     Photos: formatCount(overview.photo_count, 'photo'),
     Meetings: formatNextInstant(overview.next_meeting_at, zonedNow),
     Music: formatCount(overview.track_count, 'song'),
+    FamilyAnswers: 'For Sunny',
     TabletSettings: tablet.night_start === tablet.night_end ? undefined : `Night ${nightStart}`,
     Subscription: tablet.tier === 'plus' ? 'Plus' : 'Free',
   };

@@ -14,6 +14,8 @@ import { useShowToast } from '@/stores/toasts';
 
 import { TabletDetailsFields } from '../setup/TabletDetailsFields';
 
+const TITLE = 'Tablet details';
+
 function TabletDetailsForm({ tablet }: { tablet: TabletRead }): ReactElement {
   const navigation = useNavigation();
   const { saveDetails } = useTabletActions();
@@ -30,10 +32,9 @@ function TabletDetailsForm({ tablet }: { tablet: TabletRead }): ReactElement {
   useDiscardGuard(form);
 
   return (
-    <>
+    <DetailPage title={TITLE} footer={<SubmitButton form={form} label="Save" />}>
       <TabletDetailsFields form={form} />
-      <SubmitButton form={form} label="Save" />
-    </>
+    </DetailPage>
   );
 }
 
@@ -41,11 +42,10 @@ export function TabletDetailsScreen({
   route,
 }: StaticScreenProps<{ tabletId: string }>): ReactElement {
   const tabletQuery = useTablet(route.params.tabletId);
+  if (tabletQuery.data) return <TabletDetailsForm tablet={tabletQuery.data} />;
   return (
-    <DetailPage title="Tablet details">
-      <QueryState query={tabletQuery}>
-        {(tablet) => <TabletDetailsForm tablet={tablet} />}
-      </QueryState>
+    <DetailPage title={TITLE}>
+      <QueryState query={tabletQuery}>{() => null}</QueryState>
     </DetailPage>
   );
 }
