@@ -2,13 +2,17 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/fixtures';
+import { enlargeText, findTargetViolations, findTextViolations } from './layoutChecks';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 
 /** Text layout takes a few frames to settle after a resize. */
 const SETTLE_FRAME_COUNT = 20;
 
-const PHONE = { viewports: [{ width: 360, height: 640 }, PHONE_VIEWPORT], minTargetSize: 48 };
+const LARGE_FONT_SCALE = 1.5;
+
+const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
+const PHONE = { viewports: [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT], minTargetSize: 48 };
 const TABLET = {
   viewports: [
     { width: 960, height: 600 },
@@ -21,7 +25,10 @@ const TABLET = {
 
 const AXE_RULES = [
   'aria-command-name',
+  'aria-dialog-name',
   'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-required-attr',
   'aria-toggle-field-name',
   'button-name',
   'color-contrast-enhanced',
@@ -43,32 +50,33 @@ async function findAxeViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Lists the controls that are too small to tap, or cut off on a screen that cannot scroll. */
-function findTargetViolations(page: Page, minSize: number, canScroll: boolean): Promise<string[]> {
-  return page.locator('[role=button]:visible').evaluateAll(
-    (buttons, limits) =>
-      buttons.flatMap((button) => {
-        const { width, height, right, bottom } = button.getBoundingClientRect();
-        const label = button.getAttribute('aria-label');
-        if (Math.round(Math.min(width, height)) < limits.minSize) {
-          return [`too small: ${label} is ${Math.round(width)}x${Math.round(height)}`];
-        }
-        const isClipped = right > innerWidth + 1 || bottom > innerHeight + 1;
-        return isClipped && !limits.canScroll ? [`clipped: ${label}`] : [];
-      }),
-    { minSize, canScroll },
-  );
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  await waitForLayout(page);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
 }
 
-/** Saves the page at each size of its kind of device, and checks labels, contrast and targets. */
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  const fileName = `phone-${name}-large-text`;
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  const styleTag = await enlargeText(page, LARGE_FONT_SCALE);
+  await saveScreenshot(page, fileName);
+  expect.soft(await findTargetViolations(page, PHONE.minTargetSize, true), fileName).toEqual([]);
+  expect.soft(await findTextViolations(page), fileName).toEqual([]);
+  await styleTag.evaluate((element: Element) => element.remove());
+}
+
+/**
+ * Saves the page at each size of its kind of device, and checks labels, contrast and targets.
+ * A phone is also saved and checked with large text.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const isPhone = page.viewportSize()?.width === PHONE_VIEWPORT.width;
   const { viewports, minTargetSize } = isPhone ? PHONE : TABLET;
+  if (isPhone) await captureLargeText(page, name);
   for (const viewport of viewports) {
     const fileName = `${isPhone ? 'phone' : 'tablet'}-${name}-${viewport.width}x${viewport.height}`;
     await page.setViewportSize(viewport);
-    await waitForLayout(page);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+    await saveScreenshot(page, fileName);
     expect.soft(await findTargetViolations(page, minTargetSize, isPhone), fileName).toEqual([]);
   }
   expect.soft(await findAxeViolations(page), name).toEqual([]);
