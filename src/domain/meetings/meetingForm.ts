@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { MeetingRead, MeetingUpdate } from '@/apis/generated/types.gen';
 
 import { addDays, getLocalDate, getLocalTime, toInstant } from '../time';
+import { parseInvitation } from './parseInvitation';
 
 /** `starts_at` holds the local time, so that the server's error for it appears under that field. */
 export interface MeetingFormValues {
@@ -12,6 +13,15 @@ export interface MeetingFormValues {
   duration_minutes: number;
   meeting_id: string;
   passcode: string;
+}
+
+/** People paste the whole link into the ID field, where it would name a room that does not exist. */
+function extractLinkDetails({
+  meeting_id,
+  passcode,
+}: Pick<MeetingFormValues, 'meeting_id' | 'passcode'>): Partial<MeetingUpdate> {
+  const details = meeting_id.includes('/') ? parseInvitation(meeting_id) : null;
+  return details ? { meeting_id: details.meetingId, passcode: passcode || details.passcode } : {};
 }
 
 export function createMeetingFormSchema(
@@ -28,6 +38,7 @@ export function createMeetingFormSchema(
     })
     .transform(({ start_date, starts_at, ...values }) => ({
       ...values,
+      ...extractLinkDetails(values),
       starts_at: new Date(toInstant(start_date, starts_at, timezone)).toISOString(),
     }));
 }
