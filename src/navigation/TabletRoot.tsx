@@ -25,9 +25,10 @@ import { PhotoViewerScreen } from '@/screens/tablet/photos/PhotoViewerScreen';
 import { ReminderBanner } from '@/screens/tablet/reminder/ReminderBanner';
 import { ReminderOverlay } from '@/screens/tablet/reminder/ReminderOverlay';
 import { SlideshowScreen } from '@/screens/tablet/slideshow/SlideshowScreen';
+import { TapBlocker } from '@/screens/tablet/TapBlocker';
 import { TimerScreen } from '@/screens/tablet/timer/TimerScreen';
 import { activeScreenAtom } from '@/stores/activeScreen';
-import { recordActivityAtom, recordTouchAtom } from '@/stores/activity';
+import { recordActivityAtom, recordDismissalAtom, recordTouchAtom } from '@/stores/activity';
 import { tabletProfileAtom } from '@/stores/tablet';
 
 const SCREEN_COMPONENTS: Record<TabletScreen, ComponentType> = {
@@ -62,6 +63,7 @@ export function TabletRoot(): ReactNode {
   const activeScreen = useAtomValue(activeScreenAtom);
   const recordTouch = useSetAtom(recordTouchAtom);
   const recordActivity = useSetAtom(recordActivityAtom);
+  const recordDismissal = useSetAtom(recordDismissalAtom);
   const hasSynced = useAtomValue(tabletProfileAtom) !== null;
   const Screen = SCREEN_COMPONENTS[activeScreen];
   const isNightScreen = activeScreen === 'night';
@@ -85,7 +87,10 @@ export function TabletRoot(): ReactNode {
       }}
       // Waking at the start of a touch would unmount the night screen's Help button mid-press.
       onStartShouldSetResponder={() => isNightScreen}
-      onResponderRelease={recordTouch}
+      onResponderRelease={() => {
+        recordTouch();
+        recordDismissal();
+      }}
     >
       <TabletRuntime />
       <HelpBanner />
@@ -93,6 +98,7 @@ export function TabletRoot(): ReactNode {
       <ErrorBoundary key={activeScreen} onError={crashReporter.reportError}>
         <Screen />
       </ErrorBoundary>
+      <TapBlocker />
     </View>
   );
 }

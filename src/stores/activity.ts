@@ -38,6 +38,13 @@ export const recordTouchAtom = atom(null, (get, set) => {
   set(lastTouchAtAtom, get(nowAtom));
 });
 
+/** How many prompts and resting screens have been dismissed. `TapBlocker` follows each change. */
+export const dismissalCountAtom = atom(0);
+
+export const recordDismissalAtom = atom(null, (get, set) =>
+  set(dismissalCountAtom, get(dismissalCountAtom) + 1),
+);
+
 /** Opens `screen`, or returns to Home with null. */
 export const chooseScreenAtom = atom(null, (_get, set, screen: ChosenScreen | null) => {
   set(recordActivityAtom);

@@ -9,6 +9,7 @@ import {
   startHelpRequest,
 } from '@/domain/help';
 
+import { recordDismissalAtom } from './activity';
 import { nowAtom, tickClockAtom } from './clock';
 import { isOfflineAtom } from './connection';
 import { createPersistedAtom } from './persistence';
@@ -44,5 +45,6 @@ export const startHelpAtom = atom(null, (get, set) => {
 
 /** Serves both Cancel and "I'm OK". */
 export const cancelHelpAtom = atom(null, (get, set) => {
+  set(recordDismissalAtom);
   void set(helpRequestsAtom, (requests) => cancelHelpRequest(requests, get(nowAtom)));
 });

@@ -12,6 +12,7 @@ export function buildAlert(overrides: Partial<AlertRead> = {}): AlertRead {
     kind: 'reminder_missed',
     title: 'Heart pill missed',
     body: 'Nobody answered Heart pill.',
+    local_date: '2027-01-11',
     raised_at: '2027-01-11T14:15:00Z',
     acknowledged_at: null,
     acknowledged_by_name: null,

@@ -7,6 +7,7 @@ from pathlib import Path
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
 from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
 
 from dev.push import RecordedPush
 from dev.tools import CurrentDevTools
@@ -68,8 +69,11 @@ async def update_clock(
         update(Tablet).where(Tablet.socket_id.is_not(None)).values(last_seen_at=now)
     )
     # Nor is the skipped time a server outage, after which offline alerts are held back.
+    uptime = {"running_since": now - RECONNECT_PERIOD, "checked_at": now}
     await transaction.session.execute(
-        update(HeartbeatMonitor).values(running_since=now - RECONNECT_PERIOD, checked_at=now)
+        insert(HeartbeatMonitor)
+        .values(id=1, **uptime)
+        .on_conflict_do_update(index_elements=[HeartbeatMonitor.id], set_=uptime)
     )
     await transaction.commit()
     tools.clock.set_time(now)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -51,6 +51,8 @@ class Alert(Base):
     key: Mapped[str]
     title: Mapped[str]
     body: Mapped[str]
+    # The tablet's date of the dose or check-in, which can be earlier than that of `raised_at`.
+    local_date: Mapped[date | None]
     # None addresses every owner and caregiver; otherwise only this member, whatever their role.
     target_account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -21,6 +21,7 @@ class AlertRead(ApiModel):
     kind: AlertKind
     title: str
     body: str
+    local_date: date | None = Field(None, description="The date of its dose or check-in.")
     raised_at: datetime
     acknowledged_at: datetime | None
     acknowledged_by_name: str | None

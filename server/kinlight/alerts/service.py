@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select, tuple_
@@ -34,6 +35,7 @@ class AlertDraft:
     title: str
     body: str
     target_account_id: UUID | None = None
+    local_date: date | None = None
     # Whether a change to an existing alert's text also reopens it and notifies again.
     notify_again: bool = False
 
@@ -65,6 +67,7 @@ async def raise_alerts(transaction: Transaction, drafts: Iterable[AlertDraft]) -
                 "title": draft.title,
                 "body": draft.body,
                 "target_account_id": draft.target_account_id,
+                "local_date": draft.local_date,
                 "raised_at": transaction.now,
                 "notify_at": transaction.now,
             }
@@ -89,6 +92,15 @@ async def lock_alert(
         .with_for_update(of=Alert)
         .execution_options(populate_existing=True)
     )
+
+
+async def send_alert_update(
+    transaction: Transaction, tablet_id: UUID, kind: AlertKind, key: str
+) -> None:
+    """Notify with the alert's current text, without reopening an acknowledged alert."""
+    alert = await lock_alert(transaction, tablet_id, kind, key)
+    if alert and alert.resolved_at is None:
+        alert.notify_at = transaction.now
 
 
 async def resolve_alerts(transaction: Transaction, resolutions: Mapping[Alert, str]) -> None:

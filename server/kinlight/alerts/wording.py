@@ -17,6 +17,14 @@ SUBJECTS = {
     AlertKind.PLUS_ENDING: "Plus is ending for {name}'s tablet",
     AlertKind.TEST: "Test alert for {name}'s tablet",
 }
+# The other kinds repeat their subject after "Resolved".
+RESOLVED_SUBJECTS = {
+    AlertKind.HELP: '{name} asked for help, then said "I\'m OK"',
+    AlertKind.REMINDER_MISSED: "Resolved: {name}'s reminder was marked done",
+    AlertKind.TABLET_OFFLINE: "Resolved: {name}'s tablet is back online",
+    AlertKind.BATTERY_LOW: "Resolved: {name}'s tablet is back on power",
+    AlertKind.PLUS_ENDING: "Resolved: Plus was renewed for {name}'s tablet",
+}
 
 
 def format_local_time(instant: datetime, timezone: str) -> str:
@@ -40,12 +48,13 @@ def format_local_datetime(instant: datetime, timezone: str) -> str:
 
 
 def format_subject(alert: Alert) -> str:
-    name = alert.tablet.recipient_name
-    subject = SUBJECTS[alert.kind].format(name=name)
+    template = SUBJECTS[alert.kind]
     if alert.resolved_at is not None:
-        is_help = alert.kind is AlertKind.HELP
-        return f'{name} asked for help, then said "I\'m OK"' if is_help else f"Resolved: {subject}"
-    return f"Still waiting: {subject}" if alert.notification_count > 0 else subject
+        template = RESOLVED_SUBJECTS.get(alert.kind, f"Resolved: {template}")
+    elif alert.notification_count > 0:
+        prefix = "Still waiting" if alert.kind is AlertKind.HELP else "Update"
+        template = f"{prefix}: {template}"
+    return template.format(name=alert.tablet.recipient_name)
 
 
 def format_mail_body(alert: Alert, now: datetime) -> str:

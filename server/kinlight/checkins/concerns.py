@@ -1,3 +1,5 @@
+from datetime import date
+
 from kinlight.alerts.models import AlertKind
 from kinlight.alerts.service import AlertDraft
 from kinlight.alerts.wording import format_local_datetime
@@ -19,7 +21,9 @@ def list_concerns(report: CheckInUpdate) -> list[str]:
     return concerns
 
 
-def build_concern_alert(tablet: Tablet, report: CheckInUpdate) -> AlertDraft | None:
+def build_concern_alert(
+    tablet: Tablet, local_date: date, report: CheckInUpdate
+) -> AlertDraft | None:
     """One alert per check-in. A further concern in it notifies again; a repeat does not."""
     summary = ", ".join(list_concerns(report))
     if not summary:
@@ -31,5 +35,6 @@ def build_concern_alert(tablet: Tablet, report: CheckInUpdate) -> AlertDraft | N
         key=report.started_at.isoformat(),
         title=summary.capitalize(),
         body=f"{tablet.recipient_name} reported this in the check-in on {started}.",
+        local_date=local_date,
         notify_again=True,
     )

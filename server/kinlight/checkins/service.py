@@ -65,6 +65,6 @@ async def submit_check_in(
     if is_latest:
         await publish_change(transaction, "check-ins", tablet.id, Action.VIEW_CHECK_INS)
     # An overwritten report still raises its alert, but never rewrites one with fewer concerns.
-    draft = build_concern_alert(tablet, report)
+    draft = build_concern_alert(tablet, local_date, report)
     if draft and (is_latest or not await lock_alert(transaction, tablet.id, draft.kind, draft.key)):
         await raise_alert(transaction, draft)

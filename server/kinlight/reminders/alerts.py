@@ -8,7 +8,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from kinlight.alerts.models import AlertKind
-from kinlight.alerts.service import AlertDraft, find_offline_tablet_ids, raise_alerts, resolve_alert
+from kinlight.alerts.service import (
+    AlertDraft,
+    find_offline_tablet_ids,
+    raise_alerts,
+    resolve_alert,
+    send_alert_update,
+)
 from kinlight.alerts.wording import format_local_datetime
 from kinlight.database import match_ids
 from kinlight.reminders.models import EventState, MissedReason, ReminderEvent, ReminderKind
@@ -27,11 +33,12 @@ async def update_alerts(
     changed_events: Sequence[ReminderEvent] = (),
 ) -> None:
     """Raises alerts for `missed_events`, and rewrites or resolves those of `changed_events`."""
-    new_events = await flag_alerted_events(transaction, missed_events)
+    new_events = await flag_alerted_events(transaction, schedules, missed_events)
     new_group_keys = {get_group_key(event) for event in new_events}
-    alerted_events = [*new_events, *(event for event in changed_events if event.is_alerted)]
+    alerted_events = [event for event in (*missed_events, *changed_events) if event.is_alerted]
+    groups = await load_groups(transaction, [*new_events, *alerted_events])
     drafts = []
-    for group_key, events in (await load_groups(transaction, alerted_events)).items():
+    for group_key, events in groups.items():
         tablet_id, due_at = group_key
         tablet = schedules[tablet_id].tablet
         kind, key = AlertKind.REMINDER_MISSED, due_at.isoformat()
@@ -44,10 +51,28 @@ async def update_alerts(
             continue
         title = format_title(undone_events)
         body = " ".join([*describe_undone(tablet, undone_events), *done_sentences])
-        is_new = group_key in new_group_keys
-        drafts.append(AlertDraft(tablet_id, kind, key, title, body, notify_again=is_new))
+        drafts.append(
+            AlertDraft(
+                tablet_id,
+                kind,
+                key,
+                title,
+                body,
+                local_date=events[0].local_date,
+                notify_again=group_key in new_group_keys,
+            )
+        )
     if drafts:
         await raise_alerts(transaction, drafts)
+
+
+async def announce_late_answers(
+    transaction: Transaction, done_events: Sequence[ReminderEvent]
+) -> None:
+    """Tells caregivers of `done_events` even when another dose keeps their alert unresolved."""
+    for tablet_id, due_at in {get_group_key(event) for event in done_events if event.is_alerted}:
+        key = due_at.isoformat()
+        await send_alert_update(transaction, tablet_id, AlertKind.REMINDER_MISSED, key)
 
 
 def get_group_key(event: ReminderEvent) -> GroupKey:
@@ -55,7 +80,9 @@ def get_group_key(event: ReminderEvent) -> GroupKey:
 
 
 async def flag_alerted_events(
-    transaction: Transaction, missed_events: Sequence[ReminderEvent]
+    transaction: Transaction,
+    schedules: dict[UUID, TabletSchedule],
+    missed_events: Sequence[ReminderEvent],
 ) -> list[ReminderEvent]:
     """Returns the events that caregivers must now be told of."""
     candidates = [event for event in missed_events if not event.is_alerted]
@@ -64,6 +91,8 @@ async def flag_alerted_events(
     offline_ids = await find_offline_tablet_ids(
         transaction, {item.tablet_id for item in candidates}
     )
+    # An unlinked tablet has no offline alert, but is just as silent.
+    offline_ids |= {id_ for id_, locked in schedules.items() if locked.tablet.paired_at is None}
     events = [
         event
         for event in candidates
@@ -115,11 +144,14 @@ def describe_undone(tablet: Tablet, events: Sequence[ReminderEvent]) -> list[str
         None: "The tablet is back online, and has had no answer yet.",
     }
     due_time = format_local_datetime(events[0].due_at, tablet.timezone)
-    return [
+    sentences = [
         f"{titles}, due {due_time}. {outcome}"
         for reason, outcome in outcomes.items()
         if (titles := ", ".join(event.title for event in events if event.missed_reason is reason))
     ]
+    if any(event.kind is ReminderKind.MEDICATION for event in events):
+        sentences.append("The medication may still have been taken, so check before another dose.")
+    return sentences
 
 
 def describe_done(tablet: Tablet, event: ReminderEvent) -> str:

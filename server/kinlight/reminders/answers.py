@@ -1,5 +1,6 @@
 """Records what happened to an occurrence, from the tablet's reports or from a caregiver."""
 
+from collections.abc import Iterable
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
@@ -8,7 +9,7 @@ from sqlalchemy import select
 from kinlight.access.service import TabletAccess
 from kinlight.database import match_ids
 from kinlight.errors import ConflictError, NotFoundError
-from kinlight.reminders.alerts import update_alerts
+from kinlight.reminders.alerts import announce_late_answers, update_alerts
 from kinlight.reminders.models import (
     OPEN_STATES,
     REPORT_TIMEOUT,
@@ -48,6 +49,7 @@ async def record_reports(
 
     reminders, events = await load_reported_rows(transaction, tablet, body.reports)
     open_keys = {key for key, event in events.items() if event.state in OPEN_STATES}
+    undone_events = [event for event in events.values() if event.state is not EventState.DONE]
     for report in body.reports:
         key = (report.reminder_id, report.local_date)
         if key not in events:
@@ -59,9 +61,28 @@ async def record_reports(
             open_keys.add(key)
         merge_report(events[key], report, transaction.now)
 
+    await close_withdrawn_events(transaction, locked, reminders, events.values())
     missed_events = [events[key] for key in open_keys if events[key].state is EventState.MISSED]
     await update_alerts(transaction, {tablet.id: locked}, missed_events, list(events.values()))
+    done_events = [event for event in undone_events if event.state is EventState.DONE]
+    await announce_late_answers(transaction, done_events)
     await publish_event_changes(transaction, [tablet.id])
+
+
+async def close_withdrawn_events(
+    transaction: Transaction,
+    locked: TabletSchedule,
+    reminders: dict[UUID, Reminder],
+    events: Iterable[ReminderEvent],
+) -> None:
+    """Applies a pause or a deletion to an event that a late report of a snooze has reopened."""
+    for event in events:
+        if event.state not in OPEN_STATES or event.deadline_at <= transaction.now:
+            continue
+        is_paused = locked.schedule.is_paused(event.local_date)
+        if is_paused or not reminders[event.reminder_id].enabled:
+            event.state = EventState.PAUSED if is_paused else EventState.CANCELED
+            await publish_revision(transaction, locked)
 
 
 async def load_reported_rows(

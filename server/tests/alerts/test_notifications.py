@@ -80,7 +80,10 @@ async def test_resolution_is_mailed_to_those_who_were_alerted(runtime, family, m
     await store_resolution(runtime, family.tablet)
     await deliver_notifications(runtime)
 
-    assert list_subjects(mailer, family.caregiver) == [SUBJECT, f"Resolved: {SUBJECT}"]
+    assert list_subjects(mailer, family.caregiver) == [
+        SUBJECT,
+        "Resolved: Ruth's reminder was marked done",
+    ]
 
 
 async def test_acknowledgement_does_not_cancel_the_first_mail(runtime, client, family, mailer):

@@ -45,6 +45,13 @@ async def test_partial_answers_are_kept(submit_check_in, get_check_ins):
     )
 
 
+async def test_concern_reported_late_has_the_date_of_its_check_in(submit_check_in, client, family):
+    await submit_check_in(started=24 * 60, date="2027-01-10", pain=8)
+
+    [alert] = await fetch_alerts(client, family.owner)
+    assert alert["local_date"] == "2027-01-10"
+
+
 async def test_second_check_in_overwrites_the_first(submit_check_in, get_check_ins):
     await submit_check_in(started=60, mood=2, pain=4)
 

@@ -61,14 +61,19 @@ export function listUpcoming(occurrences: Occurrence[], now: number): Occurrence
   return occurrences.filter((occurrence) => isOpen(occurrence) && occurrence.promptAt > now);
 }
 
-/** Returns the medication that was marked done last, at or after the instant `since`. */
+/** A caregiver can mark a dose done hours or days later, which does not make it a recent dose. */
+function estimateTakenAt(occurrence: Occurrence): number {
+  return Math.min(occurrence.actedAt ?? -Infinity, getDeadline(occurrence));
+}
+
+/** Returns the medication that was done last, at or after the instant `since`. */
 export function findLastMedicationDone(
   occurrences: Occurrence[],
   since: number,
 ): Occurrence | null {
   const doneOccurrences = occurrences
     .filter(({ kind, state }) => kind === 'medication' && state === 'done')
-    .filter(({ actedAt }) => actedAt !== null && actedAt >= since)
-    .sort((first, second) => Number(second.actedAt) - Number(first.actedAt));
+    .filter((occurrence) => estimateTakenAt(occurrence) >= since)
+    .sort((first, second) => estimateTakenAt(second) - estimateTakenAt(first));
   return doneOccurrences[0] ?? null;
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import type { Occurrence } from '@/domain/reminders/occurrences';
 import { recordDone, recordSnooze } from '@/domain/reminders/records';
+import { recordDismissalAtom } from '@/stores/activity';
 import { occurrenceRecordsAtom } from '@/stores/reminderAtoms';
 
 import { useGetCurrentTime } from '../useClock';
@@ -15,14 +16,16 @@ interface OccurrenceActions {
 
 export function useOccurrenceActions(): OccurrenceActions {
   const updateRecords = useSetAtom(occurrenceRecordsAtom);
+  const recordDismissal = useSetAtom(recordDismissalAtom);
   const getCurrentTime = useGetCurrentTime();
-  return useMemo(
-    () => ({
-      completeOccurrence: (occurrence) =>
-        updateRecords((records) => recordDone(records, occurrence, getCurrentTime())),
-      snoozeOccurrence: (occurrence) =>
-        updateRecords((records) => recordSnooze(records, occurrence, getCurrentTime())),
-    }),
-    [updateRecords, getCurrentTime],
-  );
+  return useMemo(() => {
+    function saveAnswer(recordAnswer: typeof recordDone, occurrence: Occurrence): Promise<void> {
+      recordDismissal();
+      return updateRecords((records) => recordAnswer(records, occurrence, getCurrentTime()));
+    }
+    return {
+      completeOccurrence: (occurrence) => saveAnswer(recordDone, occurrence),
+      snoozeOccurrence: (occurrence) => saveAnswer(recordSnooze, occurrence),
+    };
+  }, [updateRecords, recordDismissal, getCurrentTime]);
 }

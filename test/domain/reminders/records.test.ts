@@ -95,6 +95,21 @@ test('a done dose stays on record after its reminder is deleted', () => {
   expect(findLastMedicationDone(mergeRecords([], doneRecords), DUE_AT)?.key).toBe(dose.key);
 });
 
+test("yesterday's dose that a caregiver marks done today is not today's last dose", () => {
+  const startOfToday = DUE_AT + 15 * HOUR_MS;
+  const markedDose = buildOccurrence({ state: 'done', actedAt: startOfToday + 8 * HOUR_MS });
+
+  expect(findLastMedicationDone([markedDose], startOfToday)).toBeNull();
+});
+
+test('a morning dose marked done at night does not hide the evening dose', () => {
+  const morningDose = buildOccurrence({ state: 'done', actedAt: DUE_AT + 12 * HOUR_MS });
+  const dueAt = DUE_AT + 11 * HOUR_MS;
+  const eveningDose = buildOccurrence({ state: 'done', dueAt, actedAt: dueAt });
+
+  expect(findLastMedicationDone([morningDose, eveningDose], DUE_AT)).toBe(eveningDose);
+});
+
 test('an answer given while a report is in flight stays unacknowledged', () => {
   const records = acknowledgeRecords(doneRecords, listUnacknowledged(shownRecords));
 

@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { useReminderRuntime } from '@/hooks/reminders/useReminderRuntime';
 import { ReminderBanner } from '@/screens/tablet/reminder/ReminderBanner';
 import { ReminderOverlay } from '@/screens/tablet/reminder/ReminderOverlay';
+import { TapBlocker } from '@/screens/tablet/TapBlocker';
 import { clockOffsetAtom } from '@/stores/clock';
 import { isSocketConnectedAtom } from '@/stores/connection';
 import { occurrenceRecordsAtom, voiceRemindersAtom } from '@/stores/reminderAtoms';
@@ -113,6 +114,22 @@ test('a tap right after one reminder replaces another is ignored', async () => {
   expect(states).toEqual(['done', 'shown']);
 });
 
+test('the screen beneath takes no tap for a second after the last answer', async () => {
+  const Screen = () => (
+    <>
+      <ReminderOverlay />
+      <TapBlocker />
+    </>
+  );
+  await renderTablet({ Screen });
+
+  await pressWhenEnabled('Later');
+  expect(screen.getByTestId('tap-blocker')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
+
+  expect(screen.queryByTestId('tap-blocker')).toBeNull();
+});
+
 test('there is no Later after the third snooze', async () => {
   const events = [buildOccurrenceRead({ state: 'snoozed', snooze_count: 3 })];
 
@@ -170,6 +187,33 @@ test('the banner chimes once and does not speak', async () => {
 
   expect(app.services.sounds.playSound).toHaveBeenCalledTimes(1);
   expect(app.services.speechSynthesis.speak).not.toHaveBeenCalled();
+});
+
+test('the banner stays after its deadline is reported, and Done still counts', async () => {
+  const app = await renderTablet({ Screen: ReminderBanner });
+  await app.setTime(DUE_AT + 20 * MINUTE_MS);
+  await expectReport(app.reportBodies, { state: 'missed' });
+
+  await pressWhenEnabled('Done');
+
+  await expectReport(app.reportBodies, { state: 'done' });
+  expect(screen.queryByText(dose.title)).toBeNull();
+});
+
+test('the banner leaves out a dose whose deadline passed before the call', async () => {
+  await renderTablet({ Screen: ReminderBanner, time: DUE_AT + 20 * MINUTE_MS });
+
+  expect(screen.queryByText(dose.title)).toBeNull();
+});
+
+test('the banner chimes for a dose that falls due behind an unanswered one', async () => {
+  const schedule = buildSchedule(buildDoses(2, 30 * MINUTE_MS));
+  const app = await renderTablet({ Screen: ReminderBanner, schedule });
+
+  await app.setTime(DUE_AT + 30 * MINUTE_MS);
+
+  expect(screen.getByText('Pill 2')).toBeOnTheScreen();
+  expect(app.services.sounds.playSound).toHaveBeenCalledTimes(2);
 });
 
 test("the soonest 60 occurrences become notifications, by the device's own clock", async () => {

@@ -12,20 +12,27 @@ import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { formatTime } from '@/domain/time';
 import { useOccurrenceActions } from '@/hooks/reminders/useOccurrenceActions';
+import { useQueuedKeys } from '@/hooks/reminders/useQueuedKeys';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
 import { useTapGuard } from '@/hooks/useTapGuard';
-import { dueRemindersAtom } from '@/stores/reminderAtoms';
+import { dueRemindersAtom, occurrencesAtom } from '@/stores/reminderAtoms';
 import { timezoneAtom } from '@/stores/tablet';
 
-/** A due reminder during a call or meeting: one chime, no speech, and only Done. */
+/** A reminder during a call or meeting: one chime and only Done, which outlasts its deadline. */
 export function ReminderBanner(): ReactNode {
   const { scale, isPortrait } = useTabletScale();
   const insets = useSafeAreaInsets();
   const timezone = useAtomValue(timezoneAtom);
-  const [occurrence, ...waitingOccurrences] = useAtomValue(dueRemindersAtom);
+  const queuedKeys = useQueuedKeys();
+  const dueReminders = useAtomValue(dueRemindersAtom);
+  const overdueReminders = useAtomValue(occurrencesAtom).filter(
+    (item) =>
+      queuedKeys.includes(item.key) && item.state !== 'done' && !dueReminders.includes(item),
+  );
+  const [occurrence, ...waitingOccurrences] = [...dueReminders, ...overdueReminders];
   const { completeOccurrence } = useOccurrenceActions();
   const isTapAllowed = useTapGuard(occurrence?.key ?? '');
-  useAnnouncement({ hasChime: occurrence !== undefined });
+  useAnnouncement({ hasChime: occurrence !== undefined }, queuedKeys.length);
 
   if (!occurrence) return null;
   const { icon, color } = REMINDER_KIND_STYLES[occurrence.kind];

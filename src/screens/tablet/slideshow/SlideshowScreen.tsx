@@ -9,6 +9,7 @@ import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { SECOND_MS } from '@/domain/time';
 import { useSlides } from '@/hooks/photos/useSlides';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
+import { recordDismissalAtom } from '@/stores/activity';
 import { takeNextSlideAtom } from '@/stores/photos';
 import { tabletSettingsAtom } from '@/stores/tablet';
 
@@ -23,6 +24,7 @@ const CLOCK_COLUMN_WIDTH = 480;
 export function SlideshowScreen(): ReactElement {
   const { scale, isPortrait } = useTabletScale();
   const chooseScreen = useChooseScreen();
+  const recordDismissal = useSetAtom(recordDismissalAtom);
   const settings = useAtomValue(tabletSettingsAtom);
   const intervalMs = settings.slide_interval_s * SECOND_MS - FADE_DURATION_MS;
   const slides = useSlides(useSetAtom(takeNextSlideAtom), intervalMs);
@@ -55,7 +57,10 @@ export function SlideshowScreen(): ReactElement {
       role="button"
       accessibilityLabel="Slideshow. Tap to go home."
       className="flex-1"
-      onPress={() => chooseScreen(null)}
+      onPress={() => {
+        recordDismissal();
+        chooseScreen(null);
+      }}
     >
       <PhotoCrossfade
         slides={slides}
