@@ -1,7 +1,7 @@
 import { atom, type Getter } from 'jotai';
 import { z } from 'zod';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { createPersistedAtom } from './persistence';
 import { servicesAtom } from './services';
@@ -9,7 +9,12 @@ import { servicesAtom } from './services';
 /** A smaller change of the offset is network latency, not a wrong device clock. */
 const OFFSET_TOLERANCE_MS = SECOND_MS;
 
-export const clockOffsetAtom = createPersistedAtom('clockOffsetMs', z.number(), 0);
+/** Covers a device clock reset to 1970. A larger offset is corrupt, and can overflow a `Date`. */
+const MAX_OFFSET_MS = 200 * 365 * DAY_MS;
+
+const offsetSchema = z.number().min(-MAX_OFFSET_MS).max(MAX_OFFSET_MS);
+
+export const clockOffsetAtom = createPersistedAtom('clockOffsetMs', offsetSchema, 0);
 
 /** Returns the exact current time, corrected by the offset from the server's last reply. */
 export function getCurrentTime(get: Getter): number {

@@ -43,13 +43,22 @@ export const pairedTabletIdAtom = atom((get) => {
   return session.tabletId;
 });
 
+/** Corrupt credentials read as none, so that the API's 401 leads to pairing or signing in again. */
+function parseCredentials(storedCredentials: string | null): Credentials | null {
+  try {
+    return credentialsSchema.parse(JSON.parse(storedCredentials ?? ''));
+  } catch {
+    return null;
+  }
+}
+
 /** Returns the token, reading the secure store if needed. Rejects when that read fails. */
 export const loadAuthTokenAtom = atom(null, async (get, set): Promise<string | null> => {
   const loadedToken = get(authTokenAtom);
   if (loadedToken !== null) return loadedToken;
-  const storedCredentials = await get(servicesAtom).tokenStore.readToken();
-  if (storedCredentials === null) return null;
-  const { session, token } = credentialsSchema.parse(JSON.parse(storedCredentials));
+  const credentials = parseCredentials(await get(servicesAtom).tokenStore.readToken());
+  if (credentials === null) return null;
+  const { session, token } = credentials;
   set(authTokenAtom, token);
   await set(sessionAtom, session);
   return token;

@@ -1,14 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
+import { http, HttpResponse } from 'msw';
 
-import { getDevice } from '@/apis/generated/sdk.gen';
+import { deleteTablet, getDevice, requestSignInCode } from '@/apis/generated/sdk.gen';
 import { getErrorMessage } from '@/common/errors';
 import { nowAtom } from '@/stores/clock';
 import { hasSessionEndedAtom } from '@/stores/session';
 
-import { buildErrorResponse, mockRoute } from '../api/server';
+import { apiServer, buildApiUrl, buildErrorResponse, mockRoute } from '../api/server';
 import { buildDevice } from '../support/createTestTablet';
-import { createTestApp, DEVICE_SESSION } from '../support/render';
+import { ACCOUNT_SESSION, createTestApp, DEVICE_SESSION, TABLET_ID } from '../support/render';
 
 const RETRY_MESSAGE = "We couldn't reach Kinlight. Check your connection and try again.";
 
@@ -28,6 +28,29 @@ test('a refused request is not retried', async () => {
   await expect(getDevice()).rejects.toThrow();
 
   expect(requests).toHaveLength(1);
+});
+
+test('a sign-in code that could not be mailed is not requested again', async () => {
+  await createTestApp(null);
+  const requests = mockRoute('post', '/auth/code', buildErrorResponse(503, 'mail_unavailable'));
+
+  await expect(requestSignInCode({ body: { email: 'dana@example.com' } })).rejects.toThrow();
+
+  expect(requests).toHaveLength(1);
+});
+
+test('a deletion whose first reply was lost succeeds', async () => {
+  await createTestApp(ACCOUNT_SESSION);
+  const url = buildApiUrl(`/tablets/${TABLET_ID}`);
+  apiServer.use(http.delete(url, () => HttpResponse.error(), { once: true }));
+
+  expect(await deleteTablet({ path: { tablet_id: TABLET_ID } })).toMatchObject({ status: 204 });
+});
+
+test('deleting something that does not exist is refused', async () => {
+  await createTestApp(ACCOUNT_SESSION);
+
+  await expect(deleteTablet({ path: { tablet_id: TABLET_ID } })).rejects.toThrow('404');
 });
 
 test("the API's 401 ends the session and deletes the token", async () => {

@@ -30,3 +30,12 @@ test('corrupt storage leaves the tablet paired', async () => {
 
   expect(store.get(sessionAtom)).toEqual(DEVICE_SESSION);
 });
+
+test('corrupt credentials do not keep requests from being sent', async () => {
+  const { services } = await createTestApp(DEVICE_SESSION);
+  await services.tokenStore.writeToken('{"trunc');
+
+  const { store } = await createTestApp(null, services);
+
+  expect(await store.set(loadAuthTokenAtom)).toBeNull();
+});

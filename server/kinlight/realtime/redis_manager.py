@@ -36,7 +36,7 @@ class RedisManager(AsyncPubSubManager, RevokingManager):  # type: ignore[misc]
         for task in (self._backlog_task, getattr(self, "thread", None)):
             if task is not None:
                 task.cancel()
-                await asyncio.wait([task])
+                await asyncio.wait([task], timeout=PUBLISH_TIMEOUT_S)
         await self._redis.aclose()
 
     async def _publish(self, data: object) -> None:

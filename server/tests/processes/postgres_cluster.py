@@ -12,9 +12,10 @@ from tests.ports import find_free_port
 
 def find_program(name):
     """Debian keeps PostgreSQL's server programs off PATH."""
-    directories = [os.environ["PATH"]]
+    directories = [os.environ["PATH"], *map(str, Path("/usr/lib/postgresql").glob("*/bin"))]
     if shutil.which("pg_config"):
-        directories.insert(0, subprocess.check_output(["pg_config", "--bindir"], text=True).strip())
+        result = subprocess.run(["pg_config", "--bindir"], capture_output=True, text=True)
+        directories = [*result.stdout.splitlines(), *directories]
     path = shutil.which(name, path=os.pathsep.join(directories))
     if path is None:
         raise FileNotFoundError(f"{name} is neither in `pg_config --bindir` nor on PATH")

@@ -14,9 +14,14 @@ export const secureTokenStore: TokenStore = {
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN_OPTIONS),
 };
 
+/** `multiGet` fails as a whole on one unreadable row, which would lose every unsent report. */
+async function readEntry(key: string): Promise<[string, string | null]> {
+  return [key, await AsyncStorage.getItem(key).catch(() => null)];
+}
+
 export const asyncKeyValueStorage: KeyValueStorage = {
   async readAll() {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const entries = await Promise.all((await AsyncStorage.getAllKeys()).map(readEntry));
     return Object.fromEntries(entries.flatMap(([key, item]) => (item ? [[key, item]] : [])));
   },
   writeItem: (key, item) => AsyncStorage.setItem(key, item),

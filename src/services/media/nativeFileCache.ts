@@ -1,8 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileCache } from './types';
 
 const EXTENSION = '.jpg';
+const JPEG_SIGNATURE = [0xff, 0xd8];
 
 /** The system may purge Paths.cache, which would leave an offline tablet without photos. */
 export function openCacheDirectory(): Directory {
@@ -13,6 +14,18 @@ export function openCacheDirectory(): Directory {
 
 function getCachedFile(key: string): File {
   return new File(openCacheDirectory(), `${key}${EXTENSION}`);
+}
+
+/** A download does not expose its Content-Type, and a proxy can answer 200 with a page. */
+function assertJpeg(file: File): void {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    if (handle.readBytes(JPEG_SIGNATURE.length).join() !== JPEG_SIGNATURE.join()) {
+      throw new Error(`${file.name} is not a JPEG file`);
+    }
+  } finally {
+    handle.close();
+  }
 }
 
 export const nativeFileCache: FileCache = {
@@ -32,6 +45,7 @@ export const nativeFileCache: FileCache = {
         headers,
         idempotent: true,
       });
+      assertJpeg(downloadedFile);
       const cachedFile = getCachedFile(key);
       await downloadedFile.move(cachedFile, { overwrite: true });
       return cachedFile.uri;

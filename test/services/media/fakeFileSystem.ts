@@ -7,6 +7,7 @@ export const Paths = {
   cache: 'file:///cache',
   availableDiskSpace: 0,
 };
+export const FileMode = { ReadOnly: 'r' };
 export const UploadType = { MULTIPART: 1 };
 
 class Entry {
@@ -23,6 +24,12 @@ class Entry {
 
 export class File extends Entry {
   static downloadFileAsync = jest.fn();
+
+  static readBytes = jest.fn((_length: number) => Uint8Array.of(0xff, 0xd8));
+
+  open() {
+    return { readBytes: File.readBytes, close() {} };
+  }
 
   get exists() {
     return fileSizes.has(this.uri);

@@ -31,6 +31,17 @@ describe('file cache', () => {
     expect(await nativeFileCache.listFiles()).toEqual({ key: 'file:///document/photos/key.jpg' });
   });
 
+  test("a proxy's page is not cached as the photo", async () => {
+    File.downloadFileAsync.mockImplementation(async (_url, destination: File) => {
+      fileSizes.set(destination.uri, 100);
+      return new File(destination.uri);
+    });
+    File.readBytes.mockReturnValueOnce(Uint8Array.from(Buffer.from('<h')));
+
+    await expect(nativeFileCache.downloadFile('key', SOURCE)).rejects.toThrow('not a JPEG');
+    expect(fileSizes.size).toBe(0);
+  });
+
   test('an interrupted download leaves no file', async () => {
     File.downloadFileAsync.mockImplementation(async (_url, destination: File) => {
       fileSizes.set(destination.uri, 50);
