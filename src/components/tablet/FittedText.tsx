@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 
 import { TABLET_FONT_SIZES } from '@/config/tokens';
 import { computeTextFit } from '@/domain/textFit';
 
 import { mergeClassNames } from '../mergeClassNames';
-import { LINE_HEIGHT_RATIO, MAX_FONT_SCALE, TabletText, type TabletTextProps } from './TabletText';
+import { LINE_HEIGHT_RATIO, TabletText, type TabletTextProps } from './TabletText';
 import { useTabletScale } from './useTabletScale';
 
 const UNBOUNDED_LINE_COUNT = 99;
@@ -34,9 +34,8 @@ export function FittedText({
   ...textProps
 }: FittedTextProps): ReactElement {
   const { scaleFont } = useTabletScale();
-  const { fontScale } = useWindowDimensions();
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-  const maxFontSize = scaleFont(size * Math.min(fontScale, MAX_FONT_SCALE));
+  const maxFontSize = scaleFont(size);
   const width = layout?.width ?? Infinity;
   const height = (isFilling ? layout?.height : maxHeight) ?? Infinity;
 
@@ -61,7 +60,6 @@ export function FittedText({
     >
       <TabletText
         variant={variant}
-        allowFontScaling={false}
         numberOfLines={lineCount}
         style={[
           { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO },

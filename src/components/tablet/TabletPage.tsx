@@ -44,7 +44,7 @@ export function TabletPage({
     >
       {header || headerEnd ? (
         <View className="flex-row items-center" style={{ gap }}>
-          <View className="flex-1 flex-row items-center" style={{ gap: scale(16) }}>
+          <View className="flex-1 flex-row items-center" style={{ gap }}>
             {header}
           </View>
           {headerEnd}

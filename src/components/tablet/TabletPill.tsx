@@ -9,7 +9,7 @@ import { mergeClassNames } from '../mergeClassNames';
 import { TabletText } from './TabletText';
 import { useTabletScale } from './useTabletScale';
 
-interface TabletPillProps {
+export interface TabletPillProps {
   label: string;
   icon?: LucideIcon;
   color?: ColorName;

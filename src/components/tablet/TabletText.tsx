@@ -7,9 +7,6 @@ import { useTabletScale } from './useTabletScale';
 
 export const LINE_HEIGHT_RATIO = 1.22;
 
-/** Tablet screens do not scroll, which limits how far the system text size can enlarge them. */
-export const MAX_FONT_SCALE = 1.15;
-
 export interface TabletTextProps extends TextProps {
   variant?: keyof typeof TABLET_FONT_SIZES;
   /** Overrides the variant's font size, in reference (1280x800) units. */
@@ -29,10 +26,12 @@ export function TabletText({
   style,
   ...textProps
 }: TabletTextProps): ReactElement {
-  const fontSize = useTabletScale().scaleFont(size);
+  const { scale, scaleFont } = useTabletScale();
+  const fontSize = variant === 'clock' ? scale(size) : scaleFont(size);
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'clock' ? 1 : MAX_FONT_SCALE}
+      // `scaleFont` has applied the system text size.
+      allowFontScaling={false}
       style={[
         {
           color: COLORS[color],

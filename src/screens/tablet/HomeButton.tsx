@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { TabletButton } from '@/components/tablet/TabletButton';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
 
-export function HomeButton(): ReactElement {
+/** `onPress` replaces the default action, which closes the chosen screen. */
+export function HomeButton({ onPress }: { onPress?: () => void }): ReactElement {
   const chooseScreen = useChooseScreen();
-  return <TabletButton label="Home" icon={House} onPress={() => chooseScreen(null)} />;
+  return <TabletButton label="Home" icon={House} onPress={onPress ?? (() => chooseScreen(null))} />;
 }

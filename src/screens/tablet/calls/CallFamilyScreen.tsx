@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,15 +8,15 @@ import { Avatar, getAvatarColor } from '@/components/Avatar';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
 import { TabletPressableCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { useCallContact } from '@/hooks/useCallContact';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { callableContactsAtom } from '@/stores/call';
 
-import { HelpButton } from '../help/HelpButton';
 import { HomeButton } from '../HomeButton';
+import { RecipientPage } from '../RecipientPage';
+import { NoticePage } from '../NoticePage';
 
 const TILE_COUNT = 6;
 
@@ -42,7 +43,9 @@ export function CallFamilyScreen(): ReactElement {
   const pageContacts = pages[pageTurnCount % pages.length] ?? [];
   const tileCount = pageContacts.length + (pages.length > 1 ? 1 : 0);
   const columnCount = isPortrait ? (tileCount > 3 ? 2 : 1) : tileCount === 4 ? 2 : 3;
-  const avatarSize = scale(tileCount > 3 ? 130 : 200);
+  const avatarSize = scale(tileCount > 3 ? 130 : isPortrait ? 180 : 260);
+  // A fixed height aligns the avatars of a row whose names differ in length.
+  const nameHeight = scale(tileCount > 3 ? 90 : isPortrait ? 100 : 140);
 
   const tiles = pageContacts.map((contact) => (
     <TabletPressableCard
@@ -58,9 +61,11 @@ export function CallFamilyScreen(): ReactElement {
       }}
     >
       <Avatar name={contact.display_name} color="surface" size={avatarSize} />
-      <FittedText variant="title" maxHeight={scale(tileCount > 3 ? 90 : 110)} isCentered>
-        {contact.display_name}
-      </FittedText>
+      <View className="self-stretch" style={{ height: nameHeight }}>
+        <FittedText variant="title" isFilling isCentered>
+          {contact.display_name}
+        </FittedText>
+      </View>
     </TabletPressableCard>
   ));
   if (pages.length > 1) {
@@ -78,30 +83,24 @@ export function CallFamilyScreen(): ReactElement {
     );
   }
 
-  const title = contacts.length > 0 ? 'Who would you like to call?' : 'No one to call yet';
+  if (contacts.length === 0) {
+    return (
+      <NoticePage
+        header={<HomeButton />}
+        icon={Users}
+        iconColor="green"
+        title="No one to call yet"
+        message="Your family can add people from their phone."
+      />
+    );
+  }
   return (
-    <TabletPage
-      header={
-        <>
-          <HomeButton />
-          <FittedText
-            role="heading"
-            variant="title"
-            maxHeight={scale(96)}
-            isCentered
-            className="flex-1"
-          >
-            {title}
-          </FittedText>
-        </>
-      }
-      headerEnd={<HelpButton />}
-    >
+    <RecipientPage header={<HomeButton />} title="Who would you like to call?">
       {splitIntoGroups(tiles, columnCount).map((rowTiles, rowIndex) => (
         <View key={rowIndex} className="flex-1 flex-row" style={{ gap: scale(24) }}>
           {rowTiles}
         </View>
       ))}
-    </TabletPage>
+    </RecipientPage>
   );
 }

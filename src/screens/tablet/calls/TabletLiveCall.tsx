@@ -10,45 +10,46 @@ import { CallAvatar } from '@/components/call/CallAvatar';
 import { RemoteVideo } from '@/components/call/RemoteVideo';
 import { SelfView } from '@/components/call/SelfView';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
-import { TabletPill } from '@/components/tablet/TabletPill';
+import { TabletPill, type TabletPillProps } from '@/components/tablet/TabletPill';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import type { CallState } from '@/domain/calls/callState';
 import { describeRemoteMedia } from '@/domain/calls/wording';
 
-import { HelpButton } from '../help/HelpButton';
+import { RecipientPage } from '../RecipientPage';
+import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 
 interface TabletLiveCallProps {
   call: CallState;
   onEnd: () => void;
 }
 
-function CallStatusPill({ call }: { call: CallState }): ReactElement {
-  if (call.phase === 'reconnecting') {
-    return <TabletPill icon={WifiOff} color="yellow" label="Reconnecting…" />;
-  }
-  if (call.phase === 'connecting') {
-    return <TabletPill icon={Video} color="surface" label="Connecting…" />;
-  }
+function getStatusPill(call: CallState): TabletPillProps {
+  if (call.phase === 'reconnecting')
+    return { icon: WifiOff, color: 'yellow', label: 'Reconnecting…' };
+  if (call.phase === 'connecting') return { icon: Video, color: 'surface', label: 'Connecting…' };
   const warning = describeRemoteMedia(call);
   if (warning) {
-    const icon = call.remoteMedia.isCameraOn ? MicOff : VideoOff;
-    return <TabletPill icon={icon} color="yellow" label={warning} />;
+    return {
+      icon: call.remoteMedia.isCameraOn ? MicOff : VideoOff,
+      color: 'yellow',
+      label: warning,
+    };
   }
-  return <TabletPill icon={Video} color="surface" label={`Talking with ${call.peerName}`} />;
+  return { icon: Video, color: 'surface', label: `Talking with ${call.peerName}` };
 }
 
 export function TabletLiveCall({ call, onEnd }: TabletLiveCallProps): ReactElement {
   const { scale } = useTabletScale();
   const { isCameraOn } = call.remoteMedia;
+  const statusPill = getStatusPill(call);
+  useScreenReaderAnnouncement(statusPill.label);
 
   return (
     <View className="flex-1 bg-ink">
       <RemoteVideo call={call} />
-      <TabletPage
+      <RecipientPage
         color={isCameraOn ? 'transparent' : 'greenTint'}
-        header={<CallStatusPill call={call} />}
-        headerEnd={<HelpButton />}
+        header={<TabletPill {...statusPill} />}
       >
         <View className="flex-1 items-center justify-center">
           {!isCameraOn && <CallAvatar name={call.peerName} size={scale(200)} isPulsing={false} />}
@@ -64,7 +65,7 @@ export function TabletLiveCall({ call, onEnd }: TabletLiveCallProps): ReactEleme
             onPress={onEnd}
           />
         </View>
-      </TabletPage>
+      </RecipientPage>
     </View>
   );
 }

@@ -3,14 +3,13 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { TabletPill } from '@/components/tablet/TabletPill';
 import type { CallState } from '@/domain/calls/callState';
 import { getRingTitle } from '@/domain/calls/wording';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
-import { HelpButton } from '../help/HelpButton';
 import { CallHeadline } from './CallHeadline';
+import { RecipientPage } from '../RecipientPage';
 
 interface TabletRingProps {
   call: CallState;
@@ -23,11 +22,7 @@ export function TabletRing({ call, onEnd }: TabletRingProps): ReactElement {
   const isTapAllowed = useTapGuard(call.id);
 
   return (
-    <TabletPage
-      color="greenTint"
-      header={<TabletPill icon={Video} label="Video call" />}
-      headerEnd={<HelpButton />}
-    >
+    <RecipientPage color="greenTint" header={<TabletPill icon={Video} label="Video call" />}>
       <CallHeadline
         name={call.peerName}
         title={getRingTitle(call)}
@@ -45,6 +40,6 @@ export function TabletRing({ call, onEnd }: TabletRingProps): ReactElement {
           onPress={() => isTapAllowed && onEnd()}
         />
       )}
-    </TabletPage>
+    </RecipientPage>
   );
 }

@@ -1,13 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconBox } from '@/components/IconBox';
 import { mergeClassNames } from '@/components/mergeClassNames';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { QUESTION_PROMPTS, type CheckInQuestion } from '@/domain/checkIn/questions';
@@ -15,9 +12,10 @@ import type { CheckInProgress } from '@/domain/checkIn/session';
 import { useCheckInQuestion } from '@/hooks/checkIns/useCheckInQuestion';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
-import { HelpButton } from '../help/HelpButton';
 import { AnswerGrid } from './AnswerGrid';
 import { ANSWER_OPTIONS } from './answerOptions';
+import { RecipientPage } from '../RecipientPage';
+import { VoiceHint } from '@/components/tablet/VoiceHint';
 
 interface QuestionPromptProps {
   progress: CheckInProgress;
@@ -55,10 +53,7 @@ export function QuestionPrompt({ progress, question }: QuestionPromptProps): Rea
   const tapHint = question === 'mood' || question === 'pain' ? 'Tap a face' : 'Tap your answer';
 
   return (
-    <TabletPage
-      header={<ProgressHeader progress={progress} question={question} />}
-      headerEnd={<HelpButton />}
-    >
+    <RecipientPage header={<ProgressHeader progress={progress} question={question} />}>
       <FittedText role="heading" variant="headline" isCentered maxLines={isPortrait ? 3 : 1}>
         {QUESTION_PROMPTS[question]}
       </FittedText>
@@ -68,10 +63,13 @@ export function QuestionPrompt({ progress, question }: QuestionPromptProps): Rea
         onAnswer={(answer) => void saveAnswer(answer)}
       />
       <View className="flex-row items-center" style={{ gap: scale(20) }}>
-        {isVoiceAvailable && <IconBox icon={Mic} color="green" size={scale(62)} />}
-        <TabletText size={30} className="flex-1">
-          {isVoiceAvailable ? `${tapHint}, or say it` : tapHint}
-        </TabletText>
+        <View className="flex-1">
+          {isVoiceAvailable ? (
+            <VoiceHint tapHint={tapHint} />
+          ) : (
+            <TabletText size={30}>{tapHint}</TabletText>
+          )}
+        </View>
         {snoozeCheckIn && (
           <TabletButton
             label="Later"
@@ -86,6 +84,6 @@ export function QuestionPrompt({ progress, question }: QuestionPromptProps): Rea
           onPress={() => void saveAnswer({ [question]: null })}
         />
       </View>
-    </TabletPage>
+    </RecipientPage>
   );
 }

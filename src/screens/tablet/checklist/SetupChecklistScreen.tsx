@@ -5,21 +5,18 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { StrongText } from '@/components/StrongText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
-import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
 import { useServices } from '@/hooks/useServices';
 import { isSetupFinishedAtom, setupStepIndexAtom } from '@/stores/setupChecklist';
 
-import { HelpButton } from '../help/HelpButton';
 import { HomeButton } from '../HomeButton';
 import { PermissionsStep } from './PermissionsStep';
 import { SoundTestStep } from './SoundTestStep';
 import { SpeechLanguageStep } from './SpeechLanguageStep';
 import { ExactAlarmsStep, GuidedAccessStep, PinningStep, SafetyStep } from './SystemSteps';
+import { RecipientPage } from '../RecipientPage';
 
 const COMMON_STEPS = [PermissionsStep, SoundTestStep, SpeechLanguageStep];
 const STEPS = {
@@ -43,18 +40,10 @@ export function SetupChecklistScreen(): ReactElement {
   }
 
   return (
-    <TabletPage
+    <RecipientPage
       color="purpleTint"
-      header={
-        <>
-          <HomeButton />
-          <TabletText className="flex-1 text-center">
-            <StrongText>Caregiver setup</StrongText>
-            {'\n'}Step {stepIndex + 1} of {steps.length}
-          </TabletText>
-        </>
-      }
-      headerEnd={<HelpButton />}
+      header={<HomeButton />}
+      title={`Caregiver setup\nStep ${stepIndex + 1} of ${steps.length}`}
     >
       {Step && <Step />}
       <View className="flex-row" style={{ gap: scale(20) }}>
@@ -69,6 +58,6 @@ export function SetupChecklistScreen(): ReactElement {
           onPress={isLastStep ? () => void finishSetup() : () => setStepIndex(stepIndex + 1)}
         />
       </View>
-    </TabletPage>
+    </RecipientPage>
   );
 }

@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconBox } from '@/components/IconBox';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton, type TabletButtonProps } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import type { ColorName } from '@/config/tokens';
+import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 
 interface StepCardProps {
   icon: LucideIcon;
@@ -28,18 +28,48 @@ export function StepCard({
   children,
 }: StepCardProps): ReactElement {
   const { scale, isPortrait } = useTabletScale();
-  const gap = scale(20);
+  const [textHeight, setTextHeight] = useState(Infinity);
+  const titleHeight = scale(isPortrait ? 140 : 76);
+  useScreenReaderAnnouncement(title);
+
   return (
-    <TabletCard className="flex-1" style={{ gap: scale(12) }}>
-      <View className="flex-row items-center" style={{ gap }}>
-        <IconBox icon={icon} color={iconColor} size={scale(68)} />
-        <TabletText role="heading" variant="tile" className="flex-1">
-          {title}
-        </TabletText>
-      </View>
-      <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row items-center'} style={{ gap }}>
-        <FittedText isFilling>{instructions}</FittedText>
-        {action && <TabletButton color="yellow" fontSize={30} {...action} />}
+    <TabletCard className="flex-1" style={{ gap: scale(16), paddingHorizontal: scale(36) }}>
+      <View
+        className="flex-1 items-center"
+        style={{ flexDirection: isPortrait ? 'column' : 'row', gap: scale(36) }}
+      >
+        <View style={isPortrait && { marginTop: scale(60) }}>
+          <IconBox icon={icon} color={iconColor} size={scale(isPortrait ? 190 : 150)} />
+        </View>
+        <View
+          className="flex-1 self-stretch"
+          style={!isPortrait && { justifyContent: 'center' }}
+          onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
+        >
+          <FittedText
+            role="heading"
+            variant="title"
+            maxHeight={titleHeight}
+            isCentered={isPortrait}
+            className={isPortrait ? 'mb-6' : undefined}
+          >
+            {title}
+          </FittedText>
+          <FittedText size={38} maxHeight={textHeight - titleHeight}>
+            {instructions}
+          </FittedText>
+        </View>
+        {action && (
+          <TabletButton
+            color="yellow"
+            fontSize={30}
+            isStacked={!isPortrait}
+            style={
+              isPortrait ? { alignSelf: 'stretch' } : { width: scale(210), minHeight: scale(170) }
+            }
+            {...action}
+          />
+        )}
       </View>
       {children}
     </TabletCard>

@@ -1,13 +1,9 @@
 import { useAtom, useAtomValue } from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import House from 'lucide-react-native/icons/house';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { FittedText } from '@/components/tablet/FittedText';
-import { TabletButton } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { PLAYBACK_DETECTION_SCRIPT, PLAYING_MESSAGE } from '@/domain/meetings/pageScripts';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
 import { useAudioClaim } from '@/hooks/useAudioClaim';
@@ -16,8 +12,9 @@ import { useClockTimeout } from '@/hooks/useClockTimeout';
 import { useServices } from '@/hooks/useServices';
 import { classesUrlAtom, lastClassPageUrlAtom } from '@/stores/meetings';
 
-import { HelpButton } from '../help/HelpButton';
 import { PageNotice } from '../meeting/PageNotice';
+import { RecipientPage } from '../RecipientPage';
+import { HomeButton } from '../HomeButton';
 
 const RELOAD_DELAY_MS = 15 * SECOND_MS;
 
@@ -48,21 +45,14 @@ export function ClassesScreen(): ReactNode {
   }
 
   const hasFailed = status === 'failed' || classesUrl === null;
-  const header = (
-    <>
-      <TabletButton label="Home" icon={House} onPress={returnHome} />
-      <FittedText variant="tile" className="flex-1" isCentered>
-        Classes
-      </FittedText>
-    </>
-  );
 
   return (
-    <TabletPage color="orangeTint" header={header} headerEnd={<HelpButton />}>
+    <RecipientPage color="orangeTint" header={<HomeButton onPress={returnHome} />} title="Classes">
       <TabletCard className="flex-1 overflow-hidden" style={{ padding: 0 }}>
         {hasFailed ? (
           <PageNotice
             icon={CloudOff}
+            iconColor="orange"
             title="Classes aren't available right now"
             message="I'll keep trying. Your reminders still work."
           />
@@ -84,9 +74,14 @@ export function ClassesScreen(): ReactNode {
           />
         )}
         {status === 'loading' && !hasFailed && (
-          <PageNotice icon={GraduationCap} title="Opening classes" message="One moment." />
+          <PageNotice
+            icon={GraduationCap}
+            iconColor="orange"
+            title="Opening classes"
+            message="One moment."
+          />
         )}
       </TabletCard>
-    </TabletPage>
+    </RecipientPage>
   );
 }

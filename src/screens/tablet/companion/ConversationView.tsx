@@ -2,12 +2,10 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { conversationAtom } from '@/stores/conversation';
 import { isCompanionEnabledAtom } from '@/stores/voice';
 
-import { HelpButton } from '../help/HelpButton';
 import { HomeButton } from '../HomeButton';
 import { ActivityChips } from './ActivityChips';
 import { Caption } from './Caption';
@@ -15,6 +13,7 @@ import { FittedFace } from './FittedFace';
 import { InputButtons, ShortcutButtons } from './SideButtons';
 import { StatePill } from './StatePill';
 import { SuggestionButtons } from './SuggestionButtons';
+import { RecipientPage } from '../RecipientPage';
 
 /** A longer caption does not fit under the face, and goes beside it. */
 const MAX_SHORT_CAPTION_LENGTH = 100;
@@ -69,7 +68,7 @@ export function ConversationView(): ReactElement {
   const hasSuggestions = suggestions.length > 0;
 
   return (
-    <TabletPage
+    <RecipientPage
       color="purpleTint"
       header={
         <>
@@ -79,11 +78,10 @@ export function ConversationView(): ReactElement {
           </View>
         </>
       }
-      headerEnd={<HelpButton />}
     >
       <FaceArea isDetailed={hasSuggestions || text.length > MAX_SHORT_CAPTION_LENGTH} />
       {hasSuggestions && <SuggestionButtons suggestions={suggestions} />}
       {!hasSuggestions && isCompanionEnabled && <ActivityChips />}
-    </TabletPage>
+    </RecipientPage>
   );
 }

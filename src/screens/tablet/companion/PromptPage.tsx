@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 
-import { HelpButton } from '../help/HelpButton';
+import { RecipientPage } from '../RecipientPage';
 
 interface PromptPageProps {
   prompt: string;
@@ -17,32 +16,21 @@ interface PromptPageProps {
 
 /** A page of Sunny's with one line of guidance: between Back and Help, or under them in portrait. */
 export function PromptPage({ prompt, onBack, children }: PromptPageProps): ReactElement {
-  const { scale, scaleTarget, isPortrait } = useTabletScale();
-  const promptHeight = scaleTarget(104);
-  const promptBox = (
-    <View
-      className={isPortrait ? undefined : 'flex-1'}
-      style={{ height: promptHeight, paddingHorizontal: scale(4) }}
-    >
-      <FittedText isBold isCentered isFilling size={40}>
-        {prompt}
-      </FittedText>
-    </View>
-  );
-
+  const { scaleTarget, isPortrait } = useTabletScale();
   return (
-    <TabletPage
+    <RecipientPage
       color="purpleTint"
-      header={
-        <>
-          <TabletButton label="Back" icon={ArrowLeft} onPress={onBack} />
-          {!isPortrait && promptBox}
-        </>
-      }
-      headerEnd={<HelpButton />}
+      header={<TabletButton label="Back" icon={ArrowLeft} onPress={onBack} />}
+      title={isPortrait ? undefined : prompt}
     >
-      {isPortrait && promptBox}
+      {isPortrait && (
+        <View style={{ height: scaleTarget(104) }}>
+          <FittedText role="heading" variant="tile" isCentered isFilling>
+            {prompt}
+          </FittedText>
+        </View>
+      )}
       {children}
-    </TabletPage>
+    </RecipientPage>
   );
 }

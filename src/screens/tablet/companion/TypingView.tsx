@@ -40,6 +40,7 @@ export function TypingView(): ReactElement {
         <TabletCard className="flex-1" style={{ padding: 0 }}>
           <TextInput
             autoFocus
+            allowFontScaling={false}
             accessibilityLabel="Your message to Sunny"
             placeholder="Ask or say anything"
             placeholderTextColor={COLORS.muted}

@@ -1,20 +1,17 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { IconBox } from '@/components/IconBox';
-import { FittedText } from '@/components/tablet/FittedText';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { TabletPage } from '@/components/tablet/TabletPage';
-import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { formatSpokenHelpMessage } from '@/domain/help';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
 import { helpMessageAtom } from '@/stores/help';
 
 import { EndHelpButton } from './EndHelpButton';
 import { HELP_STYLES } from './helpStyles';
+import { TabletNotice } from '@/components/tablet/TabletNotice';
 
 export function HelpScreen(): ReactElement | null {
-  const { scale } = useTabletScale();
   const message = useAtomValue(helpMessageAtom);
   useAnnouncement({ text: message ? formatSpokenHelpMessage(message) : undefined });
   if (!message) return null;
@@ -22,18 +19,14 @@ export function HelpScreen(): ReactElement | null {
 
   return (
     <TabletPage color={background}>
-      <TabletCard className="flex-1 items-center justify-center" style={{ gap: scale(24) }}>
-        <IconBox icon={icon} color={iconColor} size={scale(150)} />
-        <FittedText role="heading" variant="headline" isCentered maxHeight={scale(190)}>
-          {message.headline}
-        </FittedText>
-        <FittedText
-          variant={isAdviceUrgent ? 'title' : 'body'}
-          color={isAdviceUrgent ? 'red' : 'ink'}
-          isCentered
-        >
-          {message.advice}
-        </FittedText>
+      <TabletCard className="flex-1">
+        <TabletNotice
+          icon={icon}
+          iconColor={iconColor}
+          title={message.headline}
+          message={message.advice}
+          isUrgent={isAdviceUrgent}
+        />
       </TabletCard>
       <EndHelpButton size="huge" />
     </TabletPage>

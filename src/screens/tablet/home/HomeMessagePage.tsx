@@ -1,17 +1,15 @@
-import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 
 import { FittedText } from '@/components/tablet/FittedText';
-import { TabletButton } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { MINUTE_MS } from '@/domain/time';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
 import { useClockTimeout } from '@/hooks/useClockTimeout';
 import type { HomeMessage } from '@/stores/home';
 
-import { HelpButton } from '../help/HelpButton';
 import { SenderHeading } from '../messages/SenderHeading';
+import { RecipientPage } from '../RecipientPage';
+import { HomeButton } from '../HomeButton';
 
 interface HomeMessagePageProps {
   message: HomeMessage;
@@ -23,17 +21,20 @@ export function HomeMessagePage({ message, onClose }: HomeMessagePageProps): Rea
   useClockTimeout(onClose, MINUTE_MS);
 
   return (
-    <TabletPage
+    <RecipientPage
       color="yellowTint"
-      header={<SenderHeading name={message.authorName} />}
-      headerEnd={<HelpButton />}
+      header={
+        <>
+          <HomeButton onPress={onClose} />
+          <SenderHeading name={message.authorName} />
+        </>
+      }
     >
       <TabletCard className="flex-1">
         <FittedText variant="headline" isFilling isCentered>
           {message.text}
         </FittedText>
       </TabletCard>
-      <TabletButton label="Home" icon={House} color="green" size="large" onPress={onClose} />
-    </TabletPage>
+    </RecipientPage>
   );
 }

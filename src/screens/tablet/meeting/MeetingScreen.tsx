@@ -1,15 +1,12 @@
 import { useAtomValue } from 'jotai';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import House from 'lucide-react-native/icons/house';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import type { MeetingRead } from '@/apis/generated/types.gen';
-import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { JOIN_DETECTION_SCRIPT, JOINED_MESSAGE } from '@/domain/meetings/pageScripts';
 import { useMeetingAttempt } from '@/hooks/meetings/useMeetingAttempt';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
@@ -17,8 +14,9 @@ import { useAudioClaim } from '@/hooks/useAudioClaim';
 import { useServices } from '@/hooks/useServices';
 import { activeMeetingAtom } from '@/stores/meetings';
 
-import { HelpButton } from '../help/HelpButton';
 import { PageNotice } from './PageNotice';
+import { RecipientPage } from '../RecipientPage';
+import { HomeButton } from '../HomeButton';
 
 const ANNOUNCEMENTS = {
   joining: {
@@ -36,22 +34,14 @@ function MeetingRoom({ meeting, joinUrl }: { meeting: MeetingRead; joinUrl: stri
   useAudioClaim('meeting');
   useAnnouncement(ANNOUNCEMENTS[attempt.phase]);
 
-  const header = (
-    <>
-      <TabletButton
-        label={hasFailed ? 'Home' : 'Leave'}
-        icon={hasFailed ? House : LogOut}
-        color={hasFailed ? 'surface' : 'red'}
-        onPress={attempt.leaveMeeting}
-      />
-      <FittedText variant="tile" className="flex-1" isCentered>
-        {meeting.title}
-      </FittedText>
-    </>
+  const exitButton = hasFailed ? (
+    <HomeButton onPress={attempt.leaveMeeting} />
+  ) : (
+    <TabletButton label="Leave" icon={LogOut} color="red" onPress={attempt.leaveMeeting} />
   );
 
   return (
-    <TabletPage color="blueTint" header={header} headerEnd={<HelpButton />}>
+    <RecipientPage color="blueTint" header={exitButton} title={meeting.title}>
       <TabletCard className="flex-1 overflow-hidden" style={{ padding: 0 }}>
         {attempt.isPageOpen && (
           <EmbeddedPage
@@ -65,6 +55,7 @@ function MeetingRoom({ meeting, joinUrl }: { meeting: MeetingRead; joinUrl: stri
         {attempt.phase === 'joining' && (
           <PageNotice
             icon={Users}
+            iconColor="blue"
             title="Joining your meeting"
             message="You don't need to do anything."
           />
@@ -72,12 +63,13 @@ function MeetingRoom({ meeting, joinUrl }: { meeting: MeetingRead; joinUrl: stri
         {hasFailed && (
           <PageNotice
             icon={CalendarX}
+            iconColor="blue"
             title="Meeting could not start"
             message="You did nothing wrong. I'll let your family know."
           />
         )}
       </TabletCard>
-    </TabletPage>
+    </RecipientPage>
   );
 }
 

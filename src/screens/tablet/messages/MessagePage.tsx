@@ -2,7 +2,6 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { MessageRead, QuickReply } from '@/apis/generated';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { buildAnnouncement } from '@/domain/messages/inbox';
 import { formatRelativeDate, formatTime, getLocalDate } from '@/domain/time';
@@ -12,11 +11,11 @@ import { enqueueMessageAtom } from '@/stores/outbox';
 import { pairedTabletIdAtom } from '@/stores/session';
 import { timezoneAtom } from '@/stores/tablet';
 
-import { HelpButton } from '../help/HelpButton';
 import { MessageContent } from './MessageContent';
 import { MessageFooter, type FooterAction } from './MessageFooter';
 import { ReplyConfirmation } from './ReplyConfirmation';
 import { SenderHeading } from './SenderHeading';
+import { RecipientPage } from '../RecipientPage';
 
 interface MessagePageProps {
   message: MessageRead;
@@ -63,7 +62,7 @@ export function MessagePage({
 
   if (hasReplied) return <ReplyConfirmation senderName={senderName} onClose={onReplied} />;
   return (
-    <TabletPage
+    <RecipientPage
       color="blueTint"
       header={
         <>
@@ -75,10 +74,9 @@ export function MessagePage({
           />
         </>
       }
-      headerEnd={<HelpButton />}
     >
       <MessageContent message={message} isVideoReady={isAnnounced} onVideoEnd={onVideoEnd} />
       <MessageFooter messageId={message.id} action={action} onReply={sendReply} />
-    </TabletPage>
+    </RecipientPage>
   );
 }

@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import type { MessageRead } from '@/apis/generated';
@@ -21,7 +21,7 @@ function NewMessage({ message }: { message: MessageRead }): ReactElement {
     <MessagePage
       message={message}
       hasChime
-      action={{ label: 'Close', icon: Check, onPress: markSeen }}
+      action={{ label: 'Close', icon: X, onPress: markSeen }}
       onReplied={markSeen}
     />
   );

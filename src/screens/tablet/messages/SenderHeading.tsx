@@ -21,7 +21,7 @@ export function SenderHeading({
   return (
     <>
       {hasAvatar && <Avatar name={name} size={scale(80)} />}
-      <View className="flex-1" style={!hasAvatar && { paddingLeft: scale(12) }}>
+      <View className="flex-1">
         <TabletText role="heading" size={38} numberOfLines={1}>
           From <StrongText>{name}</StrongText>
         </TabletText>

@@ -7,9 +7,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyMediaCard } from '@/components/media/EmptyMediaCard';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import {
   currentTrackAtom,
@@ -19,9 +17,10 @@ import {
   tracksAtom,
 } from '@/stores/music';
 
-import { HelpButton } from '../help/HelpButton';
 import { HomeButton } from '../HomeButton';
 import { NowPlayingCard } from './NowPlayingCard';
+import { RecipientPage } from '../RecipientPage';
+import { NoticePage } from '../NoticePage';
 
 function PlaybackButtons(): ReactElement {
   const { scale, isPortrait } = useTabletScale();
@@ -54,20 +53,22 @@ function PlaybackButtons(): ReactElement {
 
 export function MusicPlayerScreen(): ReactElement {
   const track = useAtomValue(currentTrackAtom);
+  if (!track) {
+    return (
+      <NoticePage
+        color="yellowTint"
+        header={<HomeButton />}
+        icon={Music}
+        iconColor="yellow"
+        title="No music yet"
+        message="Music from your family will play here."
+      />
+    );
+  }
   return (
-    <TabletPage color="yellowTint" header={<HomeButton />} headerEnd={<HelpButton />}>
-      {track ? (
-        <>
-          <NowPlayingCard track={track} />
-          <PlaybackButtons />
-        </>
-      ) : (
-        <EmptyMediaCard
-          icon={Music}
-          color="yellow"
-          message="Music from your family will play here."
-        />
-      )}
-    </TabletPage>
+    <RecipientPage color="yellowTint" header={<HomeButton />} title="Music">
+      <NowPlayingCard track={track} />
+      <PlaybackButtons />
+    </RecipientPage>
   );
 }

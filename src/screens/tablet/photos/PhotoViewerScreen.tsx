@@ -4,18 +4,16 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EmptyMediaCard } from '@/components/media/EmptyMediaCard';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton, type TabletButtonProps } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { MIN_TARGET_SIZES } from '@/config/tokens';
 import { type PhotoBrowser, usePhotoBrowser } from '@/hooks/photos/usePhotoBrowser';
 
-import { HelpButton } from '../help/HelpButton';
 import { HomeButton } from '../HomeButton';
 import { PhotoCrossfade } from './PhotoCrossfade';
+import { RecipientPage } from '../RecipientPage';
+import { NoticePage } from '../NoticePage';
 
 const FADE_DURATION_MS = 300;
 
@@ -29,14 +27,6 @@ function StepButton(props: TabletButtonProps): ReactElement {
       style={isPortrait ? { flex: 1 } : { width: scale(160) }}
       {...props}
     />
-  );
-}
-
-function PhotoCaption({ caption = '' }: { caption?: string }): ReactElement {
-  return (
-    <FittedText variant="tile" isCentered isFilling>
-      {caption}
-    </FittedText>
   );
 }
 
@@ -64,7 +54,9 @@ function PhotoFrame({ photos, slides, stepPhoto }: PhotoBrowser): ReactElement {
       {isPortrait && (
         <>
           <View style={{ height: scale(120) }}>
-            <PhotoCaption caption={slides.current?.caption} />
+            <FittedText variant="tile" isCentered isFilling>
+              {slides.current?.caption ?? ''}
+            </FittedText>
           </View>
           <View className="flex-row" style={{ gap }}>
             {backButton}
@@ -77,32 +69,26 @@ function PhotoFrame({ photos, slides, stepPhoto }: PhotoBrowser): ReactElement {
 }
 
 export function PhotoViewerScreen(): ReactElement {
-  const { isPortrait, scaleTarget } = useTabletScale();
+  const { isPortrait } = useTabletScale();
   const browser = usePhotoBrowser();
   const { photos, slides } = browser;
 
+  if (photos.length === 0 || slides.hasFailed) {
+    return (
+      <NoticePage
+        color="blueTint"
+        header={<HomeButton />}
+        icon={ImageIcon}
+        iconColor="blue"
+        title="No photos right now"
+        message="Photos from your family will show here."
+      />
+    );
+  }
+  const title = isPortrait ? 'Photos' : slides.current?.caption;
   return (
-    <TabletPage
-      color="blueTint"
-      header={
-        <>
-          <HomeButton />
-          <View className="flex-1" style={{ height: scaleTarget(MIN_TARGET_SIZES.tablet) }}>
-            {!isPortrait && <PhotoCaption caption={slides.current?.caption} />}
-          </View>
-        </>
-      }
-      headerEnd={<HelpButton />}
-    >
-      {photos.length > 0 && !slides.hasFailed ? (
-        <PhotoFrame {...browser} />
-      ) : (
-        <EmptyMediaCard
-          icon={ImageIcon}
-          color="blue"
-          message="Photos from your family will show here."
-        />
-      )}
-    </TabletPage>
+    <RecipientPage color="blueTint" header={<HomeButton />} title={title}>
+      <PhotoFrame {...browser} />
+    </RecipientPage>
   );
 }

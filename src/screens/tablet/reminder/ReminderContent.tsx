@@ -1,4 +1,3 @@
-import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,9 +6,9 @@ import { REMINDER_KIND_STYLES } from '@/components/reminderKindStyles';
 import { FittedText } from '@/components/tablet/FittedText';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { TabletPill } from '@/components/tablet/TabletPill';
-import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import type { Occurrence } from '@/domain/reminders/occurrences';
+import { VoiceHint } from '@/components/tablet/VoiceHint';
 
 /** Above this many characters, the icon shrinks and the voice hint goes, to make room. */
 const LONG_TEXT_LENGTH = 120;
@@ -29,7 +28,7 @@ export function ReminderContent({
   const [columnHeight, setColumnHeight] = useState(Infinity);
   const { icon, color } = REMINDER_KIND_STYLES[kind];
   const isLong = title.length + speakText.length > LONG_TEXT_LENGTH;
-  const hintHeight = hasVoiceHint && !isLong ? scale(60) : 0;
+  const hintHeight = hasVoiceHint && !isLong ? scale(72) : 0;
   const textHeight = columnHeight - hintHeight;
   const titleShare = isLong ? 0.3 : 0.58;
 
@@ -67,15 +66,10 @@ export function ReminderContent({
         ) : null}
         {hintHeight > 0 && (
           <View
-            className="flex-row items-center"
-            style={{
-              alignSelf: isPortrait ? 'center' : 'flex-start',
-              gap: scale(12),
-              paddingTop: scale(16),
-            }}
+            className="justify-end"
+            style={{ alignItems: isPortrait ? 'center' : 'flex-start', height: hintHeight }}
           >
-            <IconBox icon={Mic} color="green" size={scale(44)} />
-            <TabletText variant="caption">Tap, or say “Done”</TabletText>
+            <VoiceHint tapHint="Tap Done" />
           </View>
         )}
       </View>

@@ -7,17 +7,16 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { StrongText } from '@/components/StrongText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletPage } from '@/components/tablet/TabletPage';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { canSnooze, type Occurrence } from '@/domain/reminders/occurrences';
 import { getDayPeriod, toZonedTime } from '@/domain/time';
 import { useReminderPrompt } from '@/hooks/reminders/useReminderPrompt';
 import { useTapGuard } from '@/hooks/useTapGuard';
-import { HelpButton } from '@/screens/tablet/help/HelpButton';
 import { recipientNameAtom, timezoneAtom } from '@/stores/tablet';
 
 import { ReminderContent } from './ReminderContent';
+import { RecipientPage } from '../RecipientPage';
 
 interface ReminderPromptProps {
   occurrence: Occurrence;
@@ -61,7 +60,7 @@ export function ReminderPrompt({
   );
 
   return (
-    <TabletPage color="yellowTint" header={header} headerEnd={<HelpButton />}>
+    <RecipientPage color="yellowTint" header={header}>
       <ReminderContent
         occurrence={occurrence}
         queueLabel={queueLength > 1 ? `${position} of ${queueLength}` : null}
@@ -89,6 +88,6 @@ export function ReminderPrompt({
           />
         )}
       </View>
-    </TabletPage>
+    </RecipientPage>
   );
 }

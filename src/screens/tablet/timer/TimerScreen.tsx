@@ -3,13 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
-import { IconBox } from '@/components/IconBox';
-import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletCard } from '@/components/tablet/TabletCard';
-import { TabletPage } from '@/components/tablet/TabletPage';
-import { TabletText } from '@/components/tablet/TabletText';
-import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { SECOND_MS } from '@/domain/time';
 import { describeTimer, isTimerAcknowledgment, type Timer } from '@/domain/voice/timers';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
@@ -18,7 +12,8 @@ import { nowAtom } from '@/stores/clock';
 import { recipientNameAtom } from '@/stores/tablet';
 import { deleteTimersAtom, ringingTimerAtom } from '@/stores/timers';
 
-import { HelpButton } from '../help/HelpButton';
+import { NoticePage } from '../NoticePage';
+import { VoiceHint } from '@/components/tablet/VoiceHint';
 
 const RING_INTERVAL_MS = 20 * SECOND_MS;
 
@@ -27,7 +22,6 @@ const ringCountAtom = atom((get) =>
 );
 
 function RingingTimer({ timer }: { timer: Timer }): ReactElement {
-  const { scale } = useTabletScale();
   const recipientName = useAtomValue(recipientNameAtom);
   const deleteTimers = useSetAtom(deleteTimersAtom);
   const stopTimer = (): void => void deleteTimers([timer.id]);
@@ -43,20 +37,16 @@ function RingingTimer({ timer }: { timer: Timer }): ReactElement {
   });
 
   return (
-    <TabletPage
+    <NoticePage
       color="blueTint"
-      header={isVoiceAvailable && <TabletText>Tap Stop, or say it</TabletText>}
-      headerEnd={<HelpButton />}
+      header={isVoiceAvailable && <VoiceHint tapHint="Tap Stop" />}
+      icon={TimerIcon}
+      iconColor="blue"
+      title="Time's up"
+      message={`Your ${description}`}
     >
-      <TabletCard className="flex-1 items-center justify-center" style={{ gap: scale(12) }}>
-        <IconBox icon={TimerIcon} color="blue" size={scale(130)} />
-        <TabletText role="heading" variant="headline">
-          Time&apos;s up
-        </TabletText>
-        <FittedText isCentered size={42}>{`Your ${description}`}</FittedText>
-      </TabletCard>
       <TabletButton label="Stop" icon={Check} color="green" size="huge" onPress={stopTimer} />
-    </TabletPage>
+    </NoticePage>
   );
 }
 
