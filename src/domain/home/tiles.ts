@@ -1,3 +1,5 @@
+import { splitIntoGroups } from '../splitIntoGroups';
+
 const OPTIONAL_TILES = [
   'callFamily',
   'photos',
@@ -25,7 +27,5 @@ export function buildTileRows(
   const availableTiles = OPTIONAL_TILES.filter((name) => availability[name]);
   const tiles: HomeTileName[] = [...availableTiles.slice(0, maxRowCount * 2 - 1), 'help'];
   const columnCount = tiles.length > Math.min(3, maxRowCount) ? 2 : 1;
-  return Array.from({ length: Math.ceil(tiles.length / columnCount) }, (_, rowIndex) =>
-    tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
+  return splitIntoGroups(tiles, columnCount);
 }

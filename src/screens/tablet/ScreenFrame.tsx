@@ -3,7 +3,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { TapShield } from '@/components/tablet/TapShield';
 import { BannerHeightContext } from '@/components/tablet/useTabletScale';
 import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import type { TabletScreen } from '@/domain/tablet/selectActiveScreen';
@@ -50,7 +49,7 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-/** What every tablet screen shares: banners, error recovery, its announcement and a tap shield. */
+/** What every tablet screen shares: banners, error recovery and a screen reader announcement. */
 export function ScreenFrame({ screen, children }: ScreenFrameProps): ReactElement {
   const { crashReporter } = useServices();
   const [bannerHeight, setBannerHeight] = useState(0);
@@ -67,8 +66,6 @@ export function ScreenFrame({ screen, children }: ScreenFrameProps): ReactElemen
           {children}
         </ErrorBoundary>
       </BannerHeightContext>
-      {/* A ring lasts only three seconds, so "Not now" must work at once. */}
-      {screen !== 'call' && <TapShield key={screen} />}
     </>
   );
 }

@@ -17,14 +17,16 @@ import { callableContactsAtom } from '@/stores/call';
 import { HomeButton } from '../HomeButton';
 import { RecipientPage } from '../RecipientPage';
 import { NoticePage } from '../NoticePage';
+import { splitIntoGroups } from '@/domain/splitIntoGroups';
 
 const TILE_COUNT = 6;
 
-function splitIntoGroups<Item>(items: Item[], groupSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / groupSize) }, (_, index) =>
-    items.slice(index * groupSize, (index + 1) * groupSize),
-  );
-}
+/** In reference units. A fixed `nameHeight` aligns the avatars of names that differ in length. */
+const TILE_SIZES = {
+  small: { avatarSize: 130, nameHeight: 90, fontSize: 52 },
+  medium: { avatarSize: 180, nameHeight: 100, fontSize: 60 },
+  large: { avatarSize: 270, nameHeight: 140, fontSize: 72 },
+};
 
 export function CallFamilyScreen(): ReactElement {
   const contacts = useAtomValue(callableContactsAtom);
@@ -43,9 +45,8 @@ export function CallFamilyScreen(): ReactElement {
   const pageContacts = pages[pageTurnCount % pages.length] ?? [];
   const tileCount = pageContacts.length + (pages.length > 1 ? 1 : 0);
   const columnCount = isPortrait ? (tileCount > 3 ? 2 : 1) : tileCount === 4 ? 2 : 3;
-  const avatarSize = scale(tileCount > 3 ? 130 : isPortrait ? 180 : 260);
-  // A fixed height aligns the avatars of a row whose names differ in length.
-  const nameHeight = scale(tileCount > 3 ? 90 : isPortrait ? 100 : 140);
+  const tileSize = tileCount > 3 ? 'small' : isPortrait && tileCount === 3 ? 'medium' : 'large';
+  const { avatarSize, nameHeight, fontSize } = TILE_SIZES[tileSize];
 
   const tiles = pageContacts.map((contact) => (
     <TabletPressableCard
@@ -60,9 +61,9 @@ export function CallFamilyScreen(): ReactElement {
         chooseScreen(null);
       }}
     >
-      <Avatar name={contact.display_name} color="surface" size={avatarSize} />
-      <View className="self-stretch" style={{ height: nameHeight }}>
-        <FittedText variant="title" isFilling isCentered>
+      <Avatar name={contact.display_name} color="surface" size={scale(avatarSize)} />
+      <View className="self-stretch" style={{ height: scale(nameHeight) }}>
+        <FittedText variant="title" size={fontSize} isFilling isCentered>
           {contact.display_name}
         </FittedText>
       </View>

@@ -55,7 +55,7 @@ export function StepCard({
           >
             {title}
           </FittedText>
-          <FittedText size={38} maxHeight={textHeight - titleHeight}>
+          <FittedText size={isPortrait ? 38 : 33} maxHeight={textHeight - titleHeight}>
             {instructions}
           </FittedText>
         </View>

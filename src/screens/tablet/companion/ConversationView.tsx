@@ -14,6 +14,7 @@ import { InputButtons, ShortcutButtons } from './SideButtons';
 import { StatePill } from './StatePill';
 import { SuggestionButtons } from './SuggestionButtons';
 import { RecipientPage } from '../RecipientPage';
+import { useChipWidth } from './ChipButton';
 
 /** A longer caption does not fit under the face, and goes beside it. */
 const MAX_SHORT_CAPTION_LENGTH = 100;
@@ -21,7 +22,9 @@ const MAX_SHORT_CAPTION_LENGTH = 100;
 /** The face with its caption and buttons. `isDetailed` gives the caption most of the room. */
 function FaceArea({ isDetailed }: { isDetailed: boolean }): ReactElement {
   const { scale, isPortrait } = useTabletScale();
+  const chipWidth = useChipWidth();
   const gap = scale(20);
+  const sideWidth = Math.max(scale(360), 2 * chipWidth + gap);
 
   if (isPortrait) {
     return (
@@ -40,7 +43,7 @@ function FaceArea({ isDetailed }: { isDetailed: boolean }): ReactElement {
       <View className="flex-1 flex-row" style={{ gap }}>
         <FittedFace style={{ width: scale(230) }} />
         <Caption isFilling />
-        <View style={{ gap, width: scale(150) }}>
+        <View style={{ gap, width: chipWidth }}>
           <InputButtons />
         </View>
       </View>
@@ -49,11 +52,11 @@ function FaceArea({ isDetailed }: { isDetailed: boolean }): ReactElement {
   return (
     <>
       <View className="flex-1 flex-row" style={{ gap }}>
-        <View className="flex-row self-center" style={{ gap, width: scale(360) }}>
+        <View className="flex-row self-center" style={{ gap, width: sideWidth }}>
           <InputButtons />
         </View>
         <FittedFace className="flex-1" style={{ marginVertical: -scale(18) }} />
-        <View className="flex-row self-center" style={{ gap, width: scale(360) }}>
+        <View className="flex-row self-center" style={{ gap, width: sideWidth }}>
           <ShortcutButtons />
         </View>
       </View>

@@ -10,12 +10,13 @@ import { useTapGuard } from '@/hooks/useTapGuard';
 import { useConversation } from '@/hooks/voice/useConversation';
 import { conversationAtom, startTurnAtom } from '@/stores/conversation';
 
-import { ChipButton } from './ChipButton';
+import { ChipButton, useChipWidth } from './ChipButton';
 
 const SUGGESTION_COLORS = ['green', 'yellow', 'blue'] as const;
 
 export function SuggestionButtons({ suggestions }: { suggestions: string[] }): ReactElement {
   const { scale, scaleTarget, isPortrait } = useTabletScale();
+  const chipWidth = useChipWidth();
   const { submitUtterance } = useConversation();
   const startTurn = useSetAtom(startTurnAtom);
   const { reply, status } = useAtomValue(conversationAtom);
@@ -43,7 +44,7 @@ export function SuggestionButtons({ suggestions }: { suggestions: string[] }): R
         icon={ArrowLeft}
         isStacked={!isPortrait}
         className=""
-        style={!isPortrait && { width: scale(150) }}
+        style={!isPortrait && { width: chipWidth }}
         onPress={() => startTurn({ reply: {} })}
       />
     </View>

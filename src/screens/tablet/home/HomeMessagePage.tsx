@@ -10,6 +10,7 @@ import type { HomeMessage } from '@/stores/home';
 import { SenderHeading } from '../messages/SenderHeading';
 import { RecipientPage } from '../RecipientPage';
 import { HomeButton } from '../HomeButton';
+import { useTabletScale } from '@/components/tablet/useTabletScale';
 
 interface HomeMessagePageProps {
   message: HomeMessage;
@@ -17,6 +18,7 @@ interface HomeMessagePageProps {
 }
 
 export function HomeMessagePage({ message, onClose }: HomeMessagePageProps): ReactElement {
+  const { isPortrait } = useTabletScale();
   useAnnouncement({ text: `From ${message.authorName}. ${message.text}` });
   useClockTimeout(onClose, MINUTE_MS);
 
@@ -26,7 +28,7 @@ export function HomeMessagePage({ message, onClose }: HomeMessagePageProps): Rea
       header={
         <>
           <HomeButton onPress={onClose} />
-          <SenderHeading name={message.authorName} />
+          <SenderHeading name={message.authorName} hasAvatar={!isPortrait} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hand from 'lucide-react-native/icons/hand';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -19,6 +19,7 @@ import { tileAvailabilityAtom } from '@/stores/home';
 import { hasUnseenMessagesAtom } from '@/stores/tabletMessages';
 
 import { HomeTile, type TileAppearance } from './HomeTile';
+import { recordDismissalAtom } from '@/stores/activity';
 
 const TILES: Record<HomeTileName, TileAppearance> = {
   callFamily: { label: 'Call family', color: 'green', icon: Video },
@@ -35,6 +36,7 @@ export function HomeTileGrid(): ReactElement {
   const { scale, scaleTarget, isPortrait } = useTabletScale();
   const chooseScreen = useChooseScreen();
   const startHelp = useStartHelp();
+  const recordDismissal = useSetAtom(recordDismissalAtom);
   const availability = useAtomValue(tileAvailabilityAtom);
   const hasUnseenMessages = useAtomValue(hasUnseenMessagesAtom);
   const [gridHeight, setGridHeight] = useState(scale(728));
@@ -47,6 +49,13 @@ export function HomeTileGrid(): ReactElement {
   const helpBarHeight = hasHelpBar ? scaleTarget(104) : 0;
   const sharedHeight = gridHeight - gap * (rows.length - 1) - helpBarHeight;
   const rowHeight = sharedHeight / (rows.length - Number(hasHelpBar));
+
+  function openTile(name: HomeTileName): void {
+    if (name === 'help') return startHelp();
+    // The opened screen has its Help button where the top right tile was.
+    recordDismissal();
+    chooseScreen(name);
+  }
 
   return (
     <View
@@ -68,7 +77,7 @@ export function HomeTileGrid(): ReactElement {
                 height={isHelpBar ? helpBarHeight : rowHeight}
                 isWide={row.length === 1}
                 badge={name === 'recentMessages' && hasUnseenMessages ? 'New' : undefined}
-                onPress={() => (name === 'help' ? startHelp() : chooseScreen(name))}
+                onPress={() => openTile(name)}
               />
             ))}
           </View>

@@ -8,13 +8,18 @@ import { useClockTimeout } from '@/hooks/useClockTimeout';
 import { newMessageAtom, recordReceiptAtom } from '@/stores/tabletMessages';
 
 import { MessagePage } from './MessagePage';
+import { recordDismissalAtom } from '@/stores/activity';
 
 /** Long enough for the longest text to be read aloud and the longest video to play. */
 const UNATTENDED_TIMEOUT_MS = 3 * MINUTE_MS;
 
 function NewMessage({ message }: { message: MessageRead }): ReactElement {
   const recordReceipt = useSetAtom(recordReceiptAtom);
-  const markSeen = (): void => void recordReceipt(message.id, 'seen');
+  const recordDismissal = useSetAtom(recordDismissalAtom);
+  const markSeen = (): void => {
+    recordDismissal();
+    void recordReceipt(message.id, 'seen');
+  };
   useClockTimeout(() => void recordReceipt(message.id, 'presented'), UNATTENDED_TIMEOUT_MS);
 
   return (

@@ -14,6 +14,7 @@ import { deleteTimersAtom, ringingTimerAtom } from '@/stores/timers';
 
 import { NoticePage } from '../NoticePage';
 import { VoiceHint } from '@/components/tablet/VoiceHint';
+import { recordDismissalAtom } from '@/stores/activity';
 
 const RING_INTERVAL_MS = 20 * SECOND_MS;
 
@@ -24,7 +25,11 @@ const ringCountAtom = atom((get) =>
 function RingingTimer({ timer }: { timer: Timer }): ReactElement {
   const recipientName = useAtomValue(recipientNameAtom);
   const deleteTimers = useSetAtom(deleteTimersAtom);
-  const stopTimer = (): void => void deleteTimers([timer.id]);
+  const recordDismissal = useSetAtom(recordDismissalAtom);
+  const stopTimer = (): void => {
+    recordDismissal();
+    void deleteTimers([timer.id]);
+  };
   const description = `${describeTimer(timer)} is done.`;
   useAnnouncement(
     { text: `${recipientName}, your ${description}`, hasChime: true },

@@ -12,6 +12,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncer';
 
 import { PromptPage } from '../PromptPage';
 import { BrushStroke, CANVAS_VIEW_BOX } from './PaintingCanvas';
+import { splitIntoGroups } from '@/domain/splitIntoGroups';
 
 const PROMPT = 'What would you like to paint?';
 
@@ -36,10 +37,7 @@ function GuidePreview({ guide }: { guide: PaintingGuide }): ReactElement {
 export function GuidePicker({ guides, onSelect, onBack }: GuidePickerProps): ReactElement {
   const { scale, isPortrait } = useTabletScale();
   useAnnouncement({ text: PROMPT });
-  const columnCount = isPortrait ? 2 : 4;
-  const rows = Array.from({ length: Math.ceil(guides.length / columnCount) }, (_, index) =>
-    guides.slice(index * columnCount, (index + 1) * columnCount),
-  );
+  const rows = splitIntoGroups(guides, isPortrait ? 2 : 4);
 
   return (
     <PromptPage prompt={PROMPT} onBack={onBack}>
