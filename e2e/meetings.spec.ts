@@ -21,7 +21,7 @@ test('a pasted invitation makes the tablet join one minute early', async ({
   await phone.getByLabel('Date', { exact: true }).fill('2027-03-01');
   await phone.getByLabel('Time', { exact: true }).fill('09:00');
   await phone.getByRole('button', { name: 'Save meeting' }).click();
-  await expect(phone.getByRole('button', { name: /^Catch-up.*Upcoming/ })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Catch-up, Today, 9:00 AM' })).toBeVisible();
 
   await setTime(OPEN_TIME);
 

@@ -1,6 +1,10 @@
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+import { pendingConfirmationAtom, resolveConfirmationAtom } from '@/stores/confirmation';
+
+import { SheetModal, SheetPanel, type SheetFrameProps } from './SheetFrame';
 import { SheetHost } from './SheetHost';
 
 interface SheetProps extends SheetFrameProps {
@@ -8,13 +12,22 @@ interface SheetProps extends SheetFrameProps {
   isOpen?: boolean;
 }
 
-export function Sheet({ isOpen = true, children, ...frameProps }: SheetProps): ReactElement | null {
+export function Sheet({ isOpen = true, ...panelProps }: SheetProps): ReactElement | null {
+  const isConfirming = useAtomValue(pendingConfirmationAtom) !== null;
+  const resolveConfirmation = useSetAtom(resolveConfirmationAtom);
+
   if (!isOpen) return null;
   return (
-    <SheetFrame {...frameProps}>
-      {children}
-      {/* iOS presents a second modal only from inside the first. */}
-      <SheetHost />
-    </SheetFrame>
+    <SheetModal
+      title={panelProps.title}
+      onClose={isConfirming ? () => resolveConfirmation(false) : panelProps.onClose}
+    >
+      <View aria-hidden={isConfirming} className="flex-1">
+        <SheetPanel {...panelProps} />
+      </View>
+      {/* When a modal closes under a second one, iOS dismisses only the second, and the first
+          then blocks every touch. */}
+      <SheetHost isInModal />
+    </SheetModal>
   );
 }

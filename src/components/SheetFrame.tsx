@@ -23,7 +23,8 @@ export interface SheetFrameProps {
   testID?: string;
 }
 
-export function SheetFrame({
+/** The scrim and the sheet, over the whole of their parent. */
+export function SheetPanel({
   title,
   icon,
   iconColor = 'purple',
@@ -34,6 +35,51 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
+    <KeyboardAvoidingView behavior="padding" className="absolute inset-0 bg-scrim">
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        className="grow"
+        style={{ minHeight: insets.top + 24 }}
+      />
+      <SlideIn offsetY={80}>
+        <View
+          testID={testID}
+          onAccessibilityEscape={onClose}
+          className="shrink rounded-t-panel border-x-2 border-t-4 border-ink bg-page"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
+          <View className="flex-row items-center gap-3 p-5 pb-3">
+            <IconBox icon={icon} color={iconColor} size={48} />
+            <AppText
+              role="heading"
+              variant="cardTitle"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              className="flex-1"
+            >
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3.5 px-5 pb-2 pt-1"
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View className="gap-3 px-5 pb-2 pt-3">{footer}</View> : null}
+        </View>
+      </SlideIn>
+    </KeyboardAvoidingView>
+  );
+}
+
+type SheetModalProps = Pick<SheetFrameProps, 'title' | 'onClose' | 'children'>;
+
+export function SheetModal({ title, onClose, children }: SheetModalProps): ReactElement {
+  return (
     <Modal
       transparent
       statusBarTranslucent
@@ -42,44 +88,7 @@ export function SheetFrame({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className="grow"
-          style={{ minHeight: insets.top + 24 }}
-        />
-        <SlideIn offsetY={80}>
-          <View
-            testID={testID}
-            onAccessibilityEscape={onClose}
-            className="shrink rounded-t-panel border-x-2 border-t-4 border-ink bg-page"
-            style={{ paddingBottom: insets.bottom + 12 }}
-          >
-            <View className="flex-row items-center gap-3 p-5 pb-3">
-              <IconBox icon={icon} color={iconColor} size={48} />
-              <AppText
-                role="heading"
-                variant="cardTitle"
-                numberOfLines={3}
-                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-                className="flex-1"
-              >
-                {title}
-              </AppText>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3.5 px-5 pb-2 pt-1"
-            >
-              {children}
-            </ScrollView>
-            {footer ? <View className="gap-3 px-5 pb-2 pt-3">{footer}</View> : null}
-          </View>
-        </SlideIn>
-      </KeyboardAvoidingView>
+      {children}
       <ToastHost />
     </Modal>
   );

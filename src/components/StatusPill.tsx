@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { COLORS, type ColorName } from '@/config/tokens';
 
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE } from './AppText';
 import { mergeClassNames } from './mergeClassNames';
 
 export const STATUS_COLORS = {
@@ -24,6 +24,7 @@ interface StatusPillProps {
   label: string;
   tone: StatusTone;
   icon?: LucideIcon;
+  maxFontScale?: number;
   className?: string;
   testID?: string;
 }
@@ -32,6 +33,7 @@ export function StatusPill({
   label,
   tone,
   icon,
+  maxFontScale = MAX_FONT_SCALE,
   className,
   testID,
 }: StatusPillProps): ReactElement {
@@ -46,7 +48,12 @@ export function StatusPill({
       style={{ backgroundColor: COLORS[background] }}
     >
       {icon && <AppIcon icon={icon} size={14} color={foreground} />}
-      <AppText variant="label" color={foreground} className="shrink">
+      <AppText
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale}
+        className="shrink"
+      >
         {label}
       </AppText>
     </View>
@@ -54,5 +61,5 @@ export function StatusPill({
 }
 
 export function PlusPill(): ReactElement {
-  return <StatusPill label="Plus" tone="dark" icon={Crown} />;
+  return <StatusPill label="Plus" tone="dark" icon={Crown} maxFontScale={MAX_TITLE_FONT_SCALE} />;
 }

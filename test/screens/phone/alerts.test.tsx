@@ -1,3 +1,4 @@
+import { mockOwnedTablet } from '../../api/phoneTablet';
 import { AccessibilityInfo } from 'react-native';
 import { hasNetworkAtom } from '@/stores/connection';
 import { NavigationContainer } from '@react-navigation/native';
@@ -58,6 +59,22 @@ describe('the Alerts tab', () => {
     await pressWhenEnabled("I'm on it");
 
     expect(await screen.findByText('Marcus is on it')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['reminder_missed', 'Reminders'],
+    ['check_in_concern', 'Check-ins'],
+  ] as const)('opens the day that a %s alert is about', async (kind, linkLabel) => {
+    mockAlerts([buildAlert({ kind, local_date: '2027-01-10' })]);
+    mockOwnedTablet();
+    for (const resource of ['reminders', 'reminder-occurrences', 'check-ins'])
+      mockRoute('get', `/tablets/:tabletId/${resource}`, []);
+    mockRoute('get', '/tablets/:tabletId/reminder-status', { is_tablet_synced: true });
+    await renderPhoneScreen('AlertList', undefined);
+
+    await pressWhenEnabled(linkLabel);
+
+    expect(await screen.findByRole('button', { name: 'Sunday, January 10' })).toBeSelected();
   });
 
   it('warns that the list may be stale when a refresh fails', async () => {

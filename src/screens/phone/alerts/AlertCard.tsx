@@ -23,6 +23,7 @@ function AlertActions({ alert }: { alert: AlertRead }): ReactElement {
   const navigation = useNavigation();
   const { acknowledge, isPending, error } = useAlertAcknowledgement(alert.id);
   const { link } = ALERT_KIND_STYLES[alert.kind];
+  const linkParams = { tabletId: alert.tablet_id, localDate: alert.local_date };
 
   return (
     <>
@@ -42,7 +43,7 @@ function AlertActions({ alert }: { alert: AlertRead }): ReactElement {
             variant="secondary"
             isCompact
             className="grow"
-            onPress={() => navigation.navigate(link.route, { tabletId: alert.tablet_id })}
+            onPress={() => navigation.navigate(link.route, linkParams)}
           />
         )}
       </View>

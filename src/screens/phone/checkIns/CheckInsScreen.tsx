@@ -70,9 +70,14 @@ function MissingCheckIn({
   );
 }
 
-function CheckInHistory({ tablet }: { tablet: TabletRead }): ReactElement {
+interface CheckInHistoryProps {
+  tablet: TabletRead;
+  initialDate: string | null;
+}
+
+function CheckInHistory({ tablet, initialDate }: CheckInHistoryProps): ReactElement {
   const today = getLocalDate(useAtomValue(currentMinuteAtom), tablet.timezone);
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [chosenDate, setChosenDate] = useState(initialDate);
   const date = chosenDate ?? today;
   const endDate = getTrendEndDate(date, today);
   const query = useCheckIns(tablet.id, endDate);
@@ -112,14 +117,16 @@ function CheckInHistory({ tablet }: { tablet: TabletRead }): ReactElement {
   );
 }
 
-export function CheckInsScreen({ route }: StaticScreenProps<{ tabletId: string }>): ReactNode {
+export function CheckInsScreen({
+  route,
+}: StaticScreenProps<{ tabletId: string; localDate?: string | null }>): ReactNode {
   const query = useTablet(route.params.tabletId);
   return (
     <DetailPage title="Check-ins">
       <QueryState query={query} skeleton={<CheckInsSkeleton />}>
         {(tablet) =>
           tablet.features.includes('check_ins') ? (
-            <CheckInHistory tablet={tablet} />
+            <CheckInHistory tablet={tablet} initialDate={route.params.localDate ?? null} />
           ) : (
             <UpgradeCard tabletId={tablet.id} featureName="daily check-ins" />
           )

@@ -6,7 +6,7 @@ import type { MeetingRead } from '@/apis/generated';
 import { formatRelativeDate, formatTime, getLocalDate } from '@/domain/time';
 
 const STATUS_BY_STATE: Record<MeetingRead['state'], ListRowProps['status']> = {
-  scheduled: { label: 'Upcoming', tone: 'upcoming' },
+  scheduled: null,
   joined: { label: 'Joined', tone: 'done' },
   failed: { label: "Couldn't start", tone: 'missed' },
   skipped: { label: 'Skipped', tone: 'neutral' },

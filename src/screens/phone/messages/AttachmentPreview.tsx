@@ -26,7 +26,9 @@ export function AttachmentPreview({
     return (
       <Card role="status" className="flex-row items-center gap-3">
         <ActivityIndicator aria-hidden color={COLORS.ink} />
-        <AppText variant="bodyStrong">Getting it ready to send…</AppText>
+        <AppText variant="bodyStrong" className="flex-1">
+          Getting it ready to send…
+        </AppText>
       </Card>
     );
   }

@@ -21,8 +21,8 @@ import { ReminderOptions } from './ReminderOptions';
 
 export function DailyRemindersScreen({
   route,
-}: StaticScreenProps<{ tabletId: string }>): ReactNode {
-  const { tabletId } = route.params;
+}: StaticScreenProps<{ tabletId: string; localDate?: string | null }>): ReactNode {
+  const { tabletId, localDate = null } = route.params;
   const navigation = useNavigation();
   const tabletQuery = useTablet(tabletId);
   const openForm = (): void => navigation.navigate('ReminderForm', { tabletId });
@@ -30,16 +30,22 @@ export function DailyRemindersScreen({
   return (
     <DetailPage title="Reminders" action={{ icon: Plus, label: 'Add reminder', onPress: openForm }}>
       <QueryState query={tabletQuery}>
-        {(tablet) => <DayView tablet={tablet} onAdd={openForm} />}
+        {(tablet) => <DayView tablet={tablet} initialDate={localDate} onAdd={openForm} />}
       </QueryState>
     </DetailPage>
   );
 }
 
-function DayView({ tablet, onAdd }: { tablet: TabletRead; onAdd: () => void }): ReactNode {
+interface DayViewProps {
+  tablet: TabletRead;
+  initialDate: string | null;
+  onAdd: () => void;
+}
+
+function DayView({ tablet, initialDate, onAdd }: DayViewProps): ReactNode {
   const today = getLocalDate(useAtomValue(currentMinuteAtom), tablet.timezone);
   // Null follows today across midnight.
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [chosenDate, setChosenDate] = useState(initialDate === today ? null : initialDate);
   const selectedDate = chosenDate ?? today;
   const occurrencesQuery = useDayOccurrences(tablet.id, selectedDate);
   const dayName = chosenDate ? `on ${formatLocalDate(chosenDate, 'dddd, MMMM D')}` : 'today';

@@ -31,7 +31,7 @@ export function FeatureTile({
       className="grow justify-between gap-2 p-3"
       {...cardProps}
     >
-      <View className="flex-row items-center justify-between gap-1">
+      <View className="flex-row items-center justify-between gap-2">
         <IconBox icon={icon} size={40} />
         {isLocked ? (
           <PlusPill />
