@@ -7,6 +7,7 @@ from fastapi import APIRouter, Depends, Query
 from kinlight.access.dependencies import CurrentAccount, get_principal, require_access
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
+from kinlight.concurrency_limit import ConcurrencyLimit
 from kinlight.reminders import answers, export, queries, service
 from kinlight.reminders.models import Reminder
 from kinlight.reminders.schedule import REMINDERS_RESOURCE, SCHEDULE_RESOURCE
@@ -31,6 +32,9 @@ ManageAccess = Annotated[TabletAccess, require_access(Action.MANAGE_REMINDERS)]
 ReportAccess = Annotated[TabletAccess, require_access(Action.REPORT_REMINDERS)]
 HistoryAccess = Annotated[TabletAccess, require_access(Action.VIEW_HISTORY)]
 DayCount = Annotated[int, Query(ge=1, le=export.MAX_DAY_COUNT, description="Ending today.")]
+
+# Thousands of tablets report a 9:00 reminder in the same second. Each repeats a refused report.
+report_limit = ConcurrencyLimit("reminder_reports", max_running_count=4, max_waiting_count=300)
 
 reminders_router = APIRouter(tags=[REMINDERS_RESOURCE])
 # A separate resource, so that a tablet's own reports do not make it fetch its schedule again.
@@ -122,7 +126,11 @@ async def get_reminder_schedule(
     return await queries.get_schedule(transaction, access.tablet)
 
 
-@schedule_router.post("/tablets/{tablet_id}/reminder-reports", status_code=204)
+@schedule_router.post(
+    "/tablets/{tablet_id}/reminder-reports",
+    status_code=204,
+    dependencies=[Depends(report_limit.hold_slot)],
+)
 async def report_occurrences(
     transaction: RequestTransaction, access: ReportAccess, body: OccurrenceReportsCreate
 ) -> None:
