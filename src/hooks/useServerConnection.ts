@@ -3,7 +3,7 @@ import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { invalidateAllResources, invalidateResource } from '@/apis/queryClient';
+import { invalidateAllResources } from '@/apis/queryClient';
 import { SECOND_MS } from '@/domain/time';
 import {
   hasNetworkAtom,
@@ -13,12 +13,11 @@ import {
 } from '@/stores/connection';
 import { loadAuthTokenAtom } from '@/stores/session';
 
+import { useResourceChanges } from './useResourceChanges';
 import { useServices } from './useServices';
 import { useSocketEvent } from './useSocketEvent';
 
 const UNREACHABLE_DELAY_MS = 15 * SECOND_MS;
-
-const resourceChangeSchema = z.object({ resource: z.string(), tablet_id: z.string().nullish() });
 
 /** Keeps the session's socket open and its queries current. Mounted once per session. */
 export function useServerConnection(): void {
@@ -61,8 +60,6 @@ export function useServerConnection(): void {
     return () => clearTimeout(timeoutId);
   }, [isSocketConnected, store]);
 
-  useSocketEvent('resource:changed', resourceChangeSchema, (change) => {
-    void invalidateResource(queryClient, change.resource, change.tablet_id);
-  });
+  useResourceChanges();
   useSocketEvent('clock:changed', z.unknown(), () => void invalidateAllResources(queryClient));
 }
