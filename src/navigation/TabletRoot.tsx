@@ -2,9 +2,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useLayoutEffect, type ComponentType, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
 import type { TabletScreen } from '@/domain/tablet/selectActiveScreen';
-import { useServices } from '@/hooks/useServices';
 import { useTabletRuntime } from '@/hooks/useTabletRuntime';
 import { CallFamilyScreen } from '@/screens/tablet/calls/CallFamilyScreen';
 import { TabletCallScreen } from '@/screens/tablet/calls/TabletCallScreen';
@@ -12,7 +10,6 @@ import { CheckInScreen } from '@/screens/tablet/checkIn/CheckInScreen';
 import { SetupChecklistScreen } from '@/screens/tablet/checklist/SetupChecklistScreen';
 import { ClassesScreen } from '@/screens/tablet/classes/ClassesScreen';
 import { CompanionScreen } from '@/screens/tablet/companion/CompanionScreen';
-import { HelpBanner } from '@/screens/tablet/help/HelpBanner';
 import { HelpCountdownScreen } from '@/screens/tablet/help/HelpCountdownScreen';
 import { HelpScreen } from '@/screens/tablet/help/HelpScreen';
 import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
@@ -22,7 +19,6 @@ import { RecentMessagesScreen } from '@/screens/tablet/messages/RecentMessagesSc
 import { MusicPlayerScreen } from '@/screens/tablet/music/MusicPlayerScreen';
 import { NightScreen } from '@/screens/tablet/night/NightScreen';
 import { PhotoViewerScreen } from '@/screens/tablet/photos/PhotoViewerScreen';
-import { ReminderBanner } from '@/screens/tablet/reminder/ReminderBanner';
 import { ReminderOverlay } from '@/screens/tablet/reminder/ReminderOverlay';
 import { SlideshowScreen } from '@/screens/tablet/slideshow/SlideshowScreen';
 import { TapBlocker } from '@/screens/tablet/TapBlocker';
@@ -30,6 +26,7 @@ import { TimerScreen } from '@/screens/tablet/timer/TimerScreen';
 import { activeScreenAtom } from '@/stores/activeScreen';
 import { recordActivityAtom, recordDismissalAtom, recordTouchAtom } from '@/stores/activity';
 import { tabletProfileAtom } from '@/stores/tablet';
+import { ScreenFrame } from '@/screens/tablet/ScreenFrame';
 
 const SCREEN_COMPONENTS: Record<TabletScreen, ComponentType> = {
   helpCountdown: HelpCountdownScreen,
@@ -59,7 +56,6 @@ function TabletRuntime(): null {
 }
 
 export function TabletRoot(): ReactNode {
-  const { crashReporter } = useServices();
   const activeScreen = useAtomValue(activeScreenAtom);
   const recordTouch = useSetAtom(recordTouchAtom);
   const recordActivity = useSetAtom(recordActivityAtom);
@@ -93,11 +89,9 @@ export function TabletRoot(): ReactNode {
       }}
     >
       <TabletRuntime />
-      <HelpBanner />
-      {(activeScreen === 'call' || activeScreen === 'meeting') && <ReminderBanner />}
-      <ErrorBoundary key={activeScreen} onError={crashReporter.reportError}>
+      <ScreenFrame screen={activeScreen}>
         <Screen />
-      </ErrorBoundary>
+      </ScreenFrame>
       <TapBlocker />
     </View>
   );
