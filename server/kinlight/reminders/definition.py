@@ -2,6 +2,7 @@
 
 from datetime import date, time, timedelta
 
+from anyio import to_thread
 from sqlalchemy import exists, func, select
 
 from kinlight.errors import ConflictError, InvalidFieldsError
@@ -41,9 +42,15 @@ async def apply_definition(
     else:
         selected = reminder.questions or list(CheckInQuestion)
         reminder.questions = [question for question in CheckInQuestion if question in selected]
-    reminder.last_date = validate_series(
-        reminder.rrule, reminder.start_date, reminder.time_local, locked.tablet.timezone
-    ).last_date
+    # Resolving a large COUNT walks up to 200 years, which would stall every other request.
+    series = await to_thread.run_sync(
+        validate_series,
+        reminder.rrule,
+        reminder.start_date,
+        reminder.time_local,
+        locked.tablet.timezone,
+    )
+    reminder.last_date = series.last_date
     await reschedule_reminder(transaction, locked, reminder)
 
 
