@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const PAGE_COLOR = '#F9F6FC';
 const BRAND_COLOR = '#D9AEF6';
@@ -7,13 +8,39 @@ const cameraPermission =
   'Kinlight uses the camera for video calls, to take photos and videos for your family, and to scan the setup code.';
 const microphonePermission =
   'Kinlight uses the microphone for video calls, video messages and talking to Sunny.';
+const localNetworkPermission =
+  'Kinlight uses your Wi-Fi network to connect video calls between devices in the same home.';
+
+/**
+ * Keeps the Android activity alive when the text size, display size or language changes.
+ * expo-speech shuts its engine down with the activity and never starts it again, so reminders
+ * would not be read aloud until the process restarts.
+ */
+function withPersistentActivity(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$;
+    const configChanges = new Set([
+      ...(attributes['android:configChanges']?.split('|') ?? []),
+      ...[
+        'density',
+        'fontScale',
+        'fontWeightAdjustment',
+        'layoutDirection',
+        'locale',
+        'navigation',
+      ],
+    ]);
+    attributes['android:configChanges'] = [...configChanges].join('|');
+    return manifestConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Kinlight',
   slug: 'kinlight',
-  scheme: 'kinlight',
-  version: '0.1.0',
+  version: '1.0.0',
   platforms: ['android', 'ios'],
+  // The app requests portrait or landscape at run time, by mode.
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE_COLOR,
@@ -24,8 +51,11 @@ const config: ExpoConfig = {
     // iPad honors an orientation request only in full screen.
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
-    // A call continues while the caregiver looks at another app.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      // A call's audio continues while the caregiver looks at another app.
+      UIBackgroundModes: ['audio'],
+      NSLocalNetworkUsageDescription: localNetworkPermission,
+    },
   },
   android: {
     package: 'app.kinlight',
@@ -35,17 +65,19 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    permissions: [
-      'SCHEDULE_EXACT_ALARM',
-      'BLUETOOTH_CONNECT',
-      'MODIFY_AUDIO_SETTINGS',
-      'WAKE_LOCK',
+    permissions: ['BLUETOOTH_CONNECT', 'SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.WRITE_SETTINGS',
     ],
   },
   plugins: [
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     '@react-native-community/datetimepicker',
-    ['expo-audio', { microphonePermission }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     'expo-font',
     [
@@ -73,9 +105,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 200, backgroundColor: PAGE_COLOR },
     ],
-    'expo-video',
-    'react-native-compressor',
   ],
 };
 
-export default config;
+export default withPersistentActivity(config);
