@@ -42,7 +42,7 @@ const browserPlatform: WebRtcPlatform<MediaStreamTrack> = {
   createRemoteStream: (tracks) => registerStream(new MediaStream(tracks)),
   // A browser has no audio route to select.
   startAudioRoute: () => undefined,
-  stopAudioRoute: () => undefined,
+  stopAudioRoute: async () => undefined,
 };
 
 function BrowserVideoView(props: VideoViewProps): ReactElement {

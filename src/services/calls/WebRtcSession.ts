@@ -23,7 +23,7 @@ export class WebRtcSession<Track extends MediaTrack> implements MediaSession {
   ) {}
 
   async openCapture(): Promise<Capture | null> {
-    const stream = await this.platform.openUserMedia().catch(() => null);
+    const stream = await this.platform.openUserMedia(this.side).catch(() => null);
     if (!stream || this.isClosed) {
       stream?.release();
       return null;
@@ -89,7 +89,7 @@ export class WebRtcSession<Track extends MediaTrack> implements MediaSession {
     this.remoteStream?.release();
     this.connection?.close();
     this.localStream?.release();
-    if (this.isSending) this.platform.stopAudioRoute(this.side);
+    if (this.connection) this.platform.stopAudioRoute().catch(this.listener.onError);
   }
 
   private findLocalTrack(kind: string | undefined): Track | undefined {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
@@ -9,6 +9,9 @@ import {
   RTCView,
 } from 'react-native-webrtc';
 
+import type { CallSide } from '@/domain/calls/callState';
+
+import { setPlaybackAudioMode } from '../core/audioMode';
 import type { StreamHandle, WebRtcPlatform } from './platform';
 import type { CallServices, VideoViewProps } from './types';
 import { WebRtcSession } from './WebRtcSession';
@@ -18,6 +21,27 @@ function createStreamHandle(stream: MediaStream): StreamHandle<MediaStreamTrack>
   return { id: stream.toURL(), tracks: stream.getTracks(), release: () => stream.release() };
 }
 
+async function openUserMedia(side: CallSide): Promise<StreamHandle<MediaStreamTrack>> {
+  // From Android 12 (API level 31), InCallManager ignores Bluetooth headsets without this
+  // permission. A tablet answers unattended, so it must not show the prompt.
+  if (side === 'phone' && Platform.OS === 'android' && Platform.Version >= 31) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+  // With only one of the two permissions granted, the stream holds only that track.
+  const stream = await mediaDevices.getUserMedia({ audio: true, video: { facingMode: 'user' } });
+  return createStreamHandle(stream);
+}
+
+async function stopAudioRoute(): Promise<void> {
+  InCallManager.stop();
+  if (Platform.OS !== 'ios') return;
+  // WebRTC selects the voice call category during the ring, before InCallManager saves the one
+  // that stop() restores. Left in place, it plays later sounds quietly or through the earpiece.
+  // stop() returns no promise, but the module runs its methods in order.
+  await InCallManager.getIsWiredHeadsetPluggedIn();
+  await setPlaybackAudioMode();
+}
+
 const nativePlatform: WebRtcPlatform<MediaStreamTrack> = {
   createPeerConnection: (iceServers) =>
     // The constructor rewrites the server objects that it is given.
@@ -25,19 +49,11 @@ const nativePlatform: WebRtcPlatform<MediaStreamTrack> = {
       iceServers: iceServers.map((server) => ({ ...server })),
       bundlePolicy: 'max-bundle',
     }),
-  // With only one of the two permissions granted, the stream holds only that track.
-  openUserMedia: async () =>
-    createStreamHandle(
-      await mediaDevices.getUserMedia({ audio: true, video: { facingMode: 'user' } }),
-    ),
+  openUserMedia,
   createRemoteStream: (tracks) => createStreamHandle(new MediaStream(tracks)),
   // The video mode selects the loudspeaker unless a headset is connected.
   startAudioRoute: () => InCallManager.start({ media: 'video' }),
-  stopAudioRoute: (side) => {
-    InCallManager.stop();
-    // stop() clears the same window flag that keeps the tablet's screen awake.
-    if (side === 'tablet') InCallManager.setKeepScreenOn(true);
-  },
+  stopAudioRoute,
 };
 
 function NativeVideoView(props: VideoViewProps): ReactElement {

@@ -59,8 +59,9 @@ export interface StreamHandle<Track> {
 export interface WebRtcPlatform<Track extends MediaTrack> {
   createPeerConnection(iceServers: IceServer[]): PeerConnection<Track>;
   /** Opens the front camera and the microphone; rejects when neither is available. */
-  openUserMedia(): Promise<StreamHandle<Track>>;
+  openUserMedia(side: CallSide): Promise<StreamHandle<Track>>;
   createRemoteStream(tracks: Track[]): StreamHandle<Track>;
   startAudioRoute(): void;
-  stopAudioRoute(side: CallSide): void;
+  /** Returns the audio to playback. Negotiation alone changes it, without `startAudioRoute`. */
+  stopAudioRoute(): Promise<void>;
 }

@@ -1,7 +1,8 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 
 import chimeSource from '../../../assets/sounds/chime.wav';
 import ringtoneSource from '../../../assets/sounds/ringtone.wav';
+import { setPlaybackAudioMode } from './audioMode';
 import type { SoundName, SoundPlayer } from './types';
 
 export const SOUND_SOURCES: Record<SoundName, number> = {
@@ -11,8 +12,7 @@ export const SOUND_SOURCES: Record<SoundName, number> = {
 
 export function createSoundPlayer(): SoundPlayer {
   const stopFunctions = new Map<SoundName, () => void>();
-  // iOS is silent in silent mode by default. Setting the mode during a call would cut its audio.
-  const audioModeResult = setAudioModeAsync({ playsInSilentMode: true });
+  const audioModeResult = setPlaybackAudioMode();
 
   function stopSound(name: SoundName): void {
     stopFunctions.get(name)?.();

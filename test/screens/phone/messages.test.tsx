@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { MessageRead, TabletRead } from '@/apis/generated';
+import { startCallAtom } from '@/stores/call';
 import { outboxAtom } from '@/stores/outbox';
 
 import { mockOwnedTablet } from '../../api/phoneTablet';
@@ -85,4 +86,12 @@ test('deletes a message after confirmation', async () => {
 test('says that messages wait while it is night for the recipient', async () => {
   await openThread([], { timezone: 'Asia/Tokyo' });
   expect(screen.getByText(/^It's night for Ruth/)).toBeOnTheScreen();
+});
+
+test('a call stops an open video', async () => {
+  const { store } = await openThread([buildMessage({ kind: 'video', media_key: 'video-key' })]);
+  await pressWhenEnabled(/video.* from Dana/i);
+  await screen.findByTestId('video-player');
+  act(() => store.set(startCallAtom, { tablet_id: TABLET_ID }, 'Ruth'));
+  expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
 });

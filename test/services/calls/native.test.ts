@@ -1,3 +1,5 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream, RTCPeerConnection } from 'react-native-webrtc';
 
@@ -15,11 +17,13 @@ jest.mock('react-native-webrtc', () => ({
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
   stop: jest.fn(),
-  setKeepScreenOn: jest.fn(),
+  getIsWiredHeadsetPluggedIn: jest.fn(),
 }));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
   jest.useFakeTimers();
 });
 afterEach(() => jest.useRealTimers());
@@ -127,12 +131,30 @@ test('releases a camera that finishes opening after the call closed', async () =
   expect(localStream.release).toHaveBeenCalledTimes(1);
 });
 
-test.each([
-  ['tablet', [[true]]],
-  ['phone', []],
-] as const)('after a call on the %s, keep-awake requests are %j', (side, expectedCalls) => {
-  const { session } = createSession(side);
-  session.startSending();
-  session.close();
-  expect(jest.mocked(InCallManager.setKeepScreenOn).mock.calls).toEqual(expectedCalls);
+test('iOS returns to the playback mode after a ring that was never answered', async () => {
+  createSession().session.close();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
 });
+
+test('iOS keeps the call mode until InCallManager has stopped', async () => {
+  jest.mocked(InCallManager.getIsWiredHeadsetPluggedIn).mockReturnValueOnce(new Promise(() => {}));
+  createSession().session.close();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['phone', 31, 1],
+  ['phone', 30, 0],
+  ['tablet', 31, 0],
+] as const)(
+  'an Android %s at API level %i asks for Bluetooth %i times',
+  async (side, apiLevel, expectedCount) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+    await createSession(side).session.openCapture();
+    expect(request).toHaveBeenCalledTimes(expectedCount);
+  },
+);

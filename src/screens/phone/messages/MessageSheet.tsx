@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -13,6 +14,7 @@ import { Sheet } from '@/components/Sheet';
 import { useConfirmation } from '@/components/useConfirmation';
 import { useDeleteMessage } from '@/hooks/messages/useMessageThread';
 import { useAction } from '@/hooks/useAction';
+import { isCallActiveAtom } from '@/stores/call';
 
 interface MessageSheetProps {
   tabletId: string;
@@ -26,6 +28,8 @@ export function MessageSheet({ tabletId, message, onClose }: MessageSheetProps):
   const deletion = useAction((messageId: string) => deleteMessage(messageId).then(onClose));
   const [hasMediaFailed, setHasMediaFailed] = useState(false);
   const { kind, media_key: mediaKey, sender_name: senderName } = message;
+  // A video would play on under the call, and on iOS it takes the audio session from the call.
+  const isCallActive = useAtomValue(isCallActiveAtom);
   const onError = (): void => setHasMediaFailed(true);
 
   async function confirmDeletion(): Promise<void> {
@@ -57,7 +61,7 @@ export function MessageSheet({ tabletId, message, onClose }: MessageSheetProps):
       {hasMediaFailed && (
         <Notice tone="unknown" message={`This ${kind} didn't load. Check your connection.`} />
       )}
-      {mediaKey && !hasMediaFailed ? (
+      {mediaKey && !hasMediaFailed && !isCallActive ? (
         <View className="aspect-square overflow-hidden rounded-card border-2 border-ink bg-ink">
           {kind === 'video' ? (
             <MediaVideo mediaKey={mediaKey} hasControls onError={onError} />
