@@ -4,21 +4,29 @@ import { NavigationBar } from 'expo-navigation-bar';
 import * as ScreenOrientation from 'expo-screen-orientation';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { COLORS } from '@/config/tokens';
 
 const KEEP_AWAKE_TAG = 'tablet';
+/** The shorter side, in points, from which Android treats a screen as a tablet's. */
+const MIN_TABLET_WIDTH = 600;
 /** Zero turns the backlight off on some Android panels. */
 export const NIGHT_BRIGHTNESS = 0.02;
+
+function selectOrientationLock(isFullScreen: boolean): ScreenOrientation.OrientationLock {
+  const { DEFAULT, LANDSCAPE, PORTRAIT_UP } = ScreenOrientation.OrientationLock;
+  if (isFullScreen) return LANDSCAPE;
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < MIN_TABLET_WIDTH ? PORTRAIT_UP : DEFAULT;
+}
 
 export async function setFullScreen(isFullScreen: boolean): Promise<void> {
   StatusBar.setHidden(isFullScreen);
   if (Platform.OS === 'android') NavigationBar.setHidden(isFullScreen);
-  if (!isFullScreen) return ScreenOrientation.unlockAsync();
-  const { LANDSCAPE } = ScreenOrientation.OrientationLock;
-  if (await ScreenOrientation.supportsOrientationLockAsync(LANDSCAPE)) {
-    await ScreenOrientation.lockAsync(LANDSCAPE);
+  const orientationLock = selectOrientationLock(isFullScreen);
+  if (await ScreenOrientation.supportsOrientationLockAsync(orientationLock)) {
+    await ScreenOrientation.lockAsync(orientationLock);
   }
 }
 

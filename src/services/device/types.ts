@@ -25,7 +25,7 @@ export interface Device {
   openExactAlarmSettings(): Promise<void>;
   /** Android only. Opens the page that holds "App pinning". Resolves when the user returns. */
   openSecuritySettings(): Promise<void>;
-  /** Hides the system bars and requests landscape, or reverts both. */
+  /** Hides the system bars and requests landscape, or shows them and holds a phone in portrait. */
   setFullScreen(isFullScreen: boolean): Promise<void>;
   /** Enabling again renews the request, which other libraries and the system can cancel. */
   setKeepAwake(isEnabled: boolean): Promise<void>;
