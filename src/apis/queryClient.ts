@@ -1,4 +1,5 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { focusManager, QueryClient, type Query } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import { MINUTE_MS } from '@/domain/time';
@@ -8,7 +9,16 @@ const generatedQueryKeySchema = z.object({
   path: z.object({ tablet_id: z.string().optional() }).optional(),
 });
 
+/** Stale queries refetch on a return to the foreground, as a suspended app receives no events. */
+function subscribeToAppFocus(setFocused: (isFocused: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state !== 'background'),
+  );
+  return () => subscription.remove();
+}
+
 export function createQueryClient(): QueryClient {
+  focusManager.setEventListener(subscribeToAppFocus);
   // The HTTP client retries, and socket events report changes. Without a network a request fails
   // with a message instead of pausing behind a spinner.
   return new QueryClient({
