@@ -28,3 +28,11 @@ test("an error's message is removed before it is sent", () => {
 
   expect(event.errors).toEqual([{ errorMessage: '' }]);
 });
+
+test('an unreadable secure store does not stop the launch', () => {
+  jest.mocked(Bugsnag.start).mockImplementationOnce(() => {
+    throw new Error('Could not decrypt the value');
+  });
+
+  expect(() => startCrashReporter('key')).not.toThrow();
+});
