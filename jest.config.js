@@ -13,8 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@open-draft',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const sharedConfig = {
   roots: ['<rootDir>/test'],
   resolver: '<rootDir>/test/support/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -25,5 +24,18 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+};
+
+module.exports = {
   testTimeout: 60_000,
+  projects: [
+    // The default preset resolves iOS modules.
+    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/productionEntry.test.tsx'],
+    },
+  ],
 };
