@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 500;
 const apiHost = process.env.API_HOST ?? '127.0.0.1';
 const apiPort = process.env.API_PORT ?? '8000';
 const appPort = process.env.APP_PORT ?? '8081';
-const apiUrl = `http://localhost:${apiPort}`;
+const apiUrl = `http://${process.env.API_HOST ?? 'localhost'}:${apiPort}`;
 const appUrl = `http://localhost:${appPort}`;
 
 async function waitForServer(url: string): Promise<void> {
