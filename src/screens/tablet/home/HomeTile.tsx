@@ -66,9 +66,10 @@ export function HomeTile({
         </>
       ) : (
         <>
-          <View className="flex-row items-start justify-between" style={{ height: iconSize }}>
+          <View className="flex-row items-start" style={{ height: iconSize }}>
             {picture}
-            {badgePill}
+            {/* In the row's flow, Yoga would clip the badge's text to the height of the icon. */}
+            <View className="absolute right-0 top-0">{badgePill}</View>
           </View>
           <FittedText variant="tile" color={textColor} maxLines={1} maxHeight={height * 0.36}>
             {label}
