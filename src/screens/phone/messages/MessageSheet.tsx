@@ -1,19 +1,16 @@
 import { useAtomValue } from 'jotai';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MessageRead } from '@/apis/generated';
-import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
+import { DeleteButton } from '@/components/DeleteButton';
 import { MediaImage } from '@/components/media/MediaImage';
 import { MediaVideo } from '@/components/media/MediaVideo';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import { useConfirmation } from '@/components/useConfirmation';
 import { useDeleteMessage } from '@/hooks/messages/useMessageThread';
-import { useAction } from '@/hooks/useAction';
 import { isCallActiveAtom } from '@/stores/call';
 
 interface MessageSheetProps {
@@ -23,24 +20,12 @@ interface MessageSheetProps {
 }
 
 export function MessageSheet({ tabletId, message, onClose }: MessageSheetProps): ReactElement {
-  const requestConfirmation = useConfirmation();
   const deleteMessage = useDeleteMessage(tabletId);
-  const deletion = useAction((messageId: string) => deleteMessage(messageId).then(onClose));
   const [hasMediaFailed, setHasMediaFailed] = useState(false);
   const { kind, media_key: mediaKey, sender_name: senderName } = message;
   // A video would play on under the call, and on iOS it takes the audio session from the call.
   const isCallActive = useAtomValue(isCallActiveAtom);
   const onError = (): void => setHasMediaFailed(true);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this message?',
-      message: "It will be removed from the tablet and from everyone's phone.",
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.run(message.id);
-  }
 
   return (
     <Sheet
@@ -49,12 +34,10 @@ export function MessageSheet({ tabletId, message, onClose }: MessageSheetProps):
       iconColor="blue"
       onClose={onClose}
       footer={
-        <ActionButton
-          label="Delete message"
-          icon={Trash}
-          variant="dangerOutline"
-          isLoading={deletion.isPending}
-          onPress={() => void confirmDeletion()}
+        <DeleteButton
+          noun="message"
+          message="It will be removed from the tablet and from everyone's phone."
+          onDelete={() => deleteMessage(message.id).then(onClose)}
         />
       }
     >
