@@ -34,8 +34,9 @@ function launchPhone() {
   launchApp(ACCOUNT_SESSION);
 }
 
+/** The clock is real, so the tablet is past its setup checklist and has no night hours. */
 function launchTablet() {
-  mockRoute('get', '/device', buildDevice());
+  mockRoute('get', '/device', buildDevice({ paired_at: '2020-01-01T12:00:00Z' }));
   const settings = { home_message: 'Lunch with Sam', night_start: '07:00:00' };
   mockRoute('get', '/tablets/:tabletId/settings', buildSettings(settings));
   launchApp(DEVICE_SESSION);

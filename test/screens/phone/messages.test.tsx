@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { MessageRead, TabletRead } from '@/apis/generated';
-import { startCallAtom } from '@/stores/call';
+import { createCallState } from '@/domain/calls/callState';
+import { callStateAtom } from '@/stores/call';
 import { outboxAtom } from '@/stores/outbox';
 
 import { mockOwnedTablet } from '../../api/phoneTablet';
@@ -90,8 +91,15 @@ test('says that messages wait while it is night for the recipient', async () => 
 
 test('a call stops an open video', async () => {
   const { store } = await openThread([buildMessage({ kind: 'video', media_key: 'video-key' })]);
-  await pressWhenEnabled(/video.* from Dana/i);
+  fireEvent.press(await screen.findByRole('button', { name: /video.* from Dana/i }));
   await screen.findByTestId('video-player');
-  act(() => store.set(startCallAtom, { tablet_id: TABLET_ID }, 'Ruth'));
+  const call = createCallState({
+    id: 'call',
+    tabletId: TABLET_ID,
+    side: 'phone',
+    direction: 'incoming',
+    peerName: 'Ruth',
+  });
+  act(() => store.set(callStateAtom, call));
   expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
 });
