@@ -4,11 +4,12 @@ from datetime import UTC
 from uuid import UUID
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from asyncpg import CannotConnectNowError
 from sqlalchemy import select
 
 from kinlight.error_handlers import is_transient_error
 from kinlight.job_isolation import restrict_to_tablets
-from kinlight.logs import describe_exception
+from kinlight.logs import describe_exception, get_sqlstate
 from kinlight.runtime import Runtime
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction, open_transaction
@@ -57,10 +58,18 @@ async def run_by_bisection(runtime: Runtime, job: Job, tablet_ids: Sequence[UUID
         await run_by_bisection(runtime, job, tablet_ids[middle_index:])
 
 
+def is_database_unreachable(error: Exception) -> bool:
+    """Excludes a deadlock and a full pool, which can recur while requests are being served."""
+    is_network_error = isinstance(error, OSError) and error.filename is None
+    return is_network_error or get_sqlstate(error) == CannotConnectNowError.sqlstate
+
+
 async def run_job(runtime: Runtime, job: Job) -> None:
     try:
         await run_batches(runtime, job)
     except Exception as error:
+        if is_database_unreachable(error):
+            runtime.started_at = runtime.services.clock.now()
         if is_transient_error(error):
             logger.warning("Job %s postponed: %s", job.__name__, describe_exception(error))
             return

@@ -15,6 +15,7 @@ class Runtime:
     def __init__(self, config: Config, services: Services) -> None:
         self.config = config
         self.services = services
+        # Reset when the database is unreachable, since the process then serves nobody.
         self.started_at = services.clock.now()
         self.engine = create_engine(config)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)

@@ -12,6 +12,8 @@ from kinlight.tablets.locking import lock_tablet
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import open_transaction
 from tests.polling import TIMEOUT_S
+from tests.ports import find_free_port
+from tests.reminders.support import ReminderApi
 
 
 async def capture_error(runtime, *statements):
@@ -65,3 +67,20 @@ async def test_frozen_process_loses_its_row_locks(runtime, config, services, fam
 
     await frozen_session.invalidate()
     await frozen_runtime.close()
+
+
+@pytest.mark.parametrize(("local_time", "expected_count"), [("10:20:20", 0), ("10:20:30", 1)])
+async def test_tablets_get_30_seconds_to_report_after_a_database_outage(
+    client, family, runtime, builder, config, services, monkeypatch, local_time, expected_count
+):
+    reminder_api = ReminderApi(client, family, runtime, builder)
+    await reminder_api.create_reminder()
+    closed_url = f"postgresql://postgres@127.0.0.1:{find_free_port()}/kinlight"
+    offline_runtime = Runtime(config.model_copy(update={"database_url": closed_url}), services)
+    with monkeypatch.context() as outage:
+        outage.setattr(runtime, "create_session", offline_runtime.create_session)
+        await reminder_api.run_jobs_at("10:20:00")
+
+    await reminder_api.run_jobs_at(local_time)
+
+    assert len(await reminder_api.list_alerts()) == expected_count
