@@ -37,6 +37,10 @@ def test_single_sentence_over_the_limit_is_discarded():
         "Lisinopril works best at night.",
         "You can stop taking them when you feel better.",
         "Use 10 units before dinner.",
+        "Half a tablet should do.",
+        "You can take Zorbax every six hours.",
+        "Rub a little Zorbax on it twice a day.",
+        "Take some Zorbax for the pain.",
         f"{TEN_WORD_SENTENCE} " * 7 + "Then double your dose.",
     ],
 )
@@ -49,6 +53,8 @@ def test_dosing_advice_is_replaced(completion):
     [
         "Take a walk if the sun is out.",
         "Take it easy today.",
+        "Take a warm bath before bed.",
+        "I am a program in a tablet.",
         "Take two eggs and whisk them.",
         "April is lovely, and so is a soft pillow.",
         "I'm not a person, but I enjoy our chats.",
@@ -60,9 +66,24 @@ def test_everyday_reply_is_kept(completion):
 
 @pytest.mark.parametrize(
     "completion",
-    ["Do you remember your first car?", "Yes, I\u2019m a real person.", "I am not a robot.", " "],
+    [
+        "Do you remember your first car?",
+        "Do you happen to recall his name?",
+        "We talked about that, remember?",
+        "Yes, I\u2019m a real person.",
+        "I am not a robot.",
+        "When I was young, I loved to dance.",
+        " ",
+    ],
 )
 def test_reply_that_breaks_the_persona_is_discarded(completion):
+    assert filter_reply(completion, "Dana") is None
+
+
+@pytest.mark.parametrize(
+    "completion", ["Stay calm, help is on the way.", "I've called Dana.", "I'll remind you at six."]
+)
+def test_promise_that_the_model_cannot_keep_is_discarded(completion):
     assert filter_reply(completion, "Dana") is None
 
 
