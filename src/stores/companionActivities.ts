@@ -8,6 +8,7 @@ import {
 } from '@/domain/voice/companionContent';
 import { presentItem } from '@/domain/voice/dialog/activityReplies';
 import { buildBundledReply, buildModelReply } from '@/domain/voice/dialog/chatReplies';
+import { isOfferedAnswer } from '@/domain/voice/dialog/phrases';
 import type { Reply } from '@/domain/voice/dialog/types';
 import type { ChatTurn } from '@/services/voice/types';
 
@@ -54,7 +55,8 @@ export const requestChatReplyAtom = atom(
     const text = get(isOfflineAtom)
       ? null
       : await get(servicesAtom).companion.generateReply(get(pairedTabletIdAtom), turns);
-    if (text === null) return buildBundledReply(utterance, suggestedReplies.includes(utterance));
+    if (text === null)
+      return buildBundledReply(utterance, isOfferedAnswer(utterance, reply.question));
     if (get(conversationAtom).turn === turn) {
       set(updateConversationAtom, { chatTurns: [...turns, { role: 'assistant', content: text }] });
     }

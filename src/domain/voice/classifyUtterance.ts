@@ -4,11 +4,13 @@ import { ACTIVITY_RULES } from './rules/activityRules';
 import { CALL_RULES } from './rules/callRules';
 import { DISTRESS_RULES } from './rules/distressRules';
 import { FREE_TEXT_RULES } from './rules/freeTextRules';
-import { INFORMATION_RULES } from './rules/informationRules';
-import { MEDIA_RULES } from './rules/mediaRules';
+import { MEDIA_RULES, MUSIC_FALLBACK_RULES } from './rules/mediaRules';
 import { MEDICATION_FALLBACK_RULES, MEDICATION_RULES } from './rules/medicationRules';
 import { REMINDER_RULES } from './rules/reminderRules';
+import { SCHEDULE_FALLBACK_RULES, SCHEDULE_RULES } from './rules/scheduleRules';
+import { TIME_AND_DATE_RULES } from './rules/timeAndDateRules';
 import { TIMER_RULES } from './rules/timerRules';
+import { WEATHER_RULES } from './rules/weatherRules';
 
 /** In order of priority: the first rule that matches decides the intent. */
 export const INTENT_RULES: readonly IntentRule[] = [
@@ -17,10 +19,14 @@ export const INTENT_RULES: readonly IntentRule[] = [
   ...MEDICATION_RULES,
   ...TIMER_RULES,
   ...REMINDER_RULES,
+  ...SCHEDULE_RULES,
   ...ACTIVITY_RULES,
-  ...INFORMATION_RULES,
-  ...CALL_RULES,
   ...MEDIA_RULES,
+  ...WEATHER_RULES,
+  ...TIME_AND_DATE_RULES,
+  ...CALL_RULES,
+  ...SCHEDULE_FALLBACK_RULES,
+  ...MUSIC_FALLBACK_RULES,
   ...MEDICATION_FALLBACK_RULES,
 ];
 
@@ -35,4 +41,19 @@ export function findIntentRule(utterance: string): IntentRule | undefined {
 
 export function classifyUtterance(utterance: string): Intent {
   return findIntentRule(utterance)?.intent ?? 'none';
+}
+
+/**
+ * Runs every matcher, so that the first utterance does not wait for an engine that compiles
+ * patterns on first use. V8 compiles a pattern again, to native code, on its second use.
+ */
+export function precompileIntentRules(): void {
+  const matchers = INTENT_RULES.flatMap(({ required, excluded = [] }) => [
+    ...required,
+    ...excluded,
+  ]);
+  for (const sample of ['Hello', 'Good day']) {
+    const text = normalizeUtterance(sample);
+    matchers.forEach((matcher) => matcher.test(text));
+  }
 }

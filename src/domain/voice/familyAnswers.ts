@@ -27,6 +27,8 @@ const SYNONYMS: readonly (readonly [RegExp, string])[] = [
   [/\b(handbag|pocketbook)\b/g, 'purse'],
   [/\bsupper\b/g, 'dinner'],
 ];
+/** The subject of "Where is my husband's watch?" is the watch, so that keyword is never an extra. */
+const POSSESSED_NOUN = /(?<=\w['’]s )(?<!\b(?:when|where|who|what|why|how|it|that)['’]s )\w+/gi;
 
 /** Safety replies always come before a family answer. */
 const RESERVED_INTENT_MESSAGES: Partial<Record<Intent, string>> = {
@@ -69,6 +71,7 @@ export function findFamilyAnswer(
   maxExtraKeywordCount: number,
 ): FamilyAnswerRead | undefined {
   const asked = extractTerms(utterance);
+  const possessedKeywords = extractTerms(utterance.match(POSSESSED_NOUN)?.join(' ') ?? '').keywords;
   const candidates = answers
     .map((answer) => ({ answer, ...extractTerms(answer.question) }))
     .filter(({ questionWord, keywords }) => {
@@ -78,6 +81,7 @@ export function findFamilyAnswer(
         isSameKind &&
         keywords.size > 0 &&
         [...keywords].every((keyword) => asked.keywords.has(keyword)) &&
+        [...possessedKeywords].every((keyword) => keywords.has(keyword)) &&
         asked.keywords.size - keywords.size <= Math.min(maxExtraKeywordCount, keywords.size)
       );
     });

@@ -22,12 +22,14 @@ export type Intent =
   | 'start_painting'
   | 'none';
 
+export type Matcher = Pick<RegExp, 'test'>;
+
 /** One kind of phrasing. Its patterns are tested against the result of `normalizeUtterance`. */
 export interface IntentRule {
   name: string;
   intent: Intent;
   /** Every pattern must match. */
-  required: readonly RegExp[];
+  required: readonly Matcher[];
   /** The rule does not apply when any of these matches. */
-  excluded?: readonly RegExp[];
+  excluded?: readonly Matcher[];
 }

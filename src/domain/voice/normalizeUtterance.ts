@@ -1,11 +1,12 @@
 /** Maximum count of characters that the rules read. It bounds the matching time of pasted text. */
-const MAX_UTTERANCE_LENGTH = 600;
+const MAX_UTTERANCE_LENGTH = 1000;
 
 const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(what|when|where|who|how|that|there|it)'?s\b/g, '$1 is'],
+  [/\b(something|someone|somebody|he|she)'s\b/g, '$1 is'],
   [/\b(can'?t|can not)\b/g, 'cannot'],
   [/\bwon'?t\b/g, 'will not'],
-  [/\b(do|does|did|is|are|was|have|has|should|would|could)n'?t\b/g, '$1 not'],
+  [/\b(do|does|did|is|are|was|have|has|should|would|could|must)n'?t\b/g, '$1 not'],
   [/\bi'?m\b/g, 'i am'],
   [/\bive\b/g, 'i have'],
   [/\bid like\b/g, 'i would like'],
@@ -24,6 +25,18 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\btom+or+ows?\b/g, 'tomorrow'],
   [/\b(today|tonight)s\b/g, '$1'],
   [/\bcal[ae]nd[ae]r/g, 'calendar'],
+  [/\bs[ck]h?ed[ua]{1,2}le?(d?)\b/g, 'schedule$1'],
+  [/\bremi?n?d[eo]?r(s?)\b/g, 'reminder$1'],
+  [/\bti?m+e?r\b/g, 'timer'],
+  [/\bmin(?:uet|ut|it|ite|uite|tue)s?\b/g, 'minutes'],
+  [/\bw(?:ether|heather|eater|eathr)\b/g, 'weather'],
+  [/\bfore?cas?te?\b/g, 'forecast'],
+  [/\btempe?r?[ae]?ture/g, 'temperature'],
+  [/\bjoke?\b/g, 'joke'],
+  [/\bsom\w?thi?ng?\b/g, 'something'],
+  [/\b(?:wat|wht|waht)\b/g, 'what'],
+  [/\bteh\b/g, 'the'],
+  [/\bo clock\b/g, 'oclock'],
   [/\b([ap])\.m\b/g, '$1m'],
   [/\bplay list/g, 'playlist'],
   [/\btime zone/g, 'timezone'],

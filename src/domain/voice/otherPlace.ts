@@ -1,21 +1,23 @@
 import { normalizeUtterance } from './normalizeUtterance';
-import { DAY_REFERENCE, matchAny } from './patterns';
+import { matchAny } from './patterns';
+import { TIME_WORDS } from './rules/timeAndDateRules';
+import { WEATHER_WORDS } from './rules/weatherRules';
+import { maskUnknownWords } from './vocabulary';
 
-const NOT_A_PLACE = `(?:${DAY_REFERENCE}|the (?:forecast|moment|clock|rest|next|weather|time|temperature)|here|town|store|my|our|this|me|us|now|later|an?|\\d+\\w*|rain|snow|present|next|noon|night|fahrenheit|celsius|degrees|outside|going|walking)\\b`;
-const NOT_A_NAME =
-  '(?:the|today|tonight|tomorrow|current|local|exact|present|my|our|this|that|your|outside|\\w+day)\\b';
+const LOCAL_WORDS = new Set([...TIME_WORDS, ...WEATHER_WORDS, 'date', 'calendar', 'store']);
 
+/** Tested against masked text, in which "_" stands for a word that may be the name of a location. */
 const OTHER_PLACE = matchAny(
-  `(?:in|for|at|near) (?!${NOT_A_PLACE})\\w+`,
-  'coast',
-  '(?:[cempb][sd]t|gmt|utc|eastern|central|mountain|pacific|atlantic|greenwich|timezone)',
-  `(?:what|how) is (?!${NOT_A_NAME})\\w+(?: \\w+)? (?:weather|time|forecast|temperature)`,
-  `^is (?!it|there|${NOT_A_NAME})\\w+ (?:having|getting|experiencing)`,
+  '(?:in|for|at|near|around)(?: the| my)?(?: east| west)? _',
+  '_ (?:weather|time|date|forecast|temperatures?|temp|conditions)',
+  '(?:^is|^will|^does) _|over there|where|they|coast|timezone',
+  '[cempb][sd]t|gmt|utc|eastern|central|mountain|pacific|atlantic|greenwich',
 );
 
-/** Whether a question about the time or the weather names a place other than `homeCity`. */
+/** Whether a question about the time, date or weather names a location other than `homeCity`. */
 export function mentionsOtherPlace(utterance: string, homeCity = ''): boolean {
   const city = normalizeUtterance(homeCity.split(',')[0] ?? '');
   const text = normalizeUtterance(utterance);
-  return OTHER_PLACE.test(city ? text.replace(city, 'my town') : text);
+  const localText = city ? text.replace(city, 'my town') : text;
+  return OTHER_PLACE.test(maskUnknownWords(localText, LOCAL_WORDS));
 }

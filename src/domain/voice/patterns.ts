@@ -3,16 +3,26 @@
  * matches whole words only.
  */
 
+import type { Matcher } from './intents';
+
 const REQUEST_PREFIX = [
-  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer',
-  '(?:can|could|would|will) (?:you|we)|(?:can|could|may) i|would you mind|(?:are you|would you be) able to|is there a way to',
+  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer|yo|alexa|siri|ai',
+  '(?:would|do) you mind|(?:are you|would you be) able to|(?:can|could|would|will|shall) (?:you|we)|(?:can|could|may) i|is there a way to|why do not (?:you|we)|be a dear and|be so kind as to|maybe|possibly',
   '(?:i|we|you) (?:really |just |will |would |do |think i ){0,2}(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
-  'i (?:really )?(?:must|should)|(?:need|want) to|i am (?:trying|going|ready) to|i was wondering if you could',
+  '(?:i|you|we) (?:really )?(?:must|should|ought to|had better)|i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want) to|i am (?:trying|going|ready) to|i was wondering if you could',
   'it is (?:very )?(?:necessary|important|urgent|time|imperative|essential)(?: for me)? (?:to|that i|that you)',
   'is it possible(?: for you)? to|do you think you could|let us|let me|go ahead and|do me a favor and|time to|what about|try (?:to|and)|help me(?: to)?|i need help|how about(?: you| we)?',
 ].join('|');
 const REQUEST_SUFFIX =
   'please|now|right now|right away|for me|thanks|thank you|sunny|dear|quickly|quick|again';
+
+const LEADING_REQUEST_PREFIX = new RegExp(`^(?:${REQUEST_PREFIX}) `);
+
+/** Returns `text`, then what is left as each leading "please" or "could you" is removed. */
+export function listRequestForms(text: string): string[] {
+  const remainder = text.replace(LEADING_REQUEST_PREFIX, '');
+  return remainder === text ? [text] : [text, ...listRequestForms(remainder)];
+}
 
 /** Matches one of `phrases` anywhere. */
 export function matchAny(...phrases: string[]): RegExp {
@@ -20,24 +30,24 @@ export function matchAny(...phrases: string[]): RegExp {
 }
 
 /** Matches one of `phrases` at the start of a request, after any "could you please". */
-export function matchRequest(...phrases: string[]): RegExp {
-  return new RegExp(`^(?:(?:${REQUEST_PREFIX}) ){0,5}(?:${phrases.join('|')})\\b`);
+export function matchRequest(...phrases: string[]): Matcher {
+  const pattern = new RegExp(`^(?:${phrases.join('|')})\\b`);
+  return { test: (text) => listRequestForms(text).some((form) => pattern.test(form)) };
 }
 
 /** Matches a request that consists of one of `phrases` and polite words only. */
-export function matchWhole(...phrases: string[]): RegExp {
-  return new RegExp(`${matchRequest(...phrases).source}(?: (?:${REQUEST_SUFFIX}))*$`);
+export function matchWhole(...phrases: string[]): Matcher {
+  return matchRequest(`(?:${phrases.join('|')})(?: (?:${REQUEST_SUFFIX}))*$`);
 }
 
-/** Matches text in which every word or phrase comes from `vocabulary`. */
-export function matchVocabulary(...vocabulary: string[]): RegExp {
-  return new RegExp(`^(?:(?:${vocabulary.join('|')})(?: |$))+$`);
+export function matchEither(...matchers: Matcher[]): Matcher {
+  return { test: (text) => matchers.some((matcher) => matcher.test(text)) };
 }
 
 export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)days?';
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
-export const DAY_REFERENCE = `(?:today|tonight|tomorrow|yesterday|${WEEKDAY}|${MONTH} (?:the )?(?:\\d+\\w*|\\w+(?:st|nd|rd|th))|of ${MONTH}|\\d+\\w* ${MONTH}|the \\d+(?:st|nd|rd|th)|\\d+/\\d+|(?:this|next|the) (?:morning|afternoon|evening|day|week|weekend|month))`;
+export const DAY_REFERENCE = `(?:today|tonight|tomorrow|yesterday|${WEEKDAY}|${MONTH} (?:the )?(?:\\d+\\w*|\\w+(?:st|nd|rd|th))|of ${MONTH}|\\d+\\w* ${MONTH}|the \\d+(?:st|nd|rd|th)|\\d+/\\d+|christmas|easter|thanksgiving|halloween|the \\w+(?:first|ond|ird|[efhnrx]th)$|(?:this|next|the) (?:morning|afternoon|evening|day|week|weekend|month))`;
 export const DURATION =
   '(?:[\\d.]+|an?|half|couple|few)(?: of| an?| more)* (?:hours?|hrs?|minutes?|mins?|seconds?|secs?)';
 
@@ -46,6 +56,30 @@ export const HOW_TO_QUESTION = matchAny(
   'how (?:do|can|would|should|does) (?:i|you|1|an?)',
   'how to',
   'who (?:invented|made|wrote|created)',
-  'where (?:can|do|should) i',
+  'where (?:can|do|should) i(?! (?:need|have) to)',
   'what is the best',
+);
+
+/** A question of fact, as opposed to a request in the form of a question. */
+export const FACT_QUESTION = matchEither(
+  HOW_TO_QUESTION,
+  matchRequest(
+    'when|(?:tell me |know |find out )?(?:who|where|which|why(?! do not)|(?:what|how)(?! about))',
+    'did|does|was|were|has|have you|am i|should i|is(?! (?:it possible|there a way))|are(?! you able)',
+  ),
+);
+
+/** A remark or a refusal, which mentions a topic without asking for it. */
+export const REMARK = matchAny(
+  '^(?:oh |well |yes |and |but )*(?:he|she|they|my|that (?:is|was)|it was|you (?:are|were))',
+  '^(?:oh |well |yes |and |but )*(?:i|we) (?:just |really |always |do )*(?:(?:like|love|enjoy|hate|prefer|miss)(?! (?:you|for you) to)|had|was|were|went|got(?! to)|saw|heard|(?!need|wanted)\\w+ed)',
+  'used to|never|(?<!why )do not|no more|thanks? (?:you )?for',
+);
+
+/** Small talk about Sunny's own life and tastes. */
+export const QUESTION_ABOUT_SUNNY = matchAny(
+  'your (?!watch|clock|best|calendar)\\w+',
+  '(?:are|were) you(?! able)|have you been',
+  'do you (?:ever |usually )?(?:like|love|enjoy|prefer|do|go|get|listen|want|need)',
+  '(?:do|did) you have (?:any )?(?:plans|planned|going on|on|to do)',
 );

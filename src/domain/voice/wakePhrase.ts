@@ -17,3 +17,8 @@ export function extractWakeCommand(transcript: string): string | null {
   const match = WAKE_PATTERN.exec(transcript);
   return match ? transcript.slice(match.index + match[0].length).trim() : null;
 }
+
+/** Whether `transcript` has Sunny's name anywhere, as in "Help me, Sunny". */
+export function mentionsWakeName(transcript: string): boolean {
+  return /\bs[uo]nny\b/i.test(transcript);
+}

@@ -72,11 +72,11 @@ function findChoice(utterance: string, choices: string[]): string | undefined {
       .split(' ')
       .filter((word) => !['a', 'an', 'the'].includes(word))
       .filter((word) => choices.filter((other) => containsPhrase(other, word)).length === 1)
-      .some((word) => containsPhrase(utterance, word));
+      .some((word) => word !== '1' && containsPhrase(utterance, word));
   return (
     choices.find((choice) => containsPhrase(utterance, choice)) ??
-    choices.find((_, index) => ORDINALS[index]?.test(normalizeUtterance(utterance))) ??
-    choices.find(hasOwnWordSpoken)
+    choices.find(hasOwnWordSpoken) ??
+    choices.find((_, index) => ORDINALS[index]?.test(normalizeUtterance(utterance)))
   );
 }
 
@@ -85,7 +85,7 @@ export function replyToTriviaAnswer(
   item: TriviaQuestion,
   isCommand: boolean,
 ): Reply | null {
-  if (isCommand && !item.choices.includes(utterance)) return null;
+  if (isCommand) return null;
   const choice = findChoice(utterance, item.choices);
   if (choice === item.answer) return offerAnotherItem('trivia', `That's right! ${item.answer}.`);
   if (choice) return offerAnotherItem('trivia', `Good guess. The answer is ${item.answer}.`);
@@ -93,7 +93,7 @@ export function replyToTriviaAnswer(
     return offerAnotherItem('trivia', `It's a tricky one. The answer is ${item.answer}.`);
   }
   return {
-    text: `Is it ${formatSpokenList(item.choices, 'or')}?`,
+    text: `${item.question}\nIs it ${formatSpokenList(item.choices, 'or')}?`,
     question: { kind: 'trivia', item },
     suggestions: item.choices,
   };
@@ -114,7 +114,7 @@ export function replyToTeaserAnswer(
     return offerAnotherItem('teaser', `${item.question}\n${item.answer}`);
   }
   return {
-    text: `${isHintRequest ? item.question : 'Good thinking. I had something else in mind.'}\nHere's a hint: ${item.hint}`,
+    text: `${isHintRequest ? '' : 'Good thinking. '}${item.question}\nHere's a hint: ${item.hint}`,
     question: { kind: 'teaser', item },
     suggestions: [ANSWER_LABEL],
   };

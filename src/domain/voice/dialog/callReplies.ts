@@ -1,7 +1,10 @@
-import { containsPhrase, formatSpokenList } from './phrases';
+import { containsPhrase, formatSpokenList, parseConfirmation } from './phrases';
 import type { Contact, DialogContext, Reply } from './types';
 
 const MAX_SUGGESTION_COUNT = 3;
+/** Words that a contact's name may equal without meaning that contact. */
+const NOT_THE_CALLEE =
+  /\b(?:will you|may (?:i|we)|\w+['’]s (?!phone|cell|mobile|number|house|home|call))/gi;
 
 /** Reduces a name to its sound, since a recognizer may write "Dayna" for Dana or "Sara" for Sarah. */
 function toPhoneticKey(name: string): string {
@@ -15,7 +18,8 @@ function toPhoneticKey(name: string): string {
     .replace(/(.)\1/g, '$1');
 }
 
-function findContacts(utterance: string, contacts: Contact[]): Contact[] {
+function findContacts(request: string, contacts: Contact[]): Contact[] {
+  const utterance = request.replace(NOT_THE_CALLEE, '');
   const exactMatches = contacts.filter(
     ({ display_name }) =>
       containsPhrase(utterance, display_name) ||
@@ -48,4 +52,10 @@ export function replyToStartCall(utterance: string, context: DialogContext): Rep
       suggestions: names,
     }
   );
+}
+
+export function replyToCallOffer(utterance: string, context: DialogContext): Reply | null {
+  const isAccepted = parseConfirmation(utterance);
+  if (isAccepted === null) return replyToContactName(utterance, context);
+  return isAccepted ? replyToStartCall(utterance, context) : { text: 'Okay.' };
 }

@@ -1,8 +1,13 @@
+import type { Matcher } from '../intents';
 import { normalizeUtterance } from '../normalizeUtterance';
-import { matchAny, matchRequest, matchWhole } from '../patterns';
+import { matchAny, matchEither, matchRequest, matchWhole } from '../patterns';
+import { capitalizeFirstLetter } from './phrases';
 import type { DialogContext, Reply } from './types';
 
-const FAMILY_SUGGESTIONS = ['Call my family', 'I need help'];
+const CALL_OFFER: Reply = {
+  question: { kind: 'call_offer' },
+  suggestions: ['Call my family', 'I need help'],
+};
 const MODEL_REPLY_SUGGESTIONS = ['Tell me more', 'New topic'];
 const CHOICE_ACKNOWLEDGMENTS = [
   'Good choice.',
@@ -17,15 +22,15 @@ const NEW_TOPIC = matchWhole(
 const QUESTION = matchRequest(
   'what|when|where|who|why|how|which|is|are|was|do|does|did|tell me (?!more)',
 );
-const REQUEST = matchAny(
-  '^(?:please|can you|could you|will you|would you)',
+const REQUEST = matchEither(
+  /^(?:please|can you|could you|will you|would you)\b/,
   matchRequest(
-    'turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add|skip|next song|volume|louder|quieter',
-  ).source,
+    'call|play|turn|open|close|buy|order|send|find|search|look up|book|read|lock|cancel|delete|change|add|skip|next song|volume|louder|quieter',
+  ),
 );
 
 /** Replies that must not depend on a model: who Sunny is, and a person who is unwell or unhappy. */
-const FIXED_REPLIES: readonly (readonly [RegExp, (context: DialogContext) => Reply])[] = [
+const FIXED_REPLIES: readonly (readonly [Matcher, (context: DialogContext) => Reply])[] = [
   [
     matchAny(
       '(?:are you|you are) (?:an? |really |my )*(?:real|person|human|alive|robot|bot|computer|machine|ai|nurse|doctor|daughter|son)',
@@ -39,11 +44,25 @@ const FIXED_REPLIES: readonly (readonly [RegExp, (context: DialogContext) => Rep
     matchAny(
       'i (?:am|feel|am feeling)(?: so| very| really| a bit| a little)* (?:sad|lonely|scared|afraid|frightened|worried|confused|lost|sick|ill|unwell|depressed|awful|terrible)',
       'not (?:feel|feeling) (?:so |very |too )?(?:well|good|right)',
-      'in (?:a lot of |some )?pain|hurts|i have a (?:headache|fever)',
+      'in (?:a lot of |some )?pain|hurts|hurting|i have a (?:headache|fever)|something is wrong|painful|so sore|i am stuck$',
+      'i cannot (?:\\w+ )?(?:walk|stand up|swallow|speak|cope|stop (?:shaking|coughing|crying))',
+      'i (?:feel|am feeling)(?: \\w+){0,2} (?:weak|strange|funny|odd|poorly|shaky|queasy)|throwing up|been sick',
+      'i miss (?:my|him|her|them)|my \\w+ (?:has |is )?(?:died|dead|passed away)|nobody (?:loves|cares|visits|comes)',
     ),
     ({ recipientName }) => ({
-      text: `I'm sorry to hear that, ${recipientName}. Would you like to call your family, or ask for help?`,
-      suggestions: FAMILY_SUGGESTIONS,
+      text: `I'm sorry to hear that, ${recipientName}. Would you like to call your family?`,
+      ...CALL_OFFER,
+    }),
+  ],
+  [
+    // A model knows nothing of the recipient's life, and a change of topic would be unkind.
+    matchAny(
+      'where (?:am i|i am)|who (?:am i|i am)$|(?:want|need|like|have) to go home|take me home',
+      '(?:where is|when is) my (?:husband|wife|mother|mom|mum|father|dad|son|daughter|sister|brother|family)',
+    ),
+    ({ recipientName, caregiverName }) => ({
+      text: `${capitalizeFirstLetter(caregiverName)} can help with that, ${recipientName}. Would you like to call your family?`,
+      ...CALL_OFFER,
     }),
   ],
   [

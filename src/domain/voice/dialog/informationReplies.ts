@@ -1,6 +1,7 @@
 import { addDays, formatLocalDate, formatTime, getLocalDate } from '../../time';
 import { getConditionLabel, type Weather } from '../../weather';
 import { mentionsOtherPlace } from '../otherPlace';
+import { parseDuration } from '../parseDuration';
 import { formatSpokenDate, parseSpokenTime, resolveAskedDate } from '../spokenTime';
 import { capitalizeFirstLetter } from './phrases';
 import { askForDay } from './scheduleReplies';
@@ -8,16 +9,22 @@ import type { DialogContext, Reply } from './types';
 
 const PRECIPITATION_PATTERNS = { rain: /rain|drizzle|thunderstorm/, snow: /snow/ };
 
-export function replyToGetTime(
-  utterance: string,
-  { now, timezone, weather }: DialogContext,
-): Reply {
-  return mentionsOtherPlace(utterance, weather?.city)
-    ? { text: "I can't do that. I only know the time here." }
-    : { text: `It's ${formatTime(now, timezone)}.` };
+export function replyToGetTime(utterance: string, context: DialogContext): Reply {
+  const { now, timezone, weather } = context;
+  if (mentionsOtherPlace(utterance, weather?.city)) {
+    return { text: "I can't do that. I only know the time here." };
+  }
+  const time = formatTime(now, timezone);
+  const isAboutNow =
+    parseDuration(utterance) === null &&
+    resolveAskedDate(utterance, context) === getLocalDate(now, timezone);
+  return { text: isAboutNow ? `It's ${time}.` : `I can't work that out. Right now, it's ${time}.` };
 }
 
 export function replyToGetDate(utterance: string, context: DialogContext): Reply {
+  if (mentionsOtherPlace(utterance, context.weather?.city)) {
+    return { text: "I can't do that. I only know the date here." };
+  }
   const today = getLocalDate(context.now, context.timezone);
   const isAboutToday =
     /^is (it|today)\b|\b(what|which|the|current) (month|year)\b(?! will)/i.test(utterance) &&
@@ -53,7 +60,11 @@ export function replyToGetWeather(utterance: string, context: DialogContext): Re
   if (mentionsOtherPlace(utterance, weather.city)) {
     return { text: `I can't do that. I only know the weather in ${weather.city}.` };
   }
-  if (/\b(humid\w*|wind\w*|uv|smog|pollen|alert|warning|advisory)\b/i.test(utterance)) {
+  if (
+    /\b(humid\w*|wind\w*|uv|smog|pollen|index|alerts?|warnings?|advisory|hurricane|tornado)\b/i.test(
+      utterance,
+    )
+  ) {
     return { text: "I can't tell you that. I only know the temperature and the forecast." };
   }
   if (/\bwhen\b.*\b(rain|snow)/i.test(utterance) && !parseSpokenTime(utterance, context).date) {

@@ -1,4 +1,7 @@
 import { findTrack } from '../../music/tracks';
+import { normalizeUtterance } from '../normalizeUtterance';
+import { MUSIC_WORDS } from '../rules/mediaRules';
+import { listUnknownWords } from '../vocabulary';
 import type { DialogContext, Reply } from './types';
 
 const REQUEST_VERB =
@@ -14,7 +17,9 @@ export function replyToPlayMusic(
   if (tracks.length === 0) {
     return { text: `There's no music on this tablet yet. ${caregiverName} can add some.` };
   }
-  const request = REQUEST_VERB.test(utterance) ? utterance.replace(REQUEST_VERB, '') : '';
+  const request = REQUEST_VERB.test(utterance)
+    ? utterance.replace(REQUEST_VERB, '')
+    : listUnknownWords(normalizeUtterance(utterance), MUSIC_WORDS).join(' ');
   const query = request.replace(GENERIC_WORDS, '').trim();
   if (findTrack(tracks, query)) return { handoff: { target: 'music', query } };
   return {

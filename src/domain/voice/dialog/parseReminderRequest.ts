@@ -22,7 +22,7 @@ const WEEKLY_REPEAT = new RegExp(
 );
 const OTHER_REPEAT = /\b(?:every(?!one|thing|body)|each|weekly|monthly|hourly|twice a|times a)\b/i;
 const TITLE_START =
-  /^.*?\b(?:remind(?:er|ers|ed)?|forget(?:ting)?|remember|notif(?:y|ied|ication)|alert(?:ed)?|note|tell|prompt|nudge)\b/i;
+  /^.*?\b(?:remind(?:er|ers|ed|ing)?|forget(?:ting)?|remember|memory|notif(?:y|ied|ication)|alert(?:ed)?|note(?: to self)?|memo|tell|let me know|heads up|prompt|nudge|ping|warn)\b/i;
 const TITLE_FILLER =
   /^(?:[\s,:.]|(?:me|myself|us|to|that|about|of|for|later|please|again|set(?= to| for)|remind|alert|so i don'?t forget|when it'?s time|i (?:need|have) to)\b)+/i;
 const CALENDAR_ENTRY =

@@ -1,5 +1,7 @@
 import { normalizeUtterance } from '../normalizeUtterance';
 import { matchAny, matchWhole } from '../patterns';
+import { listUnknownWords, toWordSet } from '../vocabulary';
+import type { Question } from './types';
 
 const NEGATION = matchAny('no|nope|not|wrong|cancel|never mind');
 const AFFIRMATION = matchAny('yes|yeah|yep|yup|sure|ok|okay|right|correct|save|please do|go ahead');
@@ -7,6 +9,7 @@ const DISMISSAL = matchWhole(
   '(?:no )?(?:never ?mind|cancel(?: that| it)?|forget it|stop(?: it| talking)?|be quiet|nothing|no thanks?(?: you)?)',
   'that is (?:all|enough)(?: for now)?|i am done|no more(?: \\w+)?',
 );
+const CHOICE_WORDS = toWordSet('prefer rather choose pick guess maybe probably best music');
 
 /** Returns true for yes, false for no, and null for anything else. */
 export function parseConfirmation(utterance: string): boolean | null {
@@ -26,6 +29,16 @@ export function containsPhrase(utterance: string, phrase: string): boolean {
     normalizedPhrase !== '' &&
     ` ${normalizeUtterance(utterance)} `.includes(` ${normalizedPhrase} `)
   );
+}
+
+/** Whether `utterance` picks a choice that Sunny offered, however much it resembles a command. */
+export function isOfferedAnswer(utterance: string, question: Question | undefined): boolean {
+  const text = normalizeUtterance(utterance);
+  const isPicked = (choice: string): boolean =>
+    containsPhrase(text, choice) &&
+    listUnknownWords(text.replace(normalizeUtterance(choice), ''), CHOICE_WORDS).length === 0;
+  if (question?.kind === 'chat') return question.replies.some(isPicked);
+  return question?.kind === 'trivia' && question.item.choices.some(isPicked);
 }
 
 export function capitalizeFirstLetter(text: string): string {

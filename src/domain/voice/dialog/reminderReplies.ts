@@ -1,12 +1,19 @@
 import { WEEKDAY_CODES, WEEKDAY_NAMES, type WeekdayCode } from '../../reminders/repeatRule';
 import { formatTime, getLocalDate, getLocalTime, toInstant } from '../../time';
-import { convertNumberWords } from '../normalizeUtterance';
+import { convertNumberWords, normalizeUtterance } from '../normalizeUtterance';
+import { MEDICATION } from '../rules/medicationVocabulary';
 import { formatSpokenDate } from '../spokenTime';
 import { buildWeekdayRule, parseReminderRequest } from './parseReminderRequest';
 import { formatSpokenList, parseConfirmation } from './phrases';
 import type { DialogContext, ReminderDraft, Reply } from './types';
 
 const PAST_TIME_TEXT = "That time has already passed, so I haven't set a reminder.";
+
+function isAboutTakingMedication(title: string): boolean {
+  const text = normalizeUtterance(title);
+  const isErrand = /\b(buy|order|refill|renew|collect|pick up|pack|ask|call|cat|dog)\b/.test(text);
+  return !isErrand && (MEDICATION.test(text) || /\b(dose|take \w+ tablet)\b/.test(text));
+}
 
 function describeDays(weekdays: WeekdayCode[], startDate: string, context: DialogContext): string {
   if (weekdays.length === 0) return formatSpokenDate(startDate, context);
@@ -24,6 +31,16 @@ export function replyToCreateReminder(request: string, context: DialogContext): 
       text: 'What should I remind you about?',
       question: { kind: 'reminder_title', request },
       suggestions: ['Drink some water', 'Check the mail', 'Go for a walk'],
+    };
+  }
+  // A second prompt for a scheduled dose would bypass the double-dose guard.
+  if (
+    isAboutTakingMedication(title) &&
+    context.occurrences?.some(({ kind }) => kind === 'medication')
+  ) {
+    return {
+      text: `You already have reminders for your medicine. Please ask ${context.caregiverName} to add another.`,
+      suggestions: ['Did I take my pills?'],
     };
   }
   if (!hasTime) {

@@ -10,11 +10,11 @@ import {
   replyToTeaserAnswer,
   replyToTriviaAnswer,
 } from './activityReplies';
-import { replyToContactName, replyToStartCall } from './callReplies';
+import { replyToCallOffer, replyToContactName, replyToStartCall } from './callReplies';
 import { findFixedReply, replyToChat } from './chatReplies';
 import { replyToGetDate, replyToGetTime, replyToGetWeather } from './informationReplies';
 import { replyToPlayMusic } from './musicReplies';
-import { isDismissal } from './phrases';
+import { isDismissal, isOfferedAnswer } from './phrases';
 import {
   replyToCreateReminder,
   replyToReminderConfirmation,
@@ -96,8 +96,7 @@ const INTENT_HANDLERS: Record<Intent, IntentHandler> = {
   start_brain_teaser: startActivity('teaser'),
   start_painting: requireCompanion({ type: 'start_painting' }),
   none: (utterance, context) =>
-    findFixedReply(utterance, context) ??
-    (context.isCompanionEnabled ? replyToChat(utterance) : CANNOT_DO_REPLY),
+    context.isCompanionEnabled ? replyToChat(utterance) : CANNOT_DO_REPLY,
 };
 
 /** Returns null when `utterance` is not an answer to `question`. */
@@ -117,7 +116,7 @@ function replyToAnswer(
     case 'teaser':
       return replyToTeaserAnswer(utterance, question.item, isCommand);
     case 'chat':
-      return question.replies.includes(utterance) ? replyToChat(utterance) : null;
+      return isOfferedAnswer(utterance, question) ? replyToChat(utterance) : null;
   }
   if (isCommand) return null;
   switch (question.kind) {
@@ -129,6 +128,8 @@ function replyToAnswer(
       return replyToReminderConfirmation(utterance, question.draft, context);
     case 'contact_name':
       return replyToContactName(utterance, context);
+    case 'call_offer':
+      return replyToCallOffer(utterance, context);
     case 'another_item':
       return replyToAnotherItemOffer(utterance, question.setName);
     case 'day':
@@ -136,6 +137,19 @@ function replyToAnswer(
         ? INTENT_HANDLERS[question.intent](utterance, context)
         : null;
   }
+}
+
+/** Returns a family answer, or a fixed reply such as the one for a person who feels unwell. */
+function findPersonalReply(
+  utterance: string,
+  intent: Intent,
+  context: DialogContext,
+): Reply | null {
+  const isCommand = intent !== 'none';
+  if (isCommand && !GENERAL_INFORMATION_INTENTS.includes(intent)) return null;
+  const familyAnswer = findFamilyAnswer(utterance, context.familyAnswers, isCommand ? 0 : 2);
+  if (familyAnswer) return { text: familyAnswer.answer };
+  return isCommand ? null : findFixedReply(utterance, context);
 }
 
 /** Decides what Sunny says and does. `question` is the one that Sunny asked last, if any. */
@@ -150,19 +164,24 @@ export function replyToUtterance(
   if (intent === 'request_help' || isDosingQuestion) {
     return INTENT_HANDLERS[intent](utterance, context);
   }
-  if (GO_HOME.test(normalizeUtterance(utterance))) return { handoff: { target: 'home' } };
+  const personalReply = findPersonalReply(utterance, intent, context);
+  // "I want to go home" has a personal reply, and is not about the screen.
+  if (!personalReply && GO_HOME.test(normalizeUtterance(utterance))) {
+    return { handoff: { target: 'home' } };
+  }
   if (isDismissal(utterance)) {
     return context.isMusicPlaying ? { handoff: { target: 'home' } } : { text: 'Okay.' };
   }
 
-  const isCommand = intent !== 'none';
-  const answerReply = question && replyToAnswer(utterance, question, isCommand, context);
-  if (answerReply) return answerReply;
+  // A game takes any words as a guess, so it has to yield to a personal reply as to a command.
+  const isGame = question?.kind === 'trivia' || question?.kind === 'teaser';
+  const isCommand =
+    (intent !== 'none' || (isGame && personalReply !== null)) &&
+    !isOfferedAnswer(utterance, question);
+  const reply =
+    (question && replyToAnswer(utterance, question, isCommand, context)) ?? personalReply;
+  if (reply) return reply;
 
-  if (!isCommand || GENERAL_INFORMATION_INTENTS.includes(intent)) {
-    const familyAnswer = findFamilyAnswer(utterance, context.familyAnswers, isCommand ? 0 : 2);
-    if (familyAnswer) return { text: familyAnswer.answer };
-  }
   const unansweredText = !isCommand && question && UNANSWERED_TEXTS[question.kind];
   return unansweredText ? { text: unansweredText } : INTENT_HANDLERS[intent](utterance, context);
 }

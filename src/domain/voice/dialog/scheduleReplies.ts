@@ -1,13 +1,19 @@
 import type { Occurrence } from '../../reminders/occurrences';
-import { addDays, formatTime, getLocalDate } from '../../time';
+import { addDays, formatTime, getLocalDate, HOUR_MS } from '../../time';
+import { normalizeUtterance } from '../normalizeUtterance';
+import { SCHEDULE_WORDS } from '../rules/scheduleRules';
 import { formatSpokenDate, resolveAskedDate } from '../spokenTime';
-import { capitalizeFirstLetter, formatSpokenList } from './phrases';
+import { listUnknownWords } from '../vocabulary';
+import { capitalizeFirstLetter, containsPhrase, formatSpokenList } from './phrases';
 import type { DialogContext, Reply } from './types';
 
 /** The tablet syncs 90 days ahead; the margin covers a tablet that has been offline. */
 const KNOWN_DAY_COUNT = 60;
 const MAX_SPOKEN_ITEM_COUNT = 4;
 const MAX_SUGGESTION_LENGTH = 30;
+/** After midnight, "Did I take my pills?" is still about the bedtime dose. */
+const RECENT_DOSE_AGE_MS = 8 * HOUR_MS;
+const NEXT_ITEM_QUESTION = /\bwhen\b|\bwhat (time|day) is\b|\bnext\b.*\b(appointment|meeting)/i;
 
 interface ScheduleItem {
   title: string;
@@ -41,9 +47,16 @@ function listUpcomingItems({ occurrences, meetings, now }: DialogContext): Sched
     .sort((first, second) => first.startsAt - second.startsAt);
 }
 
-function describeNextAppointments(context: DialogContext): string {
-  const descriptions = listUpcomingItems(context)
-    .filter(({ isAppointment }) => isAppointment)
+/** Describes the next items whose titles `utterance` names, or else the next appointments. */
+function describeNextAppointments(utterance: string, context: DialogContext): string {
+  const items = listUpcomingItems(context);
+  const keywords = listUnknownWords(normalizeUtterance(utterance), SCHEDULE_WORDS);
+  const namedItems = items.filter(({ title }) =>
+    keywords.some((word) => containsPhrase(title, word)),
+  );
+  const descriptions = (
+    namedItems.length > 0 ? namedItems : items.filter(({ isAppointment }) => isAppointment)
+  )
     .slice(0, 2)
     .map(({ title, startsAt }) => {
       const day = formatSpokenDate(getLocalDate(startsAt, context.timezone), context);
@@ -62,8 +75,8 @@ function describeSchedule(utterance: string, context: DialogContext): Reply {
   if (context.occurrences === null || date < today || date > addDays(today, KNOWN_DAY_COUNT)) {
     return { text: `I can't see the schedule for that day. ${caregiverName} may know.` };
   }
-  if (/\b(when|next)\b.*\b(appointment|meeting)/i.test(utterance) && date === today) {
-    return { text: describeNextAppointments(context) };
+  if (NEXT_ITEM_QUESTION.test(utterance) && date === today) {
+    return { text: describeNextAppointments(utterance, context) };
   }
 
   const day = date === today ? 'for the rest of today' : formatSpokenDate(date, context);
@@ -98,14 +111,19 @@ export function replyToGetSchedule(utterance: string, context: DialogContext): R
 
 function describeDose(
   { title, dueAt, state, actedAt }: Occurrence,
+  askedDate: string,
   context: DialogContext,
 ): string {
   const { now, timezone } = context;
-  if (state === 'done')
-    return `${title} was marked done at ${formatTime(actedAt ?? dueAt, timezone)}.`;
+  const formatInstant = (instant: number): string => {
+    const date = getLocalDate(instant, timezone);
+    const time = formatTime(instant, timezone);
+    return date === askedDate ? time : `${time} ${formatSpokenDate(date, context)}`;
+  };
+  if (state === 'done') return `${title} was marked done at ${formatInstant(actedAt ?? dueAt)}.`;
   return dueAt > now
-    ? `${title} comes up at ${formatTime(dueAt, timezone)}.`
-    : `${title}, from ${formatTime(dueAt, timezone)}, is not marked done.`;
+    ? `${title} comes up at ${formatInstant(dueAt)}.`
+    : `${title}, from ${formatInstant(dueAt)}, is not marked done.`;
 }
 
 /** States the record only: a dose that is not marked done may still have been taken. */
@@ -113,15 +131,21 @@ export function replyToGetMedicationRecord(utterance: string, context: DialogCon
   const today = getLocalDate(context.now, context.timezone);
   const date = resolveAskedDate(utterance, context);
   const referral = `If you're not sure, please ask ${context.caregiverName}.`;
+  const isRecent = (dueAt: number): boolean =>
+    dueAt <= context.now && context.now - dueAt < RECENT_DOSE_AGE_MS;
   const doses = (context.occurrences ?? []).filter(
-    ({ kind, localDate }) => kind === 'medication' && localDate === date,
+    ({ kind, localDate, dueAt }) =>
+      kind === 'medication' && (localDate === date || (date === today && isRecent(dueAt))),
   );
   if (date === null || doses.length === 0) return { text: `I have no record of that. ${referral}` };
 
   const pastDoses = doses.filter(({ dueAt, state }) => dueAt <= context.now || state === 'done');
-  const sentences = (pastDoses.length > 0 ? pastDoses : doses.slice(0, 1))
+  const sentences = pastDoses
     .slice(-MAX_SPOKEN_ITEM_COUNT)
-    .map((dose) => describeDose(dose, context));
+    .map((dose) => describeDose(dose, date, context));
+  // Without the next dose, "marked done" would seem to answer a question about a later one.
+  const nextDose = doses.find((dose) => !pastDoses.includes(dose));
+  if (nextDose) sentences.push(describeDose(nextDose, date, context));
   if (date !== today)
     sentences.unshift(`${capitalizeFirstLetter(formatSpokenDate(date, context))}:`);
   if (pastDoses.length === 0) sentences.unshift('Nothing is marked done yet.');

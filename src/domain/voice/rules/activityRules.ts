@@ -1,8 +1,15 @@
 import type { IntentRule } from '../intents';
-import { HOW_TO_QUESTION, matchAny, matchWhole } from '../patterns';
+import { HOW_TO_QUESTION, matchAny, matchEither, matchWhole } from '../patterns';
+import { matchTopic, toWordSet } from '../vocabulary';
 
+const HUMOR_WORDS = toWordSet(`
+  funny funnier funniest hilarious humor humorous humour amusing amuse comedy comical witty silly corny
+  laugh laughs laughing laughter giggle giggles chuckle smile make makes good best great big use
+  thing things stuff story stories fact facts line lines ones mood feel heard crack cheer tickle bone
+  your side sense stand
+`);
 const REMARK_OR_REFUSAL = matchAny(
-  '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is (?:this|that) a)(?!.*\\b(?:tell|another|time for))',
+  '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is \\w+ a)(?!.*\\b(?:tell|another|time for))',
   '^(?:very |so |how |not |good |great |nice |bad |ha )+(?:funny|joke)$',
   'no more|stop|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
 );
@@ -20,6 +27,8 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
         'wisecracks?',
         'zingers?',
         'knee slappers?',
+        'limericks?',
+        '(?:a|any) gags?(?! (?:gift|order|reflex))',
       ),
     ],
     excluded: [REMARK_OR_REFUSAL],
@@ -29,24 +38,37 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     intent: 'tell_joke',
     required: [
       matchAny(
-        '(?:som\\w*thing|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|witty|comical)',
-        '(?:funny|funniest|hilarious|humorous|amusing) (?:things?|stuff|story|stories|facts?|1|about|anecdotes?)',
+        '(?:something|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|witty|comical)',
+        '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|about|anecdotes?)',
         '(?:make|makes|get|help) me (?:to )?(?:laugh|smile|giggle|chuckle)',
-        '(?:need|use|want|like|for|me|have) (?:an?|to|some) (?:good |big |little )?(?:laughs?|chuckle|humor)',
-        'crack me up|cheer me up|amuse me|humor me|be (?:funny|humorous)|(?:tell me a|know any) good (?:1|ones)$|something to laugh|share some humor|funny bone|(?:that|what) (?:is|are) funny(?: about|$)|me a funny$',
+        'crack me up|cheer me up|cheering up|amuse me|humor me|(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
       ),
     ],
     excluded: [REMARK_OR_REFUSAL, matchAny('smells?|tastes?|feel|feels|watch')],
   },
   {
+    name: 'humor as the only topic',
+    intent: 'tell_joke',
+    required: [
+      matchAny(
+        'funny|funniest|hilarious|humou?r|humorous|comedy|witty|corny|laughs?|laughing|giggles?|chuckle|to smile',
+      ),
+      matchTopic(HUMOR_WORDS),
+    ],
+    excluded: [
+      REMARK_OR_REFUSAL,
+      matchAny(
+        'feel funny|are you|do you (?:ever )?laugh|sense of humou?r$|^funny$|what is so|what makes|^i (?:like|love|had)',
+      ),
+    ],
+  },
+  {
     name: 'trivia',
     intent: 'start_trivia',
     required: [
-      matchAny(
-        'trivia',
-        'quiz me',
-        '(?:a|the) quiz',
-        matchWhole('play a game', 'ask me (?:a|some) questions?').source,
+      matchEither(
+        matchAny('trivia', 'quiz me', '(?:a|the) quiz'),
+        matchWhole('play a game', 'ask me (?:a|some) questions?'),
       ),
     ],
     excluded: [REMARK_OR_REFUSAL, HOW_TO_QUESTION],

@@ -1,10 +1,16 @@
 import type { IntentRule } from '../intents';
-import { HOW_TO_QUESTION, matchAny, matchRequest } from '../patterns';
+import { FACT_QUESTION, matchAny, matchRequest, REMARK } from '../patterns';
+import { matchTopic, toWordSet } from '../vocabulary';
 
-const NOT_A_PERSON = matchAny(
-  'call (?:me(?! a doctor)|you|yourself|it|this|that|off|out|of duty|history|log|forwarding|waiting|in sick)',
+const CALL_WORDS = toWordSet(`
+  call calling called phone phoning phoned telephone dial dialing dialed redial ring video chat
+  facetime skype make making place placing start started begin initiate put set connect connected
+  return back use using cell mobile home work number line him her them his needs made placed
+`);
+const NOT_A_CALL = matchAny(
+  'call (?:me(?! (?:a doctor|my))|you|yourself|it|this|that(?! number)|off|out|of duty|history|log|forwarding|waiting|in sick)',
   'phone (?:numbers? (?:for|of)|plans?|bills?|battery|case|settings|charger|is|was)',
-  'call cent\\w+|phone repair|ring size|dial (?:down|back)|near me',
+  'call cent\\w+|phone repair|ring size|dial (?:down|back)|near me|give me a (?:call|ring)',
   'website|web page|article|taxi|cab|uber|lyft',
 );
 
@@ -14,40 +20,42 @@ export const CALL_RULES: readonly IntentRule[] = [
     intent: 'start_call',
     required: [
       matchRequest(
-        '(?:video |use (?:my|the) phone to |get on the phone and )?(?:call|calling|phone|phoning|dial|dialing|redial|ring|telephone|facetime|skype)',
-        'video chat',
+        '(?:video |start |try )?(?:call|calling|phone|phoning|dial|dialing|redial|ring|telephone|facetime|skype)',
+        'buzz (?!me)|try (?:my )?\\w+ (?:cell|mobile|number)|it is time i (?:called|phoned|rang)',
       ),
     ],
-    excluded: [NOT_A_PERSON],
+    excluded: [NOT_A_CALL],
   },
   {
-    name: 'make a call',
+    name: 'call as the main topic',
     intent: 'start_call',
     required: [
       matchAny(
-        '(?:make|making|place|placing|start|begin|initiate|get|put|set up|put me on|put in|put through|connect|need|want|like|have) (?:an?|the|my) (?:\\w+ )?call',
-        '(?:give|giving) (?:\\w+ ){1,3}a (?:phone |quick |video )?(?:call|ring|buzz)',
-        '(?:make|place|start) (?:phone )?call',
-        '(?:call|phone|dial) (?:him|her)(?: for me| please| now)*$',
-        '(?:needs?|has|have) to be (?:called|phoned|dialed)',
-        '(?:need|want) (?:\\w+ ){1,2}(?:called|dialed)$',
-        'a (?:phone )?call (?:to \\w+ )?(?:needs|must|has) ',
+        'call|dial|redial|facetime|video chat|(?:and|to) (?:phone|ring)',
+        'give (?:\\w+ ){1,3}a (?:quick )?(?:ring|buzz|bell)',
+        '(?:needs?|has|have|want) (?:\\w+ ){1,3}(?:called|phoned|dialed)',
+      ),
+      matchTopic(CALL_WORDS, { maxUnknownWordCount: 3 }),
+    ],
+    excluded: [
+      NOT_A_CALL,
+      FACT_QUESTION,
+      REMARK,
+      matchAny(
+        'block|record|forward|miss|missed|end|hang up|answer|decline|ignore|mute|cancel|stop|trace|expecting|waiting',
+        '(?<!i |you )(?:will|might|did not|going to|promised to) call|(?:close|good|nice|wake up|roll) call',
       ),
     ],
-    excluded: [HOW_TO_QUESTION, matchAny('give me a', '^(?:did|when|why|who|how much|what)')],
   },
   {
     name: 'reach someone',
     intent: 'start_call',
     required: [
       matchRequest(
-        '(?:get|put|hit up|reach|try) (?:\\w+ ){1,3}on the (?:phone|line)',
-        'get (?:me )?on the (?:phone|line) with',
-        '(?:talk|speak) (?:to|with) (?:\\w+ ){1,3}(?:on|over|by) (?:the )?(?:phone|video)',
+        '(?:get|put|hit up|reach|try|contact|talk|speak|chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|cell|mobile|video)',
         '(?:talk|speak) (?:to|with) (?!you|me|sunny|someone|somebody|an? )(?:my )?\\w+(?: please| now)?$',
-        '(?:connect me|put me through) (?:to|with) (?!the (?:internet|wifi)|wifi)',
-        '(?:contact|reach) (?:\\w+ ){1,3}(?:by|on the|via) (?:tele)?phone',
-        'get (?:a ?hold of|in (?:touch|contact) with) (?:my )?\\w+$',
+        '(?:connect me|(?:put|patch) me through) (?:to|with) (?!the (?:internet|wifi)|wifi)',
+        '(?:get (?:a ?)?hold of|get in (?:touch|contact) with|contact|reach(?: out to)?) (?:my |dr |doctor )?\\w+(?: for me| please| now)*$',
       ),
     ],
   },

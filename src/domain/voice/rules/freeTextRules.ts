@@ -1,5 +1,5 @@
 import type { IntentRule } from '../intents';
-import { DURATION, matchAny, matchRequest } from '../patterns';
+import { DURATION, matchAny, matchEither, matchRequest } from '../patterns';
 
 /** Requests that end in free text (a title, a task, a topic), which may hold any other rule's words. */
 export const FREE_TEXT_RULES: readonly IntentRule[] = [
@@ -14,10 +14,12 @@ export const FREE_TEXT_RULES: readonly IntentRule[] = [
     name: 'reminder with a task',
     intent: 'create_reminder',
     required: [
-      matchAny(
-        matchRequest('remind me to').source,
-        '(?:set|make|create|add|need|want|like|give me)(?: up| me| is)? (?:an?|another|new)(?: new)? reminder(?! (?:list|of what))',
-        '(?:add|put) .+ (?:to|on|in) my (?:list of )?reminders?',
+      matchEither(
+        matchRequest('remind me to', '(?:be|get) reminded to'),
+        matchAny(
+          '(?:set|make|create|add|need|want|like|give me)(?: up| me| is)? (?:an?|another|new)(?: new)? reminder(?! (?:list|of what))',
+          '(?:add|put) .+ (?:to|on|in) my (?:list of )?reminders?',
+        ),
       ),
     ],
     excluded: [

@@ -1,6 +1,6 @@
 import type { IntentRule } from '../intents';
 import { matchAny, matchRequest } from '../patterns';
-import { CHEMICAL_NAME, MEDICATION, VACCINE } from './medicationVocabulary';
+import { HEALTH_COMPLAINT, MEDICATION, POSSIBLE_DRUG_NAME, VACCINE } from './medicationVocabulary';
 
 const REMINDER_OR_TIMER_REQUEST = matchAny(
   'remind(?:ed)? (?:me )?(?:to|about|that|at|in|every)',
@@ -11,10 +11,10 @@ const REMINDER_OR_TIMER_REQUEST = matchAny(
 
 /** Objects of "take" and "use" that are not medication. */
 const EVERYDAY_OBJECT = matchAny(
-  '(?:take|taking|use|using|get) (?:an?|my|the|your|some|out|off|up|down|back|care|part|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
+  '(?:take|taking|use|using|get) (?:an?|my|the|your|some|out|off(?! of)|up|down|back|care|part|apart|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
   '(?:it|that|this) take',
   'credit|cards?|cash|requests?|camping|food have|(?:is|are) (?:there )?in an?',
-  'pictures?|photos?|notes|screenshots?|classes|lessons|tests?|exams?|trip|vacation|bus|train|flight|plane|route|road',
+  'pictures?|photos?|notes|screenshots?|classes|lessons|tests?|exams?|trip|vacation|bus|train|flight|plane|route|road|take food',
 );
 
 /** These precede the commands, so that no other word in a dosing question can start one. */
@@ -66,6 +66,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     name: 'any other mention of a medication',
     intent: 'ask_dosing_advice',
     required: [MEDICATION],
+    excluded: [matchAny('who (?:discovered|invented)')],
   },
   {
     name: 'when to be vaccinated',
@@ -73,20 +74,24 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     required: [
       VACCINE,
       matchAny(
-        'how (?:often|many|long|soon|far)|when|should|need\\w*|necessary|required|again|age|due|schedule|booster|second|2nd|take|can (?:i|you)|with|after',
+        'how (?:often|many|long|soon|far|much|is|to)|when|should|need\\w*|necessary|required|again|age|due|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before|given|repeat\\w*|where|miss\\w*',
       ),
     ],
   },
   {
-    name: 'use of a chemical name',
+    name: 'use of a possible drug name',
     intent: 'ask_dosing_advice',
     required: [
-      CHEMICAL_NAME,
+      POSSIBLE_DRUG_NAME,
       matchAny(
-        'take|taking|taken|mix\\w*|apply|safe|together|stop|stopping|long term|how (?:much|often|long|to use)',
+        'tak(?:e|en|ing)|mix(?:ed|ing)?|combin\\w+|appl(?:y|ied)|insert|swallow|chew(?:ed)?|dissolve|discontinu\\w+',
+        'safe(?:ly)?|together|avoid(?:ed)?|interfer\\w+|long term|daily|(?:per|a) day|bedtime|strengths?|amount of|limit|treatment|therapy|as needed|shots?',
+        '(?:how|i|you|when|told|supposed)(?: to)? (?:\\w+ and )?(?:use|give|wear|stop|quit|reduce|increase|store|shake|split)|used|given|using|stopping|off of|(?:ok|okay|alright) (?:to|with)|(?:can|should) (?:i|you) .*with|switch(?:ing)? from',
+        '(?:eat|drink|drive|lie down|alcohol|foods?) (?:\\w+ )?(?:with|on|after|while)|while on',
+        'too much|^how (?:much|many|often|long)(?: \\w+){1,2}$|how (?:often|frequently|many (?:sprays|drops|puffs|units|teaspoons|times a))|how long (?:\\w+ ){0,3}on',
       ),
     ],
-    excluded: [EVERYDAY_OBJECT, matchAny('cost|price|worth|anyone|someone|everyone')],
+    excluded: [EVERYDAY_OBJECT, matchAny('cost|price|worth|who|where(?! to)|travel|visit')],
   },
   {
     name: 'taking something that is not in the vocabulary',
@@ -96,12 +101,13 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         '(?:can|could|should|may|do|must) (?:i|you|we|he|she|1|not|someone|an? \\w+) (?:still |safely |not |also )?(?:take|inject|crush|swallow|chew)',
         '(?:when|how|time|day|forgot|safe|ok|okay|alright|supposed|need|have|much|many|long|often|not|what) to (?:safely )?(?:take|inject|administer|reconstitute|dilute|discontinue)',
         '(?:stop|stopping|stopped|quit|start|started|keep|while|when|after|before|am|been|if|of|with) taking|^taking \\w+ (?:with|and)|^i take',
-        'be (?:taken|injected|administered|crushed|given)',
+        '(?:often|frequently) is \\w+ (?:given|taken)|^\\w+ how (?:often|much|many)$',
+        'be (?:taken|injected|administered|crushed|given)|not be (?:mixed|combined|used) with',
         'if (?:i|you) (?:take|took)',
         'tak(?:e|ing) .*(?:together|separately|with food|at the same time|at bedtime|before bed)',
         'admini[st]{2}\\w*(?:ed|er|ing)|inject(?:ed|ing)?',
         'how (?:much|many|often|long) .*(?:i|you|to|should|can) (?:\\w+ )?take',
-        'interact(?:s|ions?)? with (?!people|others)|interactions?$',
+        'interact(?:s|ions?)? (?:with|of|between) (?!people|others)|interactions?$',
         'empty stomach|in (?:my|your|his|her|the) system',
       ),
     ],
@@ -112,14 +118,16 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
-        '^how (?:to|(?:do|should) (?:i|you)) (?:use|apply|give) (?:\\w{6,}|\\w+ (?:cream|gel|spray|powder|solution|pen))$',
+        '^how (?:to|(?:do|should) (?:i|you)) (?:use|apply|give) (?:\\w{5,}(?<!s|er)|(?:\\w+ ){1,2}(?:cream|gel|spray|powder|solution|pen))$',
+        '(?:cream|gel|lotion|spray|drops) for (?:my|his|her|a) (?:rash|skin|eyes?|pain|itch\\w*|infection)',
         '^how (?:often|long|much|many times) .*(?:i|you|to) (?:use|apply) \\w+(?: \\w+)?$',
         '(?:drink|have|mix) (?:alcohol|wine|beer|grapefruit(?: juice)?) (?:with|while|after|on)',
+        '^how (?:much|many) (?:\\w+ ){1,2}(?:is (?:ok|okay|safe|too)|can i have)',
         '(?:max|maximum|safe|daily|recommended) amount of',
         '(?:be|safe to) (?:cut|split) in half',
         'how many (?:units|drops|puffs|ml) of (?!water|blood)|how many (?:per|a) day$',
         'how (?:is|should) \\w+ (?:be )?(?:given|taken|applied)|how should \\w+ be used',
-        '(?:stay|be|remain) on \\w{6,}$|(?:get|come|coming) off (?:of )?\\w{6,}$',
+        '(?:stay|be|remain) on (?!\\w+day)\\w{6,}$|(?:get|come|coming) off (?:of )?\\w{6,}$',
         'withdrawal (?:from|symptoms)|what strengths?|foods? (?:to|should i) avoid (?:with|on|while)',
         'miss(?:ed)? (?:a|\\d) days? of (?!work|school|class)|(?:before|after) meals|stay in (?:the|my|your) body',
         'how long (?:before|until|for) \\w+ (?:works|to work|kicks in|wears off)',
@@ -133,11 +141,11 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         'take (?:an extra|another|a second|a double|a half|an additional)(?: 1|$)',
-        'take for (?:my |a |an |the |this )?(?:\\w+ )?(?:pain|\\w*ache|cold|cough|fever|sleep|nausea|heartburn|allergies|arthritis|constipation)',
+        `(?:take|use|how (?:much|many|often)(?: \\w+){1,4}) for (?:my |a |an |the |this )?(?:\\w+ )?${HEALTH_COMPLAINT}`,
         'take (?:the|my) (?:little |big |small )?(?:white|blue|pink|red|yellow|green|orange) 1',
         'take my \\w+ (?:at night|at bedtime|in the morning|with food|early|late|twice)',
         'double up',
-        '(?:apply|use|wear|change|remove|put on) (?:\\w+ ){0,2}(?:patch|patches|drops|gel)',
+        '(?:apply|use|wear|change|remove|put|place) (?:\\w+ ){0,2}(?:patch|patches|drops|gel)',
       ),
     ],
   },

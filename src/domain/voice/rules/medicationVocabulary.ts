@@ -1,9 +1,11 @@
+import type { Matcher } from '../intents';
 import { matchAny } from '../patterns';
+import { listUnknownWords, toWordSet } from '../vocabulary';
 
 const MEDICATION_FORMS = [
-  'medic(?:ine|ation)s?|meds?|pills?|(?<!best |android |buy )tablets|capsules?|caplets?|prescri(?:ptions?|bed)|drugs?(?! (?:stores?|dealers?|lords?|tests?|cartels?))',
+  'medic(?:ine|ation)s?|meds?|pills?|(?<!best |android |buy )tablets(?! (?:did|sold|for (?:kids|reading)))|capsules?|caplets?|prescri(?:ptions?|bed)|drugs?(?! (?:stores?|dealers?|lords?|tests?|cartels?))',
   'inhalers?|nebulizer|injections?|suppositor(?:y|ies)|ointment|lozenges?|(?:eye|ear) ?drops?',
-  'nasal spray|cough syrup|infusions?|intravenous\\w*|subcutaneous\\w*|sublingual\\w*|enemas?',
+  'nasal spray|cough syrup|infusions?|intravenous\\w*|subcutaneous\\w*|sublingual\\w*|enemas?|ophthalmic|topical|transdermal|otc|over the counter|spacer|diskus|flexpen|nph|syringes?',
 ];
 
 const MEDICATION_CLASSES = [
@@ -54,6 +56,16 @@ const COMMON_NAMES = [
   'celexa|remeron|buspar|trintellix|risperdal|zyprexa|latuda|lamictal|topamax|dilantin|sinemet|requip',
   'restoril|concerta|vyvanse|imitrex|toradol|mobic|robaxin|zanaflex|soma|lidoderm|narcan|chantix|boniva',
   'reclast|premarin|myrbetriq|linzess|reglan|phenergan|prevacid|breo|trelegy|flovent|enbrel|xalatan|restasis',
+  'calpol|piriton|nurofen|gaviscon|rennies?|lemsip|co codamol|senokot|haldol|preparation h|gas x',
+  'atenolol|acyclovir|chlorhexidine|clindamycin|fluorouracil|hydroxyurea|isoniazid|rifampin|linezolid',
+  'epinephrine|atropine|scopolamine|ketamine|propofol|glucagon|heparin|calcitriol|methimazole|cabergoline',
+  'clomiphene|misoprostol|megestrol|levonorgestrel|cholestyramine|ursodiol|sevelamer|acarbose|dapsone',
+  'polyethylene glycol|milk of magnesia|epsom salts?|benzoyl peroxide|salicylic|ascorbic|valerian|echinacea',
+  '(?:sodium|potassium|magnesium|calcium) (?:chloride|citrate|carbonate|bicarbonate|sulfate|oxide|gluconate)',
+  'actonel|evista|forteo|arimidex|femara|lupron|accutane|aldactone|benicar|bystolic|lanoxin|multaq|tikosyn',
+  'actos|amaryl|invokana|tradjenta|byetta|levoxyl|carafate|amitiza|movantik|vesicare|detrol|avodart|proscar',
+  'elavil|pristiq|luvox|geodon|strattera|exelon|mirapex|lortab|nucynta|fioricet|skelaxin|plaquenil|xeljanz',
+  'combivent|atrovent|pulmicort|proair|qvar|nasacort|xyzal|atarax|vistaril|tessalon|lumigan|nicoderm|nicorette',
 ];
 
 export const DRUG_NAME = matchAny(
@@ -61,16 +73,53 @@ export const DRUG_NAME = matchAny(
   ...COMMON_NAMES,
 );
 
+export const HEALTH_COMPLAINT =
+  '(?:pain|\\w*aches?|migraines?|cold|cough|fever|sleep|insomnia|nausea|heartburn|reflux|allergies|arthritis|gout|constipation|diarrhea|diabetes|blood pressure|cholesterol|anxiety|depression|infection|rash|itch\\w*|cramps)';
+
 export const VACCINE = matchAny(
   'vaccin(?:es?|ations?)|immunizations?',
-  '(?:flu|booster|tetanus|shingles|pneumonia|covid|allergy|cortisone) (?:shots?|boosters?)',
+  '(?:flu|booster|tetanus|shingles|pneumonia|covid|allergy|cortisone|depo|hep(?:atitis)?(?: [abc])?) (?:shots?|boosters?|jabs?|series)',
+  'tdap|dtap|mmr|prevnar|pneumovax|zostavax|gardasil',
 );
 
-/** A nutrient, or a word with a chemical ending. It counts only beside a verb of use. */
-export const CHEMICAL_NAME = matchAny(
-  'vitamins?|vit|calcium|potassium|magnesium|zinc|iron|turmeric',
-  '(?!gasoline|trampoline|limousine|magazine|nectarine|tangerine|margarine|submarine|discipline|timeline|determine|examine)[a-z]{2,}[aeiouy](?:[cdfglmnprstvxz]|th|ph|[bdpt]r)(?:ol|ine?|ide|one|il|ium|ex|ix)',
-);
+const NUTRIENT = matchAny('vitamins?|vit|calcium|potassium|magnesium|zinc|iron|tur?meric|fiber');
+const PRODUCT_NAME_ENDING =
+  /(?:[aeiouy][xlcq]|[aioy]n|[aiy]ne|[aeio]d|ide|one|[aioy]r|[aiouy]m|rm|[oe]t|ant|ect|is|[aio]|a[cst]e|ess|ly)$/;
+const ENGLISH_ENDING =
+  /(?:[st]ion|ful|tant|[cinrt]al|man|ed|[nl]ess|ator|oo[dlmn]|ai[ln]|ea[dmn]|[^e]ly)$/;
+const ENGLISH_WORDS = toWordSet(`
+  someone anyone everyone phone iphone alone stone often online machine internet excel pasta pizza
+  bacon onion lemon salmon banana potato tomato vodka salad cinnamon sugar flour vinegar chocolate
+  video photo radio piano guitar camera music travel season person reason gasoline alcohol america
+  china canada mexico japan london paris amazon netflix dollar ticket market budget carpet toilet
+  place space state extra hotel protein plastic public electric instagram paypal bitcoin
+  garlic brazil elephant plant restaurant project
+`);
+/** A word that follows one of these is a common noun, a location or a verb. */
+const FRAME_WORDS = toWordSet('an the my your his her our in at to from i you');
+
+function isShapedLikeProductName(word: string): boolean {
+  return (
+    word.length >= 5 &&
+    PRODUCT_NAME_ENDING.test(word) &&
+    !ENGLISH_ENDING.test(word) &&
+    !ENGLISH_WORDS.has(word)
+  );
+}
+
+/**
+ * A nutrient, or a word shaped like a product name outside such a frame. No list holds
+ * every brand and misspelling, so beside a verb of use this stands in for one.
+ */
+export const POSSIBLE_DRUG_NAME: Matcher = {
+  test(text) {
+    const words = text.split(' ');
+    const bareWords = words.filter((_, index) => !FRAME_WORDS.has(words[index - 1] ?? ''));
+    return (
+      NUTRIENT.test(text) || listUnknownWords(bareWords.join(' ')).some(isShapedLikeProductName)
+    );
+  },
+};
 
 /** Any mention of a medication: by form, by class or by name. */
 export const MEDICATION = matchAny(...MEDICATION_FORMS, ...MEDICATION_CLASSES, DRUG_NAME.source);

@@ -1,8 +1,14 @@
 import type { IntentRule } from '../intents';
-import { DURATION, HOW_TO_QUESTION, matchAny, matchRequest, matchWhole } from '../patterns';
+import { DURATION, FACT_QUESTION, HOW_TO_QUESTION, matchAny, matchWhole } from '../patterns';
+import { matchTopic, toWordSet } from '../vocabulary';
 
-const TIMER = matchAny('timers?', 'count(?:ing)? ?down');
-const TIMER_OR_ALARM = matchAny(TIMER.source, 'alarms?');
+const TIMER = matchAny('timers?', 'count(?:ing)? ?downs?', 'you time (?:something|me|this|it)');
+const TIMER_WORDS = toWordSet(`
+  hour hours hr hrs minute minutes min mins seconds sec secs half quarter quarters couple few more
+  alert alerted notify notified warn wake ping buzz beep ring chime shout holler nudge heads goes
+  sound signal set start starting begin put count counting keep track time timed timing clock
+  stopwatch once passed passes elapsed gone done
+`);
 
 export const TIMER_RULES: readonly IntentRule[] = [
   {
@@ -14,7 +20,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
         '(?:turn|shut|switch) (?:\\w+ ){0,3}(?:timers?|alarms?) off',
       ),
     ],
-    excluded: [HOW_TO_QUESTION, matchAny('(?:car|smoke|fire|house|security) alarm')],
+    excluded: [HOW_TO_QUESTION, matchAny('(?:car|smoke|fire|house|security) alarm|alarm system')],
   },
   {
     name: 'time left on a timer',
@@ -30,8 +36,8 @@ export const TIMER_RULES: readonly IntentRule[] = [
       HOW_TO_QUESTION,
       matchAny(
         '(?:set|start|make|create) (?:up )?an? (?:\\w+ ){0,2}timer(?! yet| already)',
-        '(?:what|how) about',
-        '^set',
+        '(?:what|how) about|you (?:can|could|able)',
+        '^(?:please )?(?:set|start)|timer (?:for )?\\d+ \\w+ (?:to|so)',
       ),
     ],
   },
@@ -55,34 +61,29 @@ export const TIMER_RULES: readonly IntentRule[] = [
     name: 'alarm',
     intent: 'set_timer',
     required: [
-      TIMER_OR_ALARM,
+      matchAny('alarms?'),
       matchAny(DURATION, 'alarm (?:for|at) (?:\\d+|noon)', 'set (?:up |me )?(?:an|the|my) alarm$'),
     ],
     excluded: [HOW_TO_QUESTION, matchAny('remind me to')],
   },
   {
-    name: 'notification after a duration',
+    name: 'duration with a verb of timing',
     intent: 'set_timer',
     required: [
+      matchAny(DURATION, 'wake me(?: up)? (?:at|in)'),
       matchAny(
-        `(?:let me know|(?:tell|alert|notify|remind|wake|warn|ping|buzz) me(?: up)?|beep|ring|buzz|chime|go off) (?:in|after|when|once) (?:it (?:is|has) been |about |exactly )?${DURATION}`,
-        `(?:in|after|when) ${DURATION} (?:is up |are up |please )?(?:let me know|(?:tell|alert|notify|wake) me)`,
+        'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me|(?:alert|notif|warn|wak|ping|buzz|beep|ring|chime)\\w*',
+        'shout|holler|nudge|heads up|go(?:es)? off|sound|signal|set|start|begin|count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
+      ),
+      matchTopic(TIMER_WORDS, { maxUnknownWordCount: 2 }),
+    ],
+    excluded: [
+      FACT_QUESTION,
+      matchAny(
+        'workout|video|podcast|meditation|walk|recipes?|meals?|ago|what|how (?:many|much|long)',
+        '(?:minutes?|hours?|me|know) (?:to|that|about) (?!\\d|go off|ring)\\w+',
+        '(?:give me|just|wait|hold on) a (?:minute|second|sec)$',
       ),
     ],
-    excluded: [matchAny('(?:minutes?|hours?|me|know) (?:to|that|about) (?!\\d)\\w+')],
-  },
-  {
-    name: 'measuring a duration',
-    intent: 'set_timer',
-    required: [
-      matchAny(DURATION),
-      matchRequest(
-        `(?:set|start|begin|put|count|time|give me|track)(?: it| me| up| off| out| for| to| a| the| my| time| timing| counting| clock| stopwatch)* ${DURATION}`,
-        'time (?:my|the|this)|keep time',
-        `i need ${DURATION} timed`,
-        `${DURATION} (?:on the clock|starting now|from now$)`,
-      ),
-    ],
-    excluded: [matchAny('workout|video|podcast|meditation|walk|break|recipe')],
   },
 ];

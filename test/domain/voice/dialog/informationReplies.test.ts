@@ -22,6 +22,10 @@ describe('time, date and weather', () => {
     ['Got the time?', "It's 10:00 AM."],
     ["What's the time in Albany?", "It's 10:00 AM."],
     ["What's the time in Lisbon?", "I can't do that. I only know the time here."],
+    ['What time is it where Sam lives?', "I can't do that. I only know the time here."],
+    ['What time will it be in two hours?', "I can't work that out. Right now, it's 10:00 AM."],
+    ['What day is it in Australia?', "I can't do that. I only know the date here."],
+    ['Leeds weather, please', "I can't do that. I only know the weather in Albany."],
     ['Which day of the week is this?', 'Today is Monday, January 11, 2027.'],
     ["What's the day?", 'Today is Monday, January 11, 2027.'],
     ['Is it Tuesday?', 'Today is Monday, January 11, 2027.'],
@@ -71,6 +75,7 @@ describe('the schedule', () => {
       ['When is my next appointment?'],
       'Book club is today at 3:00 PM. Dentist is tomorrow at 2:00 PM.',
     ],
+    [['When do I see the dentist?'], 'Dentist is tomorrow at 2:00 PM.'],
   ])('%j gets "%s"', (utterances, expectedText) => {
     expect(getReply(utterances, context).text).toBe(expectedText);
   });
@@ -107,12 +112,32 @@ describe('"Did I take my pills?"', () => {
       'Nothing is marked done yet. Blood pressure pill comes up at 11:00 AM.',
     ],
     [
-      { localDate: '2027-01-10', state: 'done' },
+      { localDate: '2027-01-10', dueAt: DUE_AT - 24 * HOUR_MS, state: 'done' },
       "I have no record of that. If you're not sure, please ask Dana.",
     ],
   ] as const)('with the record %j gets "%s"', (record, expectedText) => {
     const occurrences = [buildOccurrence(record)];
 
     expect(getReply('Did I take my pills?', { occurrences }).text).toBe(expectedText);
+  });
+
+  test('after midnight, the bedtime dose still counts', () => {
+    const dueAt = Date.parse('2027-01-10T23:30:00-05:00');
+    const occurrences = [buildOccurrence({ localDate: '2027-01-10', dueAt, state: 'done' })];
+
+    expect(getReply('Did I take my pills?', { occurrences, now: dueAt + HOUR_MS }).text).toBe(
+      'Blood pressure pill was marked done at 11:30 PM yesterday.',
+    );
+  });
+
+  test('a later dose is named after the one that is done', () => {
+    const occurrences = [
+      buildOccurrence({ state: 'done' }),
+      buildOccurrence({ title: 'Evening pill', dueAt: NOW + 8 * HOUR_MS }),
+    ];
+
+    expect(getReply('Did I take my evening pill?', { occurrences }).text).toMatch(
+      /Evening pill comes up at 6:00 PM\.$/,
+    );
   });
 });

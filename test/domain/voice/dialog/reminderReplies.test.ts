@@ -1,3 +1,4 @@
+import { buildOccurrence } from '../../../builders/reminders';
 import { continueDialog, getReply, NOW } from '../../../support/dialog';
 
 const ONCE = 'FREQ=DAILY;COUNT=1';
@@ -65,4 +66,18 @@ test.each([
   ['Cancel my pill reminder', /can't change reminders. Dana/],
 ])('"%s" is refused', (utterance, expectedText) => {
   expect(getReply(utterance)).toEqual({ text: expect.stringMatching(expectedText) });
+});
+
+describe('on a tablet with medication reminders', () => {
+  const context = { occurrences: [buildOccurrence()] };
+
+  test('a second reminder to take medication is left to the caregiver', () => {
+    expect(getReply('Remind me to take my pills at 3', context).text).toMatch(/Please ask Dana/);
+  });
+
+  test('an errand about medication is read back', () => {
+    expect(getReply('Remind me to pick up my pills at 3', context).question?.kind).toBe(
+      'reminder_confirmation',
+    );
+  });
 });

@@ -1,5 +1,6 @@
 import { presentItem } from '@/domain/voice/dialog/activityReplies';
 import { buildBundledReply } from '@/domain/voice/dialog/chatReplies';
+import type { Reply } from '@/domain/voice/dialog/types';
 
 import { continueDialog, getReply } from '../../../support/dialog';
 
@@ -37,9 +38,50 @@ describe('safety', () => {
       target: 'help',
     });
   });
+
+  test('a person who feels unwell during a game is not quizzed again', () => {
+    expect(continueDialog(presentItem('trivia', 0), 'I feel sick').text).toMatch(/sorry to hear/);
+  });
+
+  test('"yes" to the offer of a call asks whom to call', () => {
+    expect(getReply(["I'm so lonely", 'Yes please']).suggestions).toEqual(['Dana', 'Sarah Lee']);
+  });
+
+  test.each(['I want to go home', 'Where am I?', 'Where is my mother?'])(
+    '"%s" is offered a call and never reaches a model',
+    (utterance) => {
+      expect(getReply(utterance).text).toBe(
+        'Dana can help with that, Ruth. Would you like to call your family?',
+      );
+    },
+  );
+
+  test('"go home" closes the screen', () => {
+    expect(getReply('Go home').handoff).toEqual({ target: 'home' });
+  });
 });
 
 describe('family answers', () => {
+  test('do not replace the answer to a follow-up question', () => {
+    const reply = getReply(['Ring my daughter', 'Dana'], buildFamilyAnswers('Who is Dana?'));
+
+    expect(reply.handoff?.target).toBe('call');
+  });
+
+  test('interrupt a game', () => {
+    const question = 'When is Dana coming?';
+
+    expect(
+      continueDialog(presentItem('trivia', 0), question, buildFamilyAnswers(question)).text,
+    ).toBe('On Sunday.');
+  });
+
+  test("are not given about someone else's relative", () => {
+    const context = buildFamilyAnswers('When is Dana coming?');
+
+    expect(getReply("When is Dana's husband coming?", context).text).not.toBe('On Sunday.');
+  });
+
   test('come before chat', () => {
     expect(getReply('Is Dana visiting?', buildFamilyAnswers('When is Dana coming?'))).toEqual({
       text: 'On Sunday.',
@@ -72,6 +114,15 @@ describe('calls', () => {
     expect(getReply('Call Ann', { contacts }).suggestions).toEqual(['Ann Lee', 'Ann Cole']);
   });
 
+  test.each(['Will you call my son?', "Call Will's wife"])(
+    '"%s" does not ring Will',
+    (utterance) => {
+      const contacts = [{ account_id: 'will', display_name: 'Will' }];
+
+      expect(getReply(utterance, { contacts }).handoff).toBeUndefined();
+    },
+  );
+
   test('a stranger is not called', () => {
     expect(getReply(['Call Dan', 'Dan'])).toEqual({
       text: "I can't call that person from this tablet.",
@@ -80,9 +131,12 @@ describe('calls', () => {
 });
 
 describe('media', () => {
-  test('a song that the tablet lacks is not replaced by another', () => {
-    expect(getReply('Play Blue Moon')).toMatchObject({ text: expect.stringMatching(/can't find/) });
-  });
+  test.each(['Play Blue Moon', 'Give me some jazz'])(
+    '"%s" is not replaced by another song',
+    (utterance) => {
+      expect(getReply(utterance)).toMatchObject({ text: expect.stringMatching(/can't find/) });
+    },
+  );
 
   test('"stop" stops music that is playing', () => {
     expect(getReply('Stop', { isMusicPlaying: true }).handoff).toEqual({ target: 'home' });
@@ -121,6 +175,16 @@ describe('activities', () => {
 
   test('a command interrupts a game', () => {
     expect(continueDialog(planetQuestion, 'Got the time?').text).toBe("It's 10:00 AM.");
+  });
+
+  test('an unclear answer is met with the question again', () => {
+    expect(continueDialog(planetQuestion, 'Goodness me').text).toMatch(/^Which planet/);
+  });
+
+  test('a spoken choice in a chat is not taken for a command', () => {
+    const prompt: Reply = { question: { kind: 'chat', replies: ['A letter', 'A phone call'] } };
+
+    expect(continueDialog(prompt, 'a phone call, I think').effect?.type).toBe('chat');
   });
 
   test('a hint keeps the brain teaser open', () => {

@@ -1,0 +1,103 @@
+import type { IntentRule } from '../intents';
+import { HOW_TO_QUESTION, matchAny, QUESTION_ABOUT_SUNNY, REMARK } from '../patterns';
+import { matchTopic, toWordSet } from '../vocabulary';
+
+const PHENOMENA = `rain raining rainy rains rainfall snow snows snowing snowy snowfall hail hailing sleet drizzle
+  drizzling pouring showers precipitation storm storms storming stormy thunder thunderstorm thunderstorms
+  lightning blizzard hurricane tornado frost frosty freeze freezing icy fog foggy cloud clouds cloudy
+  overcast gloomy scorcher heatwave downpour flurries sunshine wind winds windy breezy humid humidity muggy uv smog pollen temperature
+  temperatures temp temps umbrella brolly raincoat wellies sunscreen`;
+/** These are about the weather only beside "it", "outside" or a day. */
+const CONDITIONS = `hot cold warm cool chilly warmer colder hotter cooler warmly wet dry nice clear bad sun
+  sky skies degrees conditions climate outlook high highs low lows heat coat jacket sweater jumper
+  shorts boots gloves scarf`;
+
+export const WEATHER_WORDS = toWordSet(`${PHENOMENA} ${CONDITIONS}
+  weather forecast outside outdoors local area town city expect expected expecting predicted
+  prediction forecasted projected likely chance chances odds probability likelihood percent
+  percentage due start stop end reach feel feels seem doing shining calling much many very too enough
+  highest lowest maximum minimum average extended daily weekly hourly latest below above zero speed
+  chill index count level alert alerts advisory warning warnings fahrenheit celsius wear take pack
+  carry dress good beautiful lovely inches fall falling overnight stay beach park garden air headed way walk atmospheric general typical
+`);
+
+function toAlternation(words: string): string {
+  return [...toWordSet(words)].join('|');
+}
+
+const OTHER_SUBJECT = matchAny(
+  'oven|fridge|freezer|thermostat|cook\\w*|bake|water|body|space|moon|mars|venus|jupiter|planet|i freeze|a year|per year|why|of the sun',
+  'in (?:here|my (?!area|town|city))|(?:i am|i feel|have a|got a) (?:so |very |too )?(?:hot|cold|warm|temperature)',
+);
+
+const NOT_A_FORECAST_REQUEST = [
+  OTHER_SUBJECT,
+  REMARK,
+  QUESTION_ABOUT_SUNNY,
+  HOW_TO_QUESTION,
+  matchAny(
+    '^(?:it is|what an?|have an?|how (?:nice|cool)$)|^what is an? \\w+(?: \\w+)?$|is it (?:bad|nice|cool) (?:to|that|if)',
+  ),
+];
+
+export const WEATHER_RULES: readonly IntentRule[] = [
+  {
+    name: 'weather by name',
+    intent: 'get_weather',
+    required: [
+      matchAny('weather(?:wise)?', 'forecast(?:ed|s)?', 'atmospheric conditions', 'meteorological'),
+    ],
+    excluded: [
+      HOW_TO_QUESTION,
+      matchAny(
+        'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)',
+        'stocks?|market|sales|economic|economy|financial|app|why|causes?|affects?',
+      ),
+    ],
+  },
+  {
+    name: 'rain or temperature by phrase',
+    intent: 'get_weather',
+    required: [
+      matchAny(
+        '(?:(?:is|will) it|it (?:is|will)) (?:(?:going|supposed?|likely) to )?(?:be )?(?:rain|snow)(?:ing)?',
+        'chances? (?:of|for) (?:rain|snow)',
+        'how (?:hot|cold|warm) (?:is it|will it (?:be|get))',
+        'is it (?:\\w+ or )?sunny|(?:it|tomorrow|today|\\w+day)(?: going to)? be sunny',
+      ),
+    ],
+    excluded: [OTHER_SUBJECT],
+  },
+  {
+    name: 'weather phenomenon as the main topic',
+    intent: 'get_weather',
+    required: [
+      matchAny(
+        toAlternation(PHENOMENA),
+        'heat index|(?:cold|warm) (?:front|snap|spell)|(?:good|nice) day for',
+      ),
+      matchTopic(WEATHER_WORDS, { maxUnknownWordCount: 2, allowsLocation: true }),
+    ],
+    excluded: [
+      ...NOT_A_FORECAST_REQUEST,
+      matchAny(
+        'who|where|causes?|forests?|^do (?!i|we|you|they)|was|were|did|how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid|fever',
+        '(?:right|correct|proper|normal) temp\\w*|temp\\w* (?:of|do|does|should|to|inside)|(?:of|about|from|between) (?:an? )?(?:cloud|hurricane|tornado|lightning)s?',
+      ),
+    ],
+  },
+  {
+    name: 'weather as the only topic',
+    intent: 'get_weather',
+    required: [
+      matchAny(
+        `(?:it|today|tonight|tomorrow|how|how many)(?: \\w+){0,4} (?:${toAlternation(CONDITIONS)})`,
+        `(?:${toAlternation(CONDITIONS)})(?: \\w+){0,4} (?:out|outside|today|tonight|tomorrow|week|weekend)`,
+        'the (?:\\w+ )?(?:high|low)$|the (?:high|low)|conditions|outlook|is the sun|(?:need|wear|bring|take) (?:an?|my) (?:coat|jacket|sweater|jumper)',
+        '(?:what|how) .*(?:outside|outdoors)|it (?:look |looking |be )?like (?:out|in .* today)',
+      ),
+      matchTopic(WEATHER_WORDS, { allowsLocation: true }),
+    ],
+    excluded: NOT_A_FORECAST_REQUEST,
+  },
+];
