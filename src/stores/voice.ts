@@ -15,8 +15,14 @@ export const COMMAND_WINDOW_MS = 12 * SECOND_MS;
 /** After this many failures in a row, continuous listening gives way to tap-to-talk. */
 export const MAX_RECOGNITION_FAILURE_COUNT = 6;
 
-/** Returns whether it took `transcript` as an answer. */
-export type VoiceAnswerHandler = (transcript: string) => boolean;
+/** How long after the tablet's own speech, a touch or the wake phrase an answer counts as prompted. */
+export const ANSWER_WINDOW_MS = 20 * SECOND_MS;
+
+/**
+ * Returns whether it took `transcript` as an answer. Speech that is not `isPrompted` is more
+ * likely to come from a television than from the recipient.
+ */
+export type VoiceAnswerHandler = (transcript: string, isPrompted: boolean) => boolean;
 
 const detectedVoiceModeAtom = atom<VoiceMode | null>(null);
 const commandWindowOpenedAtAtom = atom<number | null>(null);

@@ -65,8 +65,8 @@ export function useCheckInQuestion(
     if (unstartedOccurrence) await completeOccurrence(unstartedOccurrence);
   }
 
-  const isVoiceAvailable = useVoiceAnswer((transcript) => {
-    const answer = parseSpokenAnswer(question, transcript);
+  const isVoiceAvailable = useVoiceAnswer((transcript, isPrompted) => {
+    const answer = isPrompted ? parseSpokenAnswer(question, transcript) : undefined;
     if (answer) void saveAnswer(answer);
     return answer !== undefined;
   });

@@ -47,10 +47,13 @@ export function useReminderPrompt(
     if (isLast) void announce({ text: "I'll remind you again in ten minutes." });
   }
 
-  const isVoiceAvailable = useVoiceAnswer((transcript) => {
+  const isVoiceAvailable = useVoiceAnswer((transcript, isPrompted) => {
     const answer = parseSpokenAnswer(transcript);
     if (answer === null || (answer === 'later' && !canSnooze(occurrence))) return false;
-    void (answer === 'done' ? answerDone() : answerLater());
+    if (answer === 'later') void answerLater();
+    else if (isPrompted || occurrence.kind !== 'medication') void answerDone();
+    // A television can say "done" once, but does not repeat it on request.
+    else void announce({ text: `${recipientName}, if you have taken it, please say done again.` });
     return true;
   });
 

@@ -12,7 +12,7 @@ export function useVoiceAnswer(onTranscript: VoiceAnswerHandler): boolean {
   const handleTranscript = useEffectEvent(onTranscript);
 
   useEffect(() => {
-    const handler: VoiceAnswerHandler = (transcript) => handleTranscript(transcript);
+    const handler: VoiceAnswerHandler = (...args) => handleTranscript(...args);
     setHandlers((handlers) => [...handlers, handler]);
     return () => setHandlers((handlers) => handlers.filter((other) => other !== handler));
   }, [setHandlers]);

@@ -2,10 +2,10 @@ import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 
 import { listFamilyAnswersOptions } from '@/apis/generated/@tanstack/react-query.gen';
-import { classifyUtterance } from '@/domain/voice/classifyUtterance';
-import { extractWakeCommand } from '@/domain/voice/wakePhrase';
+import { classifyUtterance, precompileIntentRules } from '@/domain/voice/classifyUtterance';
+import { extractWakeCommand, mentionsWakeName } from '@/domain/voice/wakePhrase';
 import { activeScreenAtom } from '@/stores/activeScreen';
-import { chooseScreenAtom, recordTouchAtom } from '@/stores/activity';
+import { chooseScreenAtom, idleStateAtom, recordTouchAtom } from '@/stores/activity';
 import {
   endConversationAtom,
   isCompanionOpenAtom,
@@ -16,7 +16,13 @@ import {
 import { familyAnswersAtom } from '@/stores/dialogContext';
 import { isMusicPlayingAtom } from '@/stores/music';
 import { pairedTabletIdAtom } from '@/stores/session';
-import { isCommandWindowOpenAtom, voiceAnswerHandlersAtom } from '@/stores/voice';
+import {
+  ANSWER_WINDOW_MS,
+  isCommandWindowOpenAtom,
+  isVoiceInputAllowedAtom,
+  voiceAnswerHandlersAtom,
+  type VoiceAnswerHandler,
+} from '@/stores/voice';
 
 import { useSyncedQuery } from '../useSyncedQuery';
 import { useConversation } from './useConversation';
@@ -26,7 +32,7 @@ import { useMicrophone, type TranscriptListeners } from './useMicrophone';
 function useTranscriptListeners(): TranscriptListeners {
   const store = useStore();
   const { submitUtterance } = useConversation();
-  const getAnswerHandler = (): ((transcript: string) => boolean) | undefined =>
+  const getAnswerHandler = (): VoiceAnswerHandler | undefined =>
     store.get(voiceAnswerHandlersAtom).at(-1);
 
   function showListening(transcript: string): void {
@@ -48,13 +54,18 @@ function useTranscriptListeners(): TranscriptListeners {
       const utterance = command ?? transcript;
       const handleAnswer = getAnswerHandler();
       const isAddressed = command !== null || store.get(isCommandWindowOpenAtom);
-      if (!isAddressed && !handleAnswer) return;
+      if (!isAddressed && !handleAnswer && !mentionsWakeName(transcript)) return;
+      // Distress may also precede the name, as in "I fell, hey Sunny".
+      const distress = [utterance, transcript].find(
+        (text) => classifyUtterance(text) === 'request_help',
+      );
+      if (distress) return void submitUtterance(distress);
       if (command !== null) store.set(recordTouchAtom);
       if (command === '') return showListening('');
 
-      const isDistress = classifyUtterance(utterance) === 'request_help';
-      if (!isDistress && handleAnswer?.(utterance)) return;
-      if (isDistress || isAddressed) void submitUtterance(utterance);
+      const isPrompted = store.get(idleStateAtom).idleMs < ANSWER_WINDOW_MS;
+      if (handleAnswer?.(utterance, isPrompted)) return;
+      if (isAddressed) void submitUtterance(utterance);
     },
   };
 }
@@ -81,9 +92,18 @@ function useConversationLifecycle(): void {
   }, [store]);
 }
 
+function usePrecompiledRules(): void {
+  const isVoiceInputAllowed = useAtomValue(isVoiceInputAllowedAtom);
+
+  useEffect(() => {
+    if (isVoiceInputAllowed) precompileIntentRules();
+  }, [isVoiceInputAllowed]);
+}
+
 export function useVoiceRuntime(): void {
   const tabletId = useAtomValue(pairedTabletIdAtom);
   useSyncedQuery(listFamilyAnswersOptions({ path: { tablet_id: tabletId } }), familyAnswersAtom);
   useMicrophone(useTranscriptListeners());
   useConversationLifecycle();
+  usePrecompiledRules();
 }

@@ -73,7 +73,7 @@ describe('a check-in on the tablet', () => {
     const reports = mockRoute('put', PATH);
     const app = await showCheckIn();
 
-    await act(async () => app.store.get(voiceAnswerHandlersAtom).at(-1)?.('not yet'));
+    await act(async () => app.store.get(voiceAnswerHandlersAtom).at(-1)?.('not yet', true));
 
     await waitFor(() => expect(reports).toMatchObject([{ meds_taken: false }]));
   });
