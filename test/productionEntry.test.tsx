@@ -14,7 +14,7 @@ import { Dimensions } from 'react-native';
 import type { Session } from '@/stores/session';
 
 import { mockAccountRoutes } from './api/accounts';
-import { mockRoute } from './api/server';
+import { buildErrorResponse, mockRoute } from './api/server';
 import { buildDevice, buildSettings } from './support/createTestTablet';
 import { pressButton } from './support/interactions';
 import { ACCOUNT_SESSION, DEVICE_SESSION } from './support/render';
@@ -49,6 +49,7 @@ async function launchPairing() {
     expires_at: '2027-01-11T14:56:00Z',
   };
   mockRoute('post', '/pairings', pairing);
+  mockRoute('post', '/pairings/token', buildErrorResponse(409, 'pairing_pending'));
   launchApp(null);
   await pressButton(/Set up this tablet/);
 }
