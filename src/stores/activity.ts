@@ -13,7 +13,7 @@ import { isNightAtom, tabletSettingsAtom } from './tablet';
 
 const chosenScreenAtom = atom<ChosenScreen | null>(null);
 const lastActivityAtAtom = atom(0);
-const lastTouchAtAtom = atom(0);
+export const lastTouchAtAtom = atom(0);
 
 // The absolute value makes a clock that was set back count as idleness, not as future activity.
 export const timeSinceTouchAtom = atom((get) => Math.abs(get(nowAtom) - get(lastTouchAtAtom)));

@@ -53,6 +53,7 @@ export function compareOccurrences(first: Occurrence, second: Occurrence): numbe
   return (
     first.promptAt - second.promptAt ||
     REMINDER_KINDS.indexOf(first.kind) - REMINDER_KINDS.indexOf(second.kind) ||
+    first.title.localeCompare(second.title) ||
     (first.key < second.key ? -1 : 1)
   );
 }

@@ -58,6 +58,18 @@ test('a snooze returns after 10 minutes with 15 minutes to answer', () => {
   expect(dueCounts).toEqual([0, 1, 1, 0]);
 });
 
+test('doses due together queue in the order of their titles, as the phone lists them', () => {
+  const scheduled = [
+    buildOccurrence({ reminderId: 'a', title: 'Vitamin D' }),
+    buildOccurrence({ reminderId: 'b', title: 'Aspirin' }),
+  ];
+
+  expect(listDue({}, DUE_AT, scheduled).map(({ title }) => title)).toEqual([
+    'Aspirin',
+    'Vitamin D',
+  ]);
+});
+
 test('a fourth snooze is refused', () => {
   const records = [0, 10, 20, 30].reduce(
     (current, minuteCount) => recordSnooze(current, dose, getInstantAfter(minuteCount)),

@@ -7,6 +7,7 @@ import { HelpBanner } from '@/screens/tablet/help/HelpBanner';
 import { HelpButton } from '@/screens/tablet/help/HelpButton';
 import { HelpCountdownScreen } from '@/screens/tablet/help/HelpCountdownScreen';
 import { HelpScreen } from '@/screens/tablet/help/HelpScreen';
+import { recordTouchAtom } from '@/stores/activity';
 import { helpPhaseAtom, helpRequestsAtom } from '@/stores/help';
 
 import { buildErrorResponse, mockRoute } from '../../api/server';
@@ -54,6 +55,8 @@ function mockRefusal() {
   return mockRoute('put', PATH, buildErrorResponse(429, 'rate_limited'));
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('Help on the tablet', () => {
   it('reports the request when the countdown ends', async () => {
     const reports = mockReply(null);
@@ -75,6 +78,23 @@ describe('Help on the tablet', () => {
 
     expect(screen.getByRole('button', { name: 'Help' })).toBeOnTheScreen();
     expect(reports).toEqual([]);
+  });
+
+  it.each([
+    ['Cancel', startCountdown],
+    ["I'm OK", requestHelp],
+  ])('keeps %s disabled while Help is pressed over and over', async (name, showButton) => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    mockReply(null);
+    const app = await showButton();
+
+    for (let tapIndex = 0; tapIndex < 4; tapIndex += 1) {
+      app.services.clock.setTime(app.services.clock.getTime() + 600);
+      await act(async () => app.store.set(recordTouchAtom));
+      await act(() => jest.advanceTimersByTimeAsync(600));
+    }
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   it('is not cancelled by a double tap', async () => {

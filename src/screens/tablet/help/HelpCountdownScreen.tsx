@@ -10,6 +10,7 @@ import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { SECOND_MS } from '@/domain/time';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
 import { useTapGuard } from '@/hooks/useTapGuard';
+import { lastTouchAtAtom } from '@/stores/activity';
 import { nowAtom } from '@/stores/clock';
 import { activeHelpRequestAtom, cancelHelpAtom } from '@/stores/help';
 
@@ -18,8 +19,8 @@ export function HelpCountdownScreen(): ReactElement {
   const now = useAtomValue(nowAtom);
   const requestedAt = useAtomValue(activeHelpRequestAtom)?.requestedAt ?? now;
   const cancelHelp = useSetAtom(cancelHelpAtom);
-  // Cancel appears where Home's Help tile was, so a double tap would otherwise undo the request.
-  const isTapAllowed = useTapGuard('helpCountdown');
+  // Cancel appears where Home's Help tile was, and someone in distress keeps pressing there.
+  const isTapAllowed = useTapGuard('helpCountdown', useAtomValue(lastTouchAtAtom));
   useAnnouncement({ text: 'Asking your family for help. Tap Cancel to stop.' });
 
   return (
