@@ -16,6 +16,7 @@ from kinlight.errors import ForbiddenError, RateLimitedError, UnauthorizedError
 from kinlight.pairing.lookup import is_pairing_secret_active
 from kinlight.presence.schemas import Heartbeat
 from kinlight.presence.writer import PresenceReport, PresenceWriter
+from kinlight.realtime.device_lookup import DeviceLookup
 from kinlight.realtime.events import EventRoute, EventRouter, PayloadT
 from kinlight.realtime.rooms import get_account_room, get_device_room, get_token_room
 from kinlight.realtime.sync_queue import SyncQueue
@@ -67,6 +68,7 @@ class SocketGateway:
         self._runtime = runtime
         self._server = runtime.socket_server
         self._presence_writer = PresenceWriter(runtime)
+        self._device_lookup = DeviceLookup(runtime)
         self._sync_queue = SyncQueue(runtime)
         self._connections: dict[str, Connection] = {}
 
@@ -108,6 +110,10 @@ class SocketGateway:
     async def _authenticate_connection(self, connection: Connection) -> list[str]:
         """Return the rooms that the connection joins."""
         credential = connection.credential
+        if credential.kind is TokenKind.DEVICE:
+            connection.tablet_id = await self._device_lookup.find_tablet_id(credential.token_hash)
+            if connection.tablet_id is not None:
+                return [get_device_room(connection.tablet_id)]
         token_room = get_token_room(credential.token_hash)
         async with open_transaction(self._runtime) as transaction:
             if credential.kind is TokenKind.PAIRING:
