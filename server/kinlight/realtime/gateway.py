@@ -97,6 +97,11 @@ class SocketGateway:
     async def _handle_connect(self, socket_id: str, environ: object, auth: object = None) -> None:
         try:
             connection = Connection(socket_id, parse_auth(auth))
+            if connection.credential.kind is not TokenKind.DEVICE:
+                # Joined first, so that a sign-out during authentication closes this socket too.
+                # A device's token is checked again when its presence is written.
+                token_room = get_token_room(connection.credential.token_hash)
+                await self._server.enter_room(socket_id, token_room)
             for room in await self._authenticate_connection(connection):
                 await self._server.enter_room(socket_id, room)
             if connection.tablet_id is not None:
@@ -108,21 +113,20 @@ class SocketGateway:
         self._sync_queue.enqueue_socket(socket_id, is_urgent=connection.tablet_id is None)
 
     async def _authenticate_connection(self, connection: Connection) -> list[str]:
-        """Return the rooms that the connection joins."""
+        """Return the rooms of the connection's account or device."""
         credential = connection.credential
         if credential.kind is TokenKind.DEVICE:
             connection.tablet_id = await self._device_lookup.find_tablet_id(credential.token_hash)
             if connection.tablet_id is not None:
                 return [get_device_room(connection.tablet_id)]
-        token_room = get_token_room(credential.token_hash)
         async with open_transaction(self._runtime) as transaction:
             if credential.kind is TokenKind.PAIRING:
                 if await is_pairing_secret_active(transaction, credential.token_hash):
-                    return [token_room]
+                    return []
                 raise UnauthorizedError
             principal = await authenticate(transaction, credential)
         if principal.account is not None:
-            return [get_account_room(principal.account.id), token_room]
+            return [get_account_room(principal.account.id)]
         assert principal.tablet is not None
         connection.tablet_id = principal.tablet.id
         return [get_device_room(principal.tablet.id)]
