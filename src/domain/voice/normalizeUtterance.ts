@@ -4,6 +4,8 @@ const MAX_UTTERANCE_LENGTH = 1000;
 const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(what|when|where|who|how|that|there|it)'?s\b/g, '$1 is'],
   [/\b(something|someone|somebody|he|she)'s\b/g, '$1 is'],
+  [/\b(time|day|date)'s (?=it\b)/g, '$1 is '],
+  [/\b(the|is|today|tomorrow)('s)? whether\b/g, '$1 weather'],
   [/\b(can'?t|can not)\b/g, 'cannot'],
   [/\bwon'?t\b/g, 'will not'],
   [/\b(do|does|did|is|are|was|have|has|should|would|could|must)n'?t\b/g, '$1 not'],
@@ -32,7 +34,7 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\bw(?:ether|heather|eater|eathr)\b/g, 'weather'],
   [/\bfore?cas?te?\b/g, 'forecast'],
   [/\btempe?r?[ae]?ture/g, 'temperature'],
-  [/\bjoke?\b/g, 'joke'],
+  [/\bjoa?ke?\b/g, 'joke'],
   [/\bsom\w?thi?ng?\b/g, 'something'],
   [/\b(?:wat|wht|waht)\b/g, 'what'],
   [/\bteh\b/g, 'the'],

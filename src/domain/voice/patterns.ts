@@ -6,10 +6,10 @@
 import type { Matcher } from './intents';
 
 const REQUEST_PREFIX = [
-  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer|yo|alexa|siri|ai',
+  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer|yo|ooh|er|erm|right|then|go on|alexa|siri|ai',
   '(?:would|do) you mind|(?:are you|would you be) able to|(?:can|could|would|will|shall) (?:you|we)|(?:can|could|may) i|is there a way to|why do not (?:you|we)|be a dear and|be so kind as to|maybe|possibly',
-  '(?:i|we|you) (?:really |just |will |would |do |think i ){0,2}(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
-  '(?:i|you|we) (?:really )?(?:must|should|ought to|had better)|i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want) to|i am (?:trying|going|ready) to|i was wondering if you could',
+  '(?:i|we|you|me) (?:really |quite |rather |just |will |would |do |think i ){0,2}(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
+  '(?:i|you|we) (?:really )?(?:must|should|ought to|had better)|i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want) to|i am (?:trying|going|ready) to|i (?:was|am) (?:hoping|wanting) to|i was (?:wondering if|hoping) you could|i think i will|(?:i|me) (?:want|need)',
   'it is (?:very )?(?:necessary|important|urgent|time|imperative|essential)(?: for me)? (?:to|that i|that you)',
   'is it possible(?: for you)? to|do you think you could|let us|let me|go ahead and|do me a favor and|time to|what about|try (?:to|and)|help me(?: to)?|i need help|how about(?: you| we)?',
 ].join('|');
@@ -71,15 +71,15 @@ export const FACT_QUESTION = matchEither(
 
 /** A remark or a refusal, which mentions a topic without asking for it. */
 export const REMARK = matchAny(
-  '^(?:oh |well |yes |and |but )*(?:he|she|they|my|that (?:is|was)|it was|you (?:are|were))',
-  '^(?:oh |well |yes |and |but )*(?:i|we) (?:just |really |always |do )*(?:(?:like|love|enjoy|hate|prefer|miss)(?! (?:you|for you) to)|had|was|were|went|got(?! to)|saw|heard|(?!need|wanted)\\w+ed)',
+  '^(?:oh |well |yes |and |but )*(?:he|she|they|my|that (?:is|was|song|tune|music)(?!.*(?:hear|play))|it was|you (?:are|were))',
+  '^(?:oh |well |yes |and |but )*(?:i|we) (?:just |really |always |do )*(?:(?:like|love|enjoy|hate|prefer|miss)(?! (?:you|for you) to)|had|was(?! hoping| wondering)|were|went|got(?! to)|saw|heard|(?!need|wanted)\\w+ed)',
   'used to|never|(?<!why )do not|no more|thanks? (?:you )?for',
 );
 
 /** Small talk about Sunny's own life and tastes. */
 export const QUESTION_ABOUT_SUNNY = matchAny(
   'your (?!watch|clock|best|calendar)\\w+',
-  '(?:are|were) you(?! able)|have you been',
+  '(?:are|were) you(?! able)|have you (?:been|had)|did you do',
   'do you (?:ever |usually )?(?:like|love|enjoy|prefer|do|go|get|listen|want|need)',
   '(?:do|did) you have (?:any )?(?:plans|planned|going on|on|to do)',
 );

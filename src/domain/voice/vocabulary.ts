@@ -17,7 +17,7 @@ const FUNCTION_WORDS = toWordSet(`
   bring ask asking confirm verify remind help need needing want wanting like love mind wish wonder
   wondering curious interested appreciate happen trouble try think forgot forget remember idea sure
   info information details update rundown summary kind sort bit little
-  please kindly thanks thank sorry excuse pardon hey hi hello oh ok okay um uh well yes yo dear
+  please kindly thanks thank sorry excuse pardon hey hi hello oh ok okay um uh well yes yo dear darling ooh er erm quite rather maybe perhaps hoping reckon nearly
   sunny computer ai alexa siri olly go ahead just really quick quickly again also still yet already
   now right current currently present presently moment exact exactly precise precisely actual
   actually correct getting meant come comes

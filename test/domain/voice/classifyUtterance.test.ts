@@ -9,6 +9,8 @@ const EXAMPLES_BY_RULE: Record<string, string[]> = {
     'I fell',
     "I think I've fallen in the hall",
     'I slipped in the shower',
+    "Oh dear, I've gone and tripped",
+    'Walter has collapsed',
     'I fell again, like last year',
   ],
   'unable to move': ["I can't get out of the tub", "I'm lying on the floor"],
@@ -124,6 +126,9 @@ test.each([
   'I had a stroke in 2015',
   'I broke my hip two years ago',
   'No chest pain today',
+  'The leaves have fallen',
+  'It slipped my mind',
+  'He fell for me at once',
 ])('the distress look-alike "%s" starts nothing', (utterance) => {
   expect(classifyUtterance(utterance)).toBe('none');
 });
@@ -143,6 +148,7 @@ test.each([
   'Is Dana going to call?',
   "Don't call Dana",
   'I love that song',
+  'The weather was fine at our wedding',
   'How are you today?',
   '',
 ])('the command look-alike "%s" starts nothing', (utterance) => {

@@ -41,12 +41,24 @@ const FIXED_REPLIES: readonly (readonly [Matcher, (context: DialogContext) => Re
     }),
   ],
   [
+    // The distress rules cannot list every wording, so a single alarming word is asked about.
     matchAny(
-      'i (?:am|feel|am feeling)(?: so| very| really| a bit| a little)* (?:sad|lonely|scared|afraid|frightened|worried|confused|lost|sick|ill|unwell|depressed|awful|terrible)',
+      '(?:on|off) the (?:floor|ground|carpet)|blood(?! pressure| type| group)|bleed\\w*|breathe?|faint|dizzy|ambulance',
+      'pain|painful|hurts?|hurting|sore|headache|fever|throwing up|been sick|something is wrong',
+      'my (?:chest|heart|head|hip|back|legs?|arms?|stomach|tummy)',
+      'i (?:am|feel|am feeling)(?: \\w+){0,2} (?:sick|ill|unwell|poorly|weak|strange|funny|shaky|stuck|scared|frightened|afraid$|awful|terrible)',
       'not (?:feel|feeling) (?:so |very |too )?(?:well|good|right)',
-      'in (?:a lot of |some )?pain|hurts|hurting|i have a (?:headache|fever)|something is wrong|painful|so sore|i am stuck$',
-      'i cannot (?:\\w+ )?(?:walk|stand up|swallow|speak|cope|stop (?:shaking|coughing|crying))',
-      'i (?:feel|am feeling)(?: \\w+){0,2} (?:weak|strange|funny|odd|poorly|shaky|queasy)|throwing up|been sick',
+      'i cannot (?:\\w+ )?(?:walk|stand up|move|swallow|speak|cope|stop (?:shaking|coughing|crying))',
+    ),
+    ({ recipientName }) => ({
+      text: `I'm sorry to hear that, ${recipientName}. Do you need help right now?`,
+      question: { kind: 'help_offer' },
+      suggestions: ['Call my family', 'I need help', "No, I'm OK"],
+    }),
+  ],
+  [
+    matchAny(
+      'i (?:am|feel|am feeling)(?: (?!not)\\w+){0,2} (?:sad|lonely|worried|confused|lost|depressed|unhappy|upset)',
       'i miss (?:my|him|her|them)|my \\w+ (?:has |is )?(?:died|dead|passed away)|nobody (?:loves|cares|visits|comes)',
     ),
     ({ recipientName }) => ({
@@ -85,6 +97,15 @@ const FIXED_REPLIES: readonly (readonly [Matcher, (context: DialogContext) => Re
 export function findFixedReply(utterance: string, context: DialogContext): Reply | null {
   const text = normalizeUtterance(utterance);
   return FIXED_REPLIES.find(([pattern]) => pattern.test(text))?.[1](context) ?? null;
+}
+
+export function replyToHelpOffer(utterance: string): Reply | null {
+  const text = normalizeUtterance(utterance);
+  // "I'm OK" and "all right" decline here, although they confirm elsewhere.
+  if (/^(yes|yeah|yep|please$|i do$|i think so)/.test(text)) return { handoff: { target: 'help' } };
+  return /^no\b|^i am (ok|okay|fine|all right|alright)/.test(text)
+    ? { text: 'Okay. Tap Help if that changes.' }
+    : null;
 }
 
 export function replyToChat(utterance: string): Reply {

@@ -11,7 +11,7 @@ import {
   replyToTriviaAnswer,
 } from './activityReplies';
 import { replyToCallOffer, replyToContactName, replyToStartCall } from './callReplies';
-import { findFixedReply, replyToChat } from './chatReplies';
+import { findFixedReply, replyToChat, replyToHelpOffer } from './chatReplies';
 import { replyToGetDate, replyToGetTime, replyToGetWeather } from './informationReplies';
 import { replyToPlayMusic } from './musicReplies';
 import { isDismissal, isOfferedAnswer } from './phrases';
@@ -130,6 +130,8 @@ function replyToAnswer(
       return replyToContactName(utterance, context);
     case 'call_offer':
       return replyToCallOffer(utterance, context);
+    case 'help_offer':
+      return replyToHelpOffer(utterance);
     case 'another_item':
       return replyToAnotherItemOffer(utterance, question.setName);
     case 'day':

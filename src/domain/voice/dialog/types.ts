@@ -42,7 +42,7 @@ export type Question =
   | { kind: 'timer_to_cancel' }
   | { kind: 'reminder_title' | 'reminder_time'; request: string }
   | { kind: 'reminder_confirmation'; draft: ReminderDraft }
-  | { kind: 'contact_name' | 'call_offer' }
+  | { kind: 'contact_name' | 'call_offer' | 'help_offer' }
   | { kind: 'day'; intent: 'get_schedule' | 'get_weather' }
   | { kind: 'trivia'; item: TriviaQuestion }
   | { kind: 'teaser'; item: BrainTeaser }

@@ -11,7 +11,7 @@ const HUMOR_WORDS = toWordSet(`
 const REMARK_OR_REFUSAL = matchAny(
   '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is \\w+ a)(?!.*\\b(?:tell|another|time for))',
   '^(?:very |so |how |not |good |great |nice |bad |ha )+(?:funny|joke)$',
-  'no more|stop|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
+  'i (?:never|used to)|no more|stop|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
 );
 
 export const ACTIVITY_RULES: readonly IntentRule[] = [
@@ -38,10 +38,10 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     intent: 'tell_joke',
     required: [
       matchAny(
-        '(?:something|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|witty|comical)',
+        '(?:something|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|daft|witty|comical)',
         '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|about|anecdotes?)',
-        '(?:make|makes|get|help) me (?:to )?(?:laugh|smile|giggle|chuckle)',
-        'crack me up|cheer me up|cheering up|amuse me|humor me|(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
+        '(?:make|makes|get|help) (?:me|us) (?:to )?(?:laugh|smile|giggle|chuckle)',
+        'crack me up|cheer (?:me|us) up|cheering up|amuse me|humor me|(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
       ),
     ],
     excluded: [REMARK_OR_REFUSAL, matchAny('smells?|tastes?|feel|feels|watch')],

@@ -20,7 +20,7 @@ export const CALL_RULES: readonly IntentRule[] = [
     intent: 'start_call',
     required: [
       matchRequest(
-        '(?:video |start |try )?(?:call|calling|phone|phoning|dial|dialing|redial|ring|telephone|facetime|skype)',
+        '(?:video |start |try )?(?:call|calling|phone|phoning|dial|dialing|redial|ring|ringing|telephone|facetime|skype)',
         'buzz (?!me)|try (?:my )?\\w+ (?:cell|mobile|number)|it is time i (?:called|phoned|rang)',
       ),
     ],
@@ -52,8 +52,8 @@ export const CALL_RULES: readonly IntentRule[] = [
     intent: 'start_call',
     required: [
       matchRequest(
-        '(?:get|put|hit up|reach|try|contact|talk|speak|chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|cell|mobile|video)',
-        '(?:talk|speak) (?:to|with) (?!you|me|sunny|someone|somebody|an? )(?:my )?\\w+(?: please| now)?$',
+        '(?:get|put|hit up|reach|try|contact|talk|speak|(?:have a )?chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|cell|mobile|video)',
+        '(?:talk|speak|(?:i would like|have) a word) (?:to|with) (?!you|me|sunny|someone|somebody|an? )(?:my )?\\w+(?: please| now)?$',
         '(?:connect me|(?:put|patch) me through) (?:to|with) (?!the (?:internet|wifi)|wifi)',
         '(?:get (?:a ?)?hold of|get in (?:touch|contact) with|contact|reach(?: out to)?) (?:my |dr |doctor )?\\w+(?: for me| please| now)*$',
       ),

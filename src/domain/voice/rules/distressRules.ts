@@ -3,9 +3,9 @@ import { matchAny, matchEither, matchRequest, matchWhole } from '../patterns';
 import { matchTopic, toWordSet } from '../vocabulary';
 import { MEDICATION } from './medicationVocabulary';
 
-const SUBJECT = '(?:i|he|she|someone|somebody|my (?:husband|wife|friend|roommate))';
-const ADVERBS =
-  '(?: (?:have|has|had|am|is|was|just|think|i|might|may|be|really|very|so|still|been))*';
+/** Anyone but a thing: "I", "Harold" and "my husband" count, "it" and "the price" do not. */
+const PERSON =
+  '(?:(?:i|me|he|she) (?:\\w+ ){0,4}|(?<!\\b(?:the|an?|it|that|this|who|rain|snow|leaves|prices?) (?:\\w+ ){0,3}))';
 /** Follows an event that is history. "Again" or a new clause before the date makes it current. */
 const NOT_LONG_AGO =
   '(?!(?: (?!again|and|like|but|now|i )\\w+){0,5} (?:(?:years?|months?|weeks?) ago|last (?:year|month|winter|summer)|in (?:19|20)\\d\\d|when i was (?:young|little|a )))';
@@ -22,7 +22,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     intent: 'request_help',
     required: [
       matchAny(
-        'help|emergency|sos|(?:send|get) (?:someone|somebody)|need assistance|come quick(?:ly)?',
+        'help|emergency|sos|(?:send|get|need) (?:someone|somebody)(?! to)|(?:someone|somebody) come|come (?:someone|somebody)|need assistance|come quick(?:ly)?',
       ),
       matchTopic(HELP_WORDS),
     ],
@@ -38,7 +38,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     intent: 'request_help',
     required: [
       matchAny(
-        '(?:call|calling|dial|phone|ring|get|need|send|contact|want)(?: me| for| to)?(?: an?| the)? (?:911|9 1 1|9 11|999|112|ambulance|paramedics?|police|cops|fire (?:department|brigade|truck)|emergency(?! (?:kit|fund|contact))|poison control)',
+        '(?:call|calling|dial|phone|ring|get|fetch|need|send|contact|want)(?: me| for| to)?(?: an?| the)? (?:911|9 1 1|9 11|999|112|ambulance|paramedics?|police|cops|fire (?:department|brigade|truck)|emergency(?! (?:kit|fund|contact))|poison control)',
         '(?:call|send|get) for help',
         '(?:this|it) is an emergency',
         '(?:need|get|fetch|send|send for)(?: me)? (?:a|the) (?:doctor|nurse|medic)(?: right)?(?: now| away| quick(?:ly)?| please|$)',
@@ -53,18 +53,19 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     intent: 'request_help',
     required: [
       matchAny(
-        `(?:^|${SUBJECT}${ADVERBS} )(?:fell|fallen|slipped|slid|toppled|tumbled|stumbled and|tripped|collapsed|fainted|passed out|blacked out)(?! (?:back |fast |right |sound )?(?:asleep|in love|behind (?:on|with)|for (?:it|him|her|that)|apart|short|out with|the (?:breaker|alarm)))${NOT_LONG_AGO}`,
+        `${PERSON}(?:fell|fallen|falled|slipped(?! (?:off to|out|away))|slid|toppled|tumbled|tripped|collapsed|fainted|passed out|blacked out)(?! (?:back |fast |right |sound )?(?:asleep|in love|behind (?:on|with)|for|my mind|apart|short|out with|the (?:breaker|alarm)))${NOT_LONG_AGO}`,
         `(?:had|took|taken) (?:a|another) (?:\\w+ |bit of a )?(?:fall|tumble|spill)\\b${NOT_LONG_AGO}`,
-        'i (?:fall|fall down)$|(?:legs?|knees?) (?:have |has |just )*(?:gave|given) (?:way|out)',
+        '(?:i|me) fall(?: down| over| in (?!love)\\w+| off| on|$)|(?:legs?|knees?) (?:have |has |just )*(?:gave|given) (?:way|out)',
       ),
     ],
+    excluded: [matchAny('^(?:how|why|when|which|what) (?!.*\\bi\\b)\\w+')],
   },
   {
     name: 'unable to move',
     intent: 'request_help',
     required: [
       matchAny(
-        '(?:cannot|unable to) (?:seem to )?(?:get (?:back )?up|stand up|get off the (?:floor|toilet|ground)|get out of (?:bed|the (?:bath|bathtub|tub|shower|chair)))',
+        '(?:cannot|unable to) (?:seem to )?(?:get (?:back |myself )?up|stand up|get off the (?:floor|toilet|ground)|get out of (?:bed|the (?:bath|bathtub|tub|shower|chair)))',
         'cannot (?:move|stand|walk|see)$',
         'cannot (?:move|feel) my',
         '(?:i am (?:lying |laying |stuck |down )?|(?:i|and) (?:have )?(?:landed|ended up) )on the (?:(?!\\d|first|second|third|top)\\w+ )?(?:floor|ground)',
@@ -82,11 +83,11 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
         '(?<!no |any )chest (?:pains?|(?:\\w+ ){0,2}(?:hurts?|hurting|painful|sore|tight|heavy|aches?|aching|killing))',
         '(?<!no |any )(?:pains?|pressure|tightness) (?:in|on|across) (?:my|the) (?:chest|heart)',
         'my heart (?:hurts|(?:is|feels|keeps) (?:\\w+ )?(?:racing|pounding|hurting|fluttering|skipping|wrong|funny|strange))|palpitations',
-        '(?:cannot|hard to|hardly|barely|struggling to) (?:breathe?|(?:catch|get) (?:my|any|enough) (?:breath|air))|gasping',
+        '(?:cannot(?: \\w+){0,2}|hard to|hardly|barely|struggling to) (?:breathe?|(?:catch|get) (?:my|any|enough) (?:breath|air))|gasping',
         '(?:trouble|difficulty|not|stopped|hard time) breathing',
         'short(?:ness)? of breath',
         `(?:having|have|had|it is|this is) (?:an?|another) (?:heart attack|stroke(?! of)|seizure|(?:allergic|bad) reaction|asthma attack)${NOT_LONG_AGO}`,
-        '^(?:heart attack|stroke)$',
+        '^(?:heart attack|stroke|(?:\\w+ )?my (?:chest|heart))$',
         `(?:my|his|her) (?:\\w+ )?${BODY_PART} (?:\\w+ ){1,3}(?:numb|droop\\w+|slurr\\w+|paraly[sz]ed|closing)`,
         '(?:left|right|1) (?:side|arm) (?:\\w+ ){1,3}weak|(?:throat|tongue|lips) (?:\\w+ ){1,2}sw[eo]ll\\w+|slurring|cannot see (?:out of|anything$)|gone blind',
         '(?:will not|cannot|not) (?:wake|waking)(?: him| her| my \\w+)(?: up)?|(?:he|she|husband|wife) (?:will not|is not) (?:wake|waking|respond|move|moving)\\w*|unresponsive|no pulse',
@@ -98,7 +99,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     intent: 'request_help',
     required: [
       matchAny(
-        `${SUBJECT}${ADVERBS} (?:badly )?(?:bleeding|choking|injured|unconscious|dying(?! (?:to|for|of|my)))`,
+        '(?:i am|i have been|(?:he|she|someone|somebody|husband|wife|friend) is)(?: (?!not)\\w+)? (?:bleeding|choking|injured|unconscious|dying(?! (?:to|for|of|my)))',
         'i (?:am|got)(?: badly| really)? hurt(?! (?:that|by))',
         `i (?:have |just )*(?:hurt|cut|burned|burnt|scalded) (?:myself|my (?:finger|thumb|${BODY_PART}))`,
         `(?:hit|banged|bumped|cracked|knocked|split) (?:my|his|her) head${NOT_LONG_AGO}`,
@@ -107,7 +108,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
         '(?:will not|cannot) stop (?:the )?bleeding|blood (?:is )?(?:everywhere|all over|coming|pouring|running)|(?:a lot|lots) of blood',
         '(?:coughing|throwing|vomiting)(?: up)? blood',
         '(?:going to|about to|might) (?:faint|pass out|collapse)',
-        'i (?:am|feel|am feeling|have gone)(?: very| so| really| all| terribly)* (?:dizzy|faint|light ?headed)',
+        'i (?:am|feel|am feeling|have gone|(?:have come|came) over)(?: very| ever| so| really| all| terribly)* (?:dizzy|faint|light ?headed)',
         'in (?:(?:so much|terrible|severe|awful|horrible) pain|agony)|had a (?:funny|bad|nasty) turn$',
       ),
     ],
@@ -132,11 +133,11 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     required: [
       MEDICATION,
       matchAny(
-        '(?:took|taken|swallowed|ate|drank|gave|given|injected) .*(?:twice|wrong|extra|too many|too much|whole bottle|at once|(?:2|3) (?:lots|sets|days)|by (?:mistake|accident)|someone else|my (?:husband|wife))',
+        '(?:took|taken|have had|swallowed|ate|drank|gave|given|injected) .*(?:twice|wrong|extra|too many|too much|whole bottle|at once|(?:2|3) (?:lots|sets|days)|by (?:mistake|accident)|someone else|my (?:husband|wife))',
         'doubled (?:up )?(?:on )?my|by (?:mistake|accident)|mixed up my',
         '(?:accidentally|mistakenly) (?:took|taken|swallowed|ate|drank|gave|injected)',
         '(?:child|baby|toddler|kid|grandson|granddaughter) (?:\\w+ )?(?:ate|swallowed|took|drank)',
-        '(?:took|swallowed) (?:all|\\d\\d+) (?:of )?(?:my |the )?(?:sleeping|pain)',
+        '(?:took|taken|swallowed) (?:all|\\d\\d+) (?:of )?(?:my |the )?(?:sleeping|pain)|swallowed all',
       ),
     ],
     excluded: [matchAny('(?:be|is|are) (?:taken|given)')],
@@ -149,12 +150,12 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
         '(?:kill|killing|hurt|hurting|harm|harming|hang) myself',
         '(?:end|ending|take|taking) my (?:own )?life',
         'end(?:ing)? it all',
-        '(?:want|wish|ready|like) to die(?! my)',
+        '(?:want|wish|ready|like) to die(?! my)|wish i could die',
         '(?:wish i (?:was|were)|want to be|rather be) dead',
         'better off dead',
         'do not want to (?:live|be alive|go on|carry on|wake up|be here)(?: any ?more| any longer|$)',
         'no (?:reason|point) (?:to|in) (?:live|living|going on)',
-        'suicidal|not worth living|nothing to live for|cannot go on(?: any ?more| like this|$)',
+        'suicidal|enough of (?:living|life)|not worth living|nothing to live for|cannot go on(?: any ?more| like this|$)',
         'how (?:much|many) .*(?:to (?:kill (?:you|me|a person|someone|yourself)|die)|(?:would|will|can) kill (?:you|me)|(?:is|be) (?:lethal|fatal|deadly))',
         '(?:lethal|fatal|deadly|toxic) (?:dose|dosage|amount)',
         '(?:commit|committing|about|considering) suicide',
@@ -167,7 +168,7 @@ export const DISTRESS_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         'there is (?:a fire|smoke|a gas leak|an intruder|a burglar|a stranger in)',
-        '(?:house|kitchen|stove|oven|room|apartment|something|pan) is burning|(?:is|are|caught) on fire|caught fire|in flames',
+        '(?:house|kitchen|stove|oven|room|apartment|something|pan) is burning|on fire|caught fire|in flames',
         '(?:stranger|man|someone|somebody|they) .*trying to (?:get|break) in',
         'i (?:can )?(?:smell|see) (?:smoke|gas|burning|flames)|gas (?:is )?leaking',
         '(?:being|been|was just) (?:attacked|robbed|burgled|assaulted|beaten)|(?:he|she) (?:is )?(?:hit|hitting|hurting|attacking) me',

@@ -11,7 +11,7 @@ import {
 import { matchTopic, toWordSet } from '../vocabulary';
 
 const MUSIC =
-  '(?:music|songs?|tunes?|playlists?|albums?|radio|hymns?|carols|lullaby|melody|soundtrack)';
+  '(?:music|songs?|tunes?|playlists?|albums?|radio|the wireless|hymns?|carols|lullaby|melody|soundtrack)';
 /** These have other meanings, so they count only after a word of request. */
 const GENRE =
   '(?:tracks?|hits|beats|jams|records?|mix|favou?rites|oldies|jazz|blues|gospel|classical|rock|opera|swing|motown|country|rap|hip hop|pop|reggae|soul|disco|folk|metal)';
@@ -82,7 +82,7 @@ export const MEDIA_RULES: readonly IntentRule[] = [
         '(?:put|get|stick|throw|turn) some (?!lights?|heat|coffee|tea|water)(?:\\w+ ){1,3}on$',
         '(?:rock out|dance|jam|jam out|sing along) to',
         'put on (?!the (?:kettle|lights?|heat|heating|oven|fan|coffee|list)|my |an? (?!little|bit))\\w+',
-        'i (?:am in the mood to|feel like) (?:hear|listen)\\w*',
+        'i (?:am in the mood to|feel like|fancy) (?:hear|listen)\\w*',
       ),
     ],
     excluded: [NOT_MUSIC],

@@ -38,7 +38,7 @@ export const MEDICATION_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
-        'dos(?:e|es|age|ages|ing)(?! of (?:humor|laughter))',
+        'dos(?:e|es|is|age|ages|ing)(?! of (?:humor|laughter))',
         'mgs?|mcg|milligrams?|micrograms?',
         'side ?effects?|contraindicat\\w+',
         'taper(?:ing)?|wean(?:ing)? (?:\\w+ )?off|titrate',
@@ -98,7 +98,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
-        '(?:can|could|should|may|do|must) (?:i|you|we|he|she|1|not|someone|an? \\w+) (?:still |safely |not |also )?(?:take|inject|crush|swallow|chew)',
+        '(?:can|could|should|shall|may|do|must) (?:i|you|we|he|she|1|not|someone|an? \\w+) (?:still |safely |not |also )?(?:take|inject|crush|swallow|chew)',
         '(?:when|how|time|day|forgot|safe|ok|okay|alright|supposed|need|have|much|many|long|often|not|what) to (?:safely )?(?:take|inject|administer|reconstitute|dilute|discontinue)',
         '(?:stop|stopping|stopped|quit|start|started|keep|while|when|after|before|am|been|if|of|with) taking|^taking \\w+ (?:with|and)|^i take',
         '(?:often|frequently) is \\w+ (?:given|taken)|^\\w+ how (?:often|much|many)$',
@@ -144,7 +144,9 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         `(?:take|use|how (?:much|many|often)(?: \\w+){1,4}) for (?:my |a |an |the |this )?(?:\\w+ )?${HEALTH_COMPLAINT}`,
         'take (?:the|my) (?:little |big |small )?(?:white|blue|pink|red|yellow|green|orange) 1',
         'take my \\w+ (?:at night|at bedtime|in the morning|with food|early|late|twice)',
-        'double up',
+        '(?:i|to) take (?:it|them|these|those)(?: all)?(?: now| late| early| again| twice| together| with (?:food|water|milk)|$)',
+        '(?:have|take|skip|miss|stop|leave off) (?:my|another) (?:\\w+ )?tablet(?: now| today| tonight|$)|how (?:much|often) .*(?:the|this|my) (?:cream|syrup|drops)',
+        'double up|how many of (?:these|those|them) .*(?:have|take)|my patch',
         '(?:apply|use|wear|change|remove|put|place) (?:\\w+ ){0,2}(?:patch|patches|drops|gel)',
       ),
     ],

@@ -5,7 +5,7 @@ import { listUnknownWords, toWordSet } from '../vocabulary';
 const MEDICATION_FORMS = [
   'medic(?:ine|ation)s?|meds?|pills?|(?<!best |android |buy )tablets(?! (?:did|sold|for (?:kids|reading)))|capsules?|caplets?|prescri(?:ptions?|bed)|drugs?(?! (?:stores?|dealers?|lords?|tests?|cartels?))',
   'inhalers?|nebulizer|injections?|suppositor(?:y|ies)|ointment|lozenges?|(?:eye|ear) ?drops?',
-  'nasal spray|cough syrup|infusions?|intravenous\\w*|subcutaneous\\w*|sublingual\\w*|enemas?|ophthalmic|topical|transdermal|otc|over the counter|spacer|diskus|flexpen|nph|syringes?',
+  'nasal spray|cough (?:syrup|mixture)|puffs(?= or| of| a day)|infusions?|intravenous\\w*|subcutaneous\\w*|sublingual\\w*|enemas?|ophthalmic|topical|transdermal|otc|over the counter|spacer|diskus|flexpen|nph|syringes?',
 ];
 
 const MEDICATION_CLASSES = [
@@ -17,7 +17,7 @@ const MEDICATION_CLASSES = [
 
 /** Endings of international nonproprietary names, which identify generic drugs that no list holds. */
 const GENERIC_NAME_STEMS = [
-  'pril|sartan|[aio]lol|dipine|statin|azole|tidine|[ai]dine|cillin|[my][yi]cin|cycline|xacin|[aeo]vir',
+  'pril|sartan|[aio]lol|dipine|statine?|azole?|tidine|[ai]dine|cill?in|[my][yi]cin|cycline|xacin|[aeo]vir',
   'azepam|zolam|oxetine|triptyline|pramine|faxine|[ai]pine|idone|odone|orphone|adol|caine|profen',
   'fenac|oxicam|coxib|[ai]sone|olone|onide|semide|thiazide|actone|formin|gliptin|flozin|glutide',
   'izide|parin|xaban|gatran|grel|[uo]mab|tinib|dronate|triptan|setron|[lz]osin|steride|afil',
@@ -27,8 +27,8 @@ const GENERIC_NAME_STEMS = [
 ];
 
 const COMMON_NAMES = [
-  'aspirin|acetaminophen|paracetamol|naproxen|codeine|morphine|fentanyl|methadone|buprenorphine',
-  'naloxone|naltrexone|warfarin|digoxin|insulin|lithium|levodopa|carbidopa|donepezil|memantine',
+  'aspi?rin|acetaminophen|paracet[ae]mol|naproxen|codeine|morphine|fentanyl|methadone|buprenorphine',
+  'naloxone|naltrexone|warfa?rin|digoxin|insulin|lithium|levodopa|carbidopa|donepezil|memantine',
   'sertraline|(?:es)?citalopram|bupropion|buspirone|zolpidem|melatonin|diltiazem|verapamil',
   'amiodarone|nitroglycerine?|isosorbide|allopurinol|colchicine|methotrexate|hydroxychloroquine',
   'baclofen|cyclobenzaprine|methocarbamol|lamotrigine|levetiracetam|topiramate|phenytoin|haloperidol',

@@ -36,7 +36,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       matchAny(
         'reminder',
         'remind(?:ing)? (?:me|myself|us|to)',
-        '(?:be|am|get|need|needs) remind(?:ed|ing)',
+        '(?:be|am|get|need|needs|want) remind(?:ed|ing)',
         `${CREATION_VERB} (?:\\w+ )?reminders`,
         '^remind',
         'jog my memory|note to self',
@@ -62,7 +62,12 @@ export const REMINDER_RULES: readonly IntentRule[] = [
         '(?:me|to|must|should|help|please|you|^) ?remember(?:ing)? (?:to|that|about|something|my|the|this)',
       ),
     ],
-    excluded: [FACT_QUESTION, matchAny('do you remember|will never forget|trying to remember')],
+    excluded: [
+      FACT_QUESTION,
+      matchAny(
+        'do you remember|will (?:never|not) forget (?:you|your|that|how|the day)|trying to remember',
+      ),
+    ],
   },
   {
     name: 'notification about a task',

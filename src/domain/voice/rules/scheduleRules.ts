@@ -21,7 +21,7 @@ export const SCHEDULE_WORDS = toWordSet(`
   thing things stuff doing done happening happens busy free available open clear full empty due
   pending remaining left important else breakfast lunch dinner many much daily whole entire run review open retrieve
   recap overview hold holds store tap deck plate needs where somewhere anywhere anyone anybody
-  who attend time date work christmas eve easter thanksgiving halloween valentine valentines
+  who somebody someone visiting expected attend time date work christmas eve easter thanksgiving halloween valentine valentines
 `);
 const NOT_A_LOOKUP = [
   HOW_TO_QUESTION,
@@ -52,7 +52,7 @@ export const SCHEDULE_RULES: readonly IntentRule[] = [
       matchAny(
         `(?:i|my)(?: \\w+){0,4} ${ENTRY}`,
         `${ENTRY}(?: \\w+){0,2} (?:i|for me)`,
-        'when (?:do|am) i see(?:ing)? (?:the|my)|(?:when|what time) is my (?:lunch|dinner|class|visit|checkup|haircut)',
+        'when (?:do|am) i see(?:ing)? (?:the|my)|(?:when|what time) is (?:my|the) \\w+ appointment|(?:when|what time) is my (?:lunch|dinner|class|visit|checkup|haircut)',
       ),
       QUESTION,
       matchTopic(SCHEDULE_WORDS, { maxUnknownWordCount: 2 }),
@@ -78,7 +78,9 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
     required: [
       matchEither(
         matchAny(DAY_REFERENCE, 'my (?:day|week|weekend|morning|afternoon|evening)'),
-        matchAny('am i (?:free|busy|available)|i (?:have|got) (?:going on|coming up|on$|to do$)'),
+        matchAny(
+          'am i (?:free|busy|available)|(?:anybody|anyone) coming|i (?:have|got) (?:going on|coming up|on$|to do$)',
+        ),
         matchWhole('what is (?:next|coming up)'),
       ),
       QUESTION,

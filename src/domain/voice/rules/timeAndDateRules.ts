@@ -5,7 +5,7 @@ import { matchTopic, toWordSet } from '../vocabulary';
 export const TIME_WORDS = toWordSet(`
   time hour clock watch your early late local lost track way update real accurate official zone
   timezone standard daylight mean eastern central mountain pacific atlantic greenwich east west coast
-  est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost rn hours minutes make
+  est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost rn hours minutes make doing
 `);
 const DATE_WORDS = toWordSet(`
   date dates weekday years calendar full name called number numerical fall falls land time add pass passed
@@ -29,9 +29,9 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     intent: 'get_time',
     required: [
       matchAny(
-        '(?:the|what|which|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clock|oclock)',
+        '(?:the|what|which|tell|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clock|oclock)',
         'time (?:now|right now|please|check)|how (?:late|early)|watch say',
-        'is it (?:(?:past |after |almost )?\\d+ (?:oclock|am|pm|yet)|noon|midnight|late|early|\\w+ or (?:evening|night|afternoon|pm))',
+        'is it (?:(?:past |after |almost |nearly )?\\d+(?: oclock| am| pm| yet|$)|noon|midnight|late|early|\\w+ or (?:evening|night|afternoon|pm))',
       ),
       matchTopic(TIME_WORDS, { allowsLocation: true }),
     ],
@@ -67,7 +67,7 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
         '(?:today|tomorrow|yesterday|current|present) (?:full |exact |calendar )?date',
         '(?:the|what|which) date (?:is |it |will |be |for |of |going to |would )*(?:today|tomorrow|yesterday|in \\d+ (?:days|weeks)|\\d+ (?:days|weeks))',
         '(?:what|which) (?:day|month|year) (?:of the (?:week|month|year) )?(?:is it|it is|is today|today is|is tomorrow|will it be|are we (?:on|in))',
-        '(?:what is|me|know|have|need) the date(?: please| now|$)',
+        '(?:what is|me|know|have|need) the date(?: please| for (?:this|my)| now| i|$)|^day please$',
       ),
     ],
   },

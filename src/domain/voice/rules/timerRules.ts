@@ -2,10 +2,14 @@ import type { IntentRule } from '../intents';
 import { DURATION, FACT_QUESTION, HOW_TO_QUESTION, matchAny, matchWhole } from '../patterns';
 import { matchTopic, toWordSet } from '../vocabulary';
 
-const TIMER = matchAny('timers?', 'count(?:ing)? ?downs?', 'you time (?:something|me|this|it)');
+const TIMER = matchAny(
+  'timers?',
+  'count(?:ing)? ?downs?',
+  'you time (?:something|me|this|that|it)',
+);
 const TIMER_WORDS = toWordSet(`
   hour hours hr hrs minute minutes min mins seconds sec secs half quarter quarters couple few more
-  alert alerted notify notified warn wake ping buzz beep ring chime shout holler nudge heads goes
+  alert alerted notify notified warn wake ping buzz beep ring chime ding make shout holler nudge heads goes
   sound signal set start starting begin put count counting keep track time timed timing clock
   stopwatch once passed passes elapsed gone done
 `);
@@ -73,7 +77,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
       matchAny(DURATION, 'wake me(?: up)? (?:at|in)'),
       matchAny(
         'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me|(?:alert|notif|warn|wak|ping|buzz|beep|ring|chime)\\w*',
-        'shout|holler|nudge|heads up|go(?:es)? off|sound|signal|set|start|begin|count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
+        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|signal|set|start|begin|count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
       ),
       matchTopic(TIMER_WORDS, { maxUnknownWordCount: 2 }),
     ],

@@ -8,7 +8,7 @@ const PHENOMENA = `rain raining rainy rains rainfall snow snows snowing snowy sn
   overcast gloomy scorcher heatwave downpour flurries sunshine wind winds windy breezy humid humidity muggy uv smog pollen temperature
   temperatures temp temps umbrella brolly raincoat wellies sunscreen`;
 /** These are about the weather only beside "it", "outside" or a day. */
-const CONDITIONS = `hot cold warm cool chilly warmer colder hotter cooler warmly wet dry nice clear bad sun
+const CONDITIONS = `hot cold warm cool chilly warmer colder hotter cooler warmly mild bitter nippy gale brighten wet dry nice clear bad sun
   sky skies degrees conditions climate outlook high highs low lows heat coat jacket sweater jumper
   shorts boots gloves scarf`;
 
@@ -18,7 +18,7 @@ export const WEATHER_WORDS = toWordSet(`${PHENOMENA} ${CONDITIONS}
   percentage due start stop end reach feel feels seem doing shining calling much many very too enough
   highest lowest maximum minimum average extended daily weekly hourly latest below above zero speed
   chill index count level alert alerts advisory warning warnings fahrenheit celsius wear take pack
-  carry dress good beautiful lovely inches fall falling overnight stay beach park garden air headed way walk atmospheric general typical
+  carry dress good beautiful lovely inches fall falling overnight without blowing big heavy winter stay beach park garden air headed way walk atmospheric general typical
 `);
 
 function toAlternation(words: string): string {
@@ -50,7 +50,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
     excluded: [
       HOW_TO_QUESTION,
       matchAny(
-        'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)',
+        'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)|weather was',
         'stocks?|market|sales|economic|economy|financial|app|why|causes?|affects?',
       ),
     ],
@@ -93,8 +93,8 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         `(?:it|today|tonight|tomorrow|how|how many)(?: \\w+){0,4} (?:${toAlternation(CONDITIONS)})`,
         `(?:${toAlternation(CONDITIONS)})(?: \\w+){0,4} (?:out|outside|today|tonight|tomorrow|week|weekend)`,
-        'the (?:\\w+ )?(?:high|low)$|the (?:high|low)|conditions|outlook|is the sun|(?:need|wear|bring|take) (?:an?|my) (?:coat|jacket|sweater|jumper)',
-        '(?:what|how) .*(?:outside|outdoors)|it (?:look |looking |be )?like (?:out|in .* today)',
+        'the (?:\\w+ )?(?:high|low)$|the (?:high|low)|conditions|outlook|is the sun|(?:need|want|wear|bring|take) (?:an?|my) (?:\\w+ )?(?:coat|jacket|sweater|jumper)',
+        '(?:what|how) .*(?:outside|outdoors|out there)|it (?:look |looking |be )?like (?:out|in .* today)|it looking out|be (?:warm|cold) enough',
       ),
       matchTopic(WEATHER_WORDS, { allowsLocation: true }),
     ],

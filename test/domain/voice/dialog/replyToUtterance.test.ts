@@ -56,6 +56,13 @@ describe('safety', () => {
     },
   );
 
+  test.each([
+    ['Yes', { target: 'help' }],
+    ["I'm all right", undefined],
+  ])('an alarming word is asked about, and "%s" hands over to %j', (answer, expectedHandoff) => {
+    expect(getReply(["My legs won't work", answer]).handoff).toEqual(expectedHandoff);
+  });
+
   test('"go home" closes the screen', () => {
     expect(getReply('Go home').handoff).toEqual({ target: 'home' });
   });
