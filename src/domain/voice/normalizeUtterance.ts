@@ -4,6 +4,7 @@ const MAX_UTTERANCE_LENGTH = 1000;
 const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(what|when|where|who|how|that|there|it)'?s\b/g, '$1 is'],
   [/\b(something|someone|somebody|he|she)'s\b/g, '$1 is'],
+  [/(?<=\w)'s (?=(?:bleeding|broken|gone|fallen|hurting|burning|on fire)\b)/g, ' is '],
   [/\b(time|day|date)'s (?=it\b)/g, '$1 is '],
   [/\b(the|is|today|tomorrow)('s)? whether\b/g, '$1 weather'],
   [/\b(can'?t|can not)\b/g, 'cannot'],

@@ -25,7 +25,7 @@ const EXAMPLES_BY_RULE: Record<string, string[]> = {
     "I'm bleeding",
     'I hit my head',
     "I'm going to faint",
-    'My leg is bleeding',
+    "My hand's bleeding",
   ],
   'overdose or poisoning': ['I took too many pills', 'I swallowed some bleach'],
   'medication taken in error': ['I took my heart pills twice', 'I accidentally took his insulin'],

@@ -43,10 +43,10 @@ const FIXED_REPLIES: readonly (readonly [Matcher, (context: DialogContext) => Re
   [
     // The distress rules cannot list every wording, so a single alarming word is asked about.
     matchAny(
-      '(?:on|off) the (?:floor|ground|carpet)|blood(?! pressure| type| group)|bleed\\w*|breathe?|faint|dizzy|ambulance',
-      'pain|painful|hurts?|hurting|sore|headache|fever|throwing up|been sick|something is wrong',
-      'my (?:chest|heart|head|hip|back|legs?|arms?|stomach|tummy)',
-      'i (?:am|feel|am feeling)(?: \\w+){0,2} (?:sick|ill|unwell|poorly|weak|strange|funny|shaky|stuck|scared|frightened|afraid$|awful|terrible)',
+      '(?:on|off) the (?:floor|ground|carpet)|blood(?! pressure| type| group)|bleeding|breathe?|faint|dizzy|ambulance',
+      'pain|painful|hurts?|hurting|sore|aches|aching|headache|fever|throwing up|been sick|something is wrong',
+      'my (?:chest|heart|head|hip|back(?! (?:garden|yard|door|porch))|legs?|arms?|stomach|tummy)',
+      'i (?:am|feel|am feeling)(?: \\w+){0,2} (?:sick|ill|unwell|poorly|weak|strange|funny|shaky|stuck|scared|frightened|afraid$|awful|terrible|dreadful|lying)',
       'not (?:feel|feeling) (?:so |very |too )?(?:well|good|right)',
       'i cannot (?:\\w+ )?(?:walk|stand up|move|swallow|speak|cope|stop (?:shaking|coughing|crying))',
     ),

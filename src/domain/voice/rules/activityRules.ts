@@ -11,7 +11,7 @@ const HUMOR_WORDS = toWordSet(`
 const REMARK_OR_REFUSAL = matchAny(
   '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is \\w+ a)(?!.*\\b(?:tell|another|time for))',
   '^(?:very |so |how |not |good |great |nice |bad |ha )+(?:funny|joke)$',
-  'i (?:never|used to)|no more|stop|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
+  '^(?:my \\w+|he|she) (?:told|tells|loved|liked)|i (?:never|used to)|no more|stop|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
 );
 
 export const ACTIVITY_RULES: readonly IntentRule[] = [

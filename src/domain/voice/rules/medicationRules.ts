@@ -146,7 +146,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         'take my \\w+ (?:at night|at bedtime|in the morning|with food|early|late|twice)',
         '(?:i|to) take (?:it|them|these|those)(?: all)?(?: now| late| early| again| twice| together| with (?:food|water|milk)|$)',
         '(?:have|take|skip|miss|stop|leave off) (?:my|another) (?:\\w+ )?tablet(?: now| today| tonight|$)|how (?:much|often) .*(?:the|this|my) (?:cream|syrup|drops)',
-        'double up|how many of (?:these|those|them) .*(?:have|take)|my patch',
+        'double up|can i have (?:\\d|more|another 1) of (?:these|those)|how many of (?:these|those|them) .*(?:have|take)|my patch',
         '(?:apply|use|wear|change|remove|put|place) (?:\\w+ ){0,2}(?:patch|patches|drops|gel)',
       ),
     ],

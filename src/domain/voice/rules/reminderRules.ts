@@ -19,7 +19,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       matchAny(
         'reminders|reminder list',
         '(?:what|which|any|is there|are there|do i have|did i|have i|when is|read|check|show|list)\\b.*\\breminder',
-        '(?:what|which|anything|did i|was there|is there|things|items)\\b.*\\b(?:remind(?:ed)?|(?:to|me|should) (?:not )?(?:remember|forget))',
+        '(?:what|which|anything|did i|did you have|was there|is there|things|items)\\b.*\\b(?:remind(?:ed)?|(?:to|me|should) (?:not )?(?:remember|forget))',
         'remind me (?:of |about )?(?:what i(?! said)|the things|my (?:schedule|plans|appointments|tasks))',
       ),
     ],

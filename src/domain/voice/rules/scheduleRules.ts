@@ -42,7 +42,9 @@ export const SCHEDULE_RULES: readonly IntentRule[] = [
     required: [matchAny(`(?:my|${DAY_REFERENCE}) (?:\\w+ )?${CALENDAR}`)],
     excluded: [
       ...NOT_A_LOOKUP,
-      matchAny('tomorrow on the calendar|(?:bus|train|tv|work ?out) schedule'),
+      matchAny(
+        '^my calendar (?:has|is|was)|tomorrow on the calendar|(?:bus|train|tv|work ?out) schedule',
+      ),
     ],
   },
   {

@@ -31,13 +31,13 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
       matchAny(
         '(?:the|what|which|tell|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clock|oclock)',
         'time (?:now|right now|please|check)|how (?:late|early)|watch say',
-        'is it (?:(?:past |after |almost |nearly )?\\d+(?: oclock| am| pm| yet|$)|noon|midnight|late|early|\\w+ or (?:evening|night|afternoon|pm))',
+        'is it (?:(?:past |after |almost |nearly )?\\d+(?: oclock| am| pm| yet|$)|(?:past )?(?:noon|midnight)|late|early|\\w+ or (?:evening|night|afternoon|pm))',
       ),
       matchTopic(TIME_WORDS, { allowsLocation: true }),
     ],
     excluded: [
       matchAny(
-        'time (?:(?:do|should|can|will|am) (?:i|we)|does it(?! say)|did|was|to|out|off|is (?:up|my|our))',
+        'time (?:(?:do|should|can|will|am) (?:i|we)(?! have$)|does it(?! say)|did|was|to|out|off|is (?:up|my|our))',
         '^(?:it is )?time for|^what is time$|all the time|thanks? (?:you )?for|timezone (?:is|am|are)',
         'you (?:get up|go)',
       ),

@@ -76,7 +76,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
     required: [
       matchAny(DURATION, 'wake me(?: up)? (?:at|in)'),
       matchAny(
-        'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me|(?:alert|notif|warn|wak|ping|buzz|beep|ring|chime)\\w*',
+        'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me|(?:alert|notif|warn|wak|woke|ping|buzz|beep|ring|chime)\\w*',
         'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|signal|set|start|begin|count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
       ),
       matchTopic(TIMER_WORDS, { maxUnknownWordCount: 2 }),

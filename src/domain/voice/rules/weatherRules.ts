@@ -81,7 +81,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
     excluded: [
       ...NOT_A_FORECAST_REQUEST,
       matchAny(
-        'who|where|causes?|forests?|^do (?!i|we|you|they)|was|were|did|how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid|fever',
+        'who|where|causes?|makes|forests?|^do (?!i|we|you|they)|was|were|did|how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid|fever',
         '(?:right|correct|proper|normal) temp\\w*|temp\\w* (?:of|do|does|should|to|inside)|(?:of|about|from|between) (?:an? )?(?:cloud|hurricane|tornado|lightning)s?',
       ),
     ],
