@@ -106,6 +106,8 @@ class SocketGateway:
                 await self._server.enter_room(socket_id, room)
             if connection.tablet_id is not None:
                 await self._report_presence(connection)
+            if self._server.manager.is_pre_disconnected(socket_id, "/"):
+                raise UnauthorizedError
         except Exception as error:
             raise SocketRefusedError(convert_exception(error).body.code) from None
         self._connections[socket_id] = connection

@@ -21,4 +21,8 @@ class RevokingManager(IndexedManager):
     async def disconnect_local_sockets(self, namespace: str, room: object = None) -> None:
         """A `room` of None holds every socket."""
         for socket_id, _ in list(self.get_participants(namespace, room)):
-            await self.server.disconnect(socket_id, namespace, ignore_queue=True)
+            if not self.is_pre_connected(socket_id, namespace):
+                await self.server.disconnect(socket_id, namespace, ignore_queue=True)
+            elif not self.is_pre_disconnected(socket_id, namespace):
+                # `disconnect` ignores a socket that is authenticating; the gateway refuses it.
+                self.pre_disconnect(socket_id, namespace)
