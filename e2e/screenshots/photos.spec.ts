@@ -60,6 +60,9 @@ test('phone music', async ({ api, createFamily, openPhone }) => {
 
   await phone.getByRole('button', { name: 'Moon River' }).click();
   await captureScreen(phone, 'music-sheet');
+  await phone.getByRole('button', { name: 'Delete song' }).click();
+  await captureScreen(phone, 'music-delete');
+  await phone.getByRole('button', { name: 'Cancel' }).click();
   await phone.getByRole('button', { name: 'Close' }).click();
 
   await phone.getByRole('button', { name: 'Remove' }).click();

@@ -2,7 +2,7 @@ import { StatusPill, type StatusTone } from './StatusPill';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View, ActivityIndicator } from 'react-native';
+import { View, ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import { COLORS, type ColorName } from '@/config/tokens';
 
@@ -12,6 +12,9 @@ import { Card } from './Card';
 import { IconBox } from './IconBox';
 import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
+
+/** Above this scale, a row's words need the width that its icon takes. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 interface SettingsCardProps {
   title?: string;
@@ -65,9 +68,12 @@ export function SettingsRow({
   onPress,
   testID,
 }: SettingsRowProps): ReactElement {
+  const hasIconRoom = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const content = (
     <View testID={testID} className="min-h-14 flex-row items-center gap-3 py-2">
-      {icon && <IconBox icon={icon} color={isDestructive ? 'red' : iconColor} size={40} />}
+      {icon && hasIconRoom && (
+        <IconBox icon={icon} color={isDestructive ? 'red' : iconColor} size={40} />
+      )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText
