@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, type ColorName } from '@/config/tokens';
+import { COLORS, SHADOW_OFFSETS, type ColorName } from '@/config/tokens';
 
 import { IconBox } from '../IconBox';
 import { useScreenReaderAnnouncement } from '../useScreenReaderAnnouncement';
@@ -45,7 +45,7 @@ export function TabletBanner({
         backgroundColor: COLORS[color],
         gap: scale(20),
         paddingTop: Math.max(insets.top, scale(8)),
-        paddingBottom: scale(8) + 6,
+        paddingBottom: scale(8) + SHADOW_OFFSETS.tablet,
         paddingHorizontal: Math.max(insets.left, insets.right, scale(36)),
       }}
     >
@@ -56,7 +56,7 @@ export function TabletBanner({
             {caption}
           </TabletText>
         ) : null}
-        <FittedText variant="tile" maxHeight={isPortrait ? scale(140) : caption ? 66 : 96}>
+        <FittedText variant="tile" maxHeight={scale(isPortrait ? 140 : 96)}>
           {text}
         </FittedText>
       </View>

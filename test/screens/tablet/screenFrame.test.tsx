@@ -8,6 +8,8 @@ import { ScreenFrame } from '@/screens/tablet/ScreenFrame';
 import { createTestTablet } from '../../support/createTestTablet';
 import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
 import { TapBlocker } from '@/screens/tablet/TapBlocker';
+import { reminderScheduleAtom } from '@/stores/reminderAtoms';
+import { buildOccurrence, buildSchedule, DUE_AT } from '../../builders/reminders';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -38,6 +40,16 @@ test('a screen reader hears the name of the screen', async () => {
   const app = await createTestTablet();
   app.render(<ScreenFrame screen="photos">{null}</ScreenFrame>);
   expect(announce).toHaveBeenCalledWith('Photos');
+});
+
+test('a screen reader hears the reminder banner, which the tablet does not speak', async () => {
+  const app = await createTestTablet();
+  const occurrence = buildOccurrence();
+  await app.store.set(reminderScheduleAtom, buildSchedule([occurrence]));
+  await app.setTime(DUE_AT);
+  app.render(<ScreenFrame screen="call">{null}</ScreenFrame>);
+  await act(async () => undefined);
+  expect(announce).toHaveBeenCalledWith(`Reminder for 9:00 AM. ${occurrence.title}`);
 });
 
 test('a screen that fails to render keeps Help', async () => {

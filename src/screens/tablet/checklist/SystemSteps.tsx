@@ -78,7 +78,7 @@ export function SafetyStep(): ReactElement {
         '• Leave the tablet plugged in.',
         '• After a restart, open Kinlight and lock it to the screen again.',
         "• Kinlight doesn't call emergency services or detect falls.",
-        '• To see this checklist again, hold the clock for 5 seconds.',
+        '• To return here, hold the clock for 5 seconds.',
       ].join('\n')}
     />
   );

@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { TabletButton } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { COLORS, FONT_FAMILIES } from '@/config/tokens';
+import { COLORS, FONT_FAMILIES, MIN_TARGET_SIZES } from '@/config/tokens';
 import { useConversation } from '@/hooks/voice/useConversation';
 import { recordTouchAtom } from '@/stores/activity';
 import { conversationAtom, updateConversationAtom } from '@/stores/conversation';
@@ -55,7 +55,8 @@ export function TypingView(): ReactElement {
             }}
             onSubmitEditing={submitTypedText}
             style={{
-              flex: 1,
+              flexGrow: 1,
+              minHeight: MIN_TARGET_SIZES.tablet,
               borderRadius: scale(28),
               paddingHorizontal: scale(28),
               color: COLORS.ink,

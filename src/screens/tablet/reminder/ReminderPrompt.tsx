@@ -47,7 +47,7 @@ export function ReminderPrompt({
 
   const header = (
     <>
-      <Avatar name={recipientName} color="purple" size={scale(70)} />
+      {!isPortrait && <Avatar name={recipientName} color="purple" size={scale(80)} />}
       <View className="shrink">
         <TabletText isBold numberOfLines={1}>
           {recipientName}, your reminder
