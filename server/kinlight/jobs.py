@@ -69,7 +69,7 @@ async def run_job(runtime: Runtime, job: Job) -> None:
         await run_batches(runtime, job)
     except Exception as error:
         if is_database_unreachable(error):
-            runtime.started_at = runtime.services.clock.now()
+            runtime.available_since = runtime.services.clock.now()
         if is_transient_error(error):
             logger.warning("Job %s postponed: %s", job.__name__, describe_exception(error))
             return

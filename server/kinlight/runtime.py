@@ -16,7 +16,8 @@ class Runtime:
         self.config = config
         self.services = services
         # Reset when the database is unreachable, since the process then serves nobody.
-        self.started_at = services.clock.now()
+        # The start of the process, or the latest time that the database was unreachable.
+        self.available_since = services.clock.now()
         self.engine = create_engine(config)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.socket_server = SocketServer(config.redis_url)

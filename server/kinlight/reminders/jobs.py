@@ -34,7 +34,7 @@ async def record_due_occurrences(transaction: Transaction) -> bool:
 
 @jobs.register(interval_s=1)
 async def mark_overdue_events_missed(transaction: Transaction) -> bool:
-    if timedelta() <= transaction.now - transaction.runtime.started_at < STARTUP_GRACE_PERIOD:
+    if timedelta() <= transaction.now - transaction.runtime.available_since < STARTUP_GRACE_PERIOD:
         return False
     is_overdue = IS_EVENT_OPEN & (ReminderEvent.deadline_at <= transaction.now - REPORT_TIMEOUT)
     tablet_ids = select(ReminderEvent.tablet_id).where(is_overdue)

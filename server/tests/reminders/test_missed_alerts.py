@@ -200,7 +200,7 @@ async def test_only_medication_alerts_while_the_tablet_is_offline(reminder_api, 
 
 
 async def test_done_during_a_server_outage_raises_no_alert(reminder_api, dose, runtime):
-    runtime.started_at = to_instant("11:00")
+    runtime.available_since = to_instant("11:00")
     await reminder_api.run_jobs_at("11:00:05")
 
     await reminder_api.send_reports(build_report(dose, "done"))
@@ -210,7 +210,7 @@ async def test_done_during_a_server_outage_raises_no_alert(reminder_api, dose, r
 
 
 async def test_deadline_during_a_server_outage_alerts_after_it(reminder_api, dose, runtime):
-    runtime.started_at = to_instant("11:00")
+    runtime.available_since = to_instant("11:00")
 
     await reminder_api.run_jobs_at("11:00:30")
 

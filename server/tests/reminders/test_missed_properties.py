@@ -69,7 +69,7 @@ async def test_any_delivery_ends_in_the_reported_state_with_one_alert(
         minute_count, has_restarted = data.draw(steps)
         clock.advance(minutes=minute_count)
         if has_restarted:
-            runtime.started_at = clock.now()
+            runtime.available_since = clock.now()
         await api.run_jobs()
         await api.send_reports(build_report(dose, state, snooze_count))
         await deliver_notifications(runtime)

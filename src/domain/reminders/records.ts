@@ -23,7 +23,7 @@ const occurrenceRecordSchema = occurrenceSchema.extend({
 /** What happened on this tablet, by occurrence key. It outlives restarts and schedule syncs. */
 export const occurrenceRecordsSchema = z.record(z.string(), occurrenceRecordSchema);
 
-type OccurrenceRecord = z.infer<typeof occurrenceRecordSchema>;
+export type OccurrenceRecord = z.infer<typeof occurrenceRecordSchema>;
 export type OccurrenceRecords = z.infer<typeof occurrenceRecordsSchema>;
 
 /** Overlays `records` on the synced schedule. A done record outlives its reminder's deletion. */

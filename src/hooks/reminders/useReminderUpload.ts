@@ -2,7 +2,12 @@ import { atom, useAtomValue, useSetAtom } from 'jotai';
 
 import { createReminder, getReminderSchedule, reportOccurrences } from '@/apis/generated';
 import { isPermanentRefusal } from '@/common/errors';
-import { acknowledgeRecords, buildReport, listUnacknowledged } from '@/domain/reminders/records';
+import {
+  acknowledgeRecords,
+  buildReport,
+  listUnacknowledged,
+  type OccurrenceRecord,
+} from '@/domain/reminders/records';
 import type { VoiceReminder } from '@/domain/reminders/schedule';
 import {
   occurrenceRecordsAtom,
@@ -43,19 +48,33 @@ const uploadVoiceReminderAtom = atom(null, async (get, set, reminder: VoiceRemin
   }
 });
 
+const sendReportsAtom = atom(null, async (get, set, records: OccurrenceRecord[]) => {
+  const revision = get(storedRevisionAtom);
+  await reportOccurrences({
+    path: { tablet_id: get(pairedTabletIdAtom) },
+    body: { schedule_revision: revision, reports: records.map(buildReport) },
+  });
+  set(acknowledgedRevisionAtom, revision);
+  await set(occurrenceRecordsAtom, (current) => acknowledgeRecords(current, records));
+});
+
 const uploadAtom = atom(null, async (get, set) => {
   const path = { tablet_id: get(pairedTabletIdAtom) };
-  const revision = get(storedRevisionAtom);
   const records = listUnacknowledged(get(occurrenceRecordsAtom)).slice(0, MAX_REPORT_COUNT);
   const reminders = get(unsentRemindersAtom);
 
   // The server ignores a report on a reminder that it does not have yet.
   for (const reminder of reminders) await set(uploadVoiceReminderAtom, reminder);
 
-  const body = { schedule_revision: revision, reports: records.map(buildReport) };
-  await reportOccurrences({ path, body });
-  set(acknowledgedRevisionAtom, revision);
-  await set(occurrenceRecordsAtom, (current) => acknowledgeRecords(current, records));
+  try {
+    await set(sendReportsAtom, records);
+  } catch (error) {
+    // One invalid report fails its whole batch. It stays on disk, and the others go one by one.
+    if (isPermanentRefusal(error) && records.length > 1) {
+      await Promise.allSettled(records.map((record) => set(sendReportsAtom, [record])));
+    }
+    throw error;
+  }
 
   if (reminders.length === 0) return;
   // A local copy goes only once the stored schedule covers it.

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import type { ReminderScheduleRead } from '@/apis/generated';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -10,7 +11,7 @@ import { clockOffsetAtom } from '@/stores/clock';
 import { isSocketConnectedAtom } from '@/stores/connection';
 import { occurrenceRecordsAtom, voiceRemindersAtom } from '@/stores/reminderAtoms';
 
-import { buildErrorResponse, mockRoute } from '../../api/server';
+import { apiServer, buildApiUrl, buildErrorResponse, mockRoute } from '../../api/server';
 import {
   buildOccurrence,
   buildOccurrenceRead,
@@ -167,6 +168,27 @@ test('an answer that failed to send is sent on reconnection', async () => {
   await act(async () => app.store.set(isSocketConnectedAtom, true));
 
   await expectReport(reportBodies, { state: 'done' });
+});
+
+test('a report that the server refuses is kept, and does not hold up the next one', async () => {
+  const doses = buildDoses(2);
+  const app = await renderTablet({ schedule: buildSchedule(doses), time: DUE_AT - MINUTE_MS });
+  apiServer.use(
+    http.post(buildApiUrl(REPORTS_PATH), async ({ request }) =>
+      (await request.text()).includes(String(doses[0]?.reminderId))
+        ? buildErrorResponse(422, 'invalid_fields')
+        : new HttpResponse(null, { status: 204 }),
+    ),
+  );
+
+  await app.setTime(DUE_AT);
+
+  await waitFor(() =>
+    expect(Object.values(app.store.get(occurrenceRecordsAtom))).toMatchObject([
+      { isAcknowledged: false },
+      { isAcknowledged: true },
+    ]),
+  );
 });
 
 test('a restart after the deadline reports the miss and does not show it', async () => {
