@@ -10,7 +10,7 @@ import { buildPhotos } from '../../api/media';
 import { createTestTablet } from '../../support/createTestTablet';
 import { BROKEN_CAPTION, listMountedCaptions, playSlides } from '../../support/slides';
 
-const DAY_COUNT = 3;
+const DAY_COUNT = Number(process.env.UNATTENDED_DAY_COUNT ?? 3);
 const START_TIME = Date.parse('2027-01-11T12:00:00-05:00');
 /** The clock jumps an hour at a time, and the timers then run for this long. */
 const TIMER_DURATION_PER_HOUR_MS = 20_000;
@@ -49,7 +49,7 @@ let samples: Awaited<ReturnType<typeof recordHourlySamples>>;
 beforeAll(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   samples = await recordHourlySamples();
-}, 240_000);
+}, DAY_COUNT * 80_000);
 afterAll(() => void jest.useRealTimers());
 
 test.each([
