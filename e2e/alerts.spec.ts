@@ -1,6 +1,6 @@
 import { ApiServer } from './support/apiServer';
-import { listMailSubjects, openAlerts, pressButton } from './support/care';
-import { getTabletScreen } from './support/device';
+import { listMailSubjects, openAlerts } from './support/care';
+import { getTabletScreen, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 
 test('a low battery raises an alert that plugging in resolves', async ({

@@ -3,8 +3,9 @@ import { mkdir } from 'node:fs/promises';
 import type { CallPage } from '@/apis/generated';
 import { CONNECTION_TIMEOUT_MS } from '@/domain/calls/timeouts';
 
+import { pressButton } from './support/device';
 import { ApiServer } from './support/apiServer';
-import { connectCall, pressButton, test as base } from './support/callFixtures';
+import { connectCall, test as base } from './support/callFixtures';
 import { expectDevicesReleased, expectMediaBothWays, readStats } from './support/calls';
 import { expect } from './support/fixtures';
 import { launchTurnServer, type TurnServer } from './support/turnServer';

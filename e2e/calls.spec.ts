@@ -6,7 +6,6 @@ import {
   callFromTablet,
   connectCall,
   createMorningReminder,
-  pressButton,
   test,
 } from './support/callFixtures';
 import {
@@ -15,7 +14,7 @@ import {
   readAttachTimes,
   readStats,
 } from './support/calls';
-import { getTabletScreen, readPlayedSounds, readSpokenTexts } from './support/device';
+import { getTabletScreen, pressButton, readPlayedSounds, readSpokenTexts } from './support/device';
 import { expect } from './support/fixtures';
 
 test('an approved call connects with no touch on the tablet', async ({ phone, tablet }) => {

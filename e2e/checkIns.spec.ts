@@ -1,11 +1,5 @@
-import {
-  CHECK_IN_TIME,
-  openAlerts,
-  openCheckIns,
-  pressButton,
-  scheduleCheckIn,
-} from './support/care';
-import { getTabletScreen } from './support/device';
+import { CHECK_IN_TIME, openAlerts, openCheckIns, scheduleCheckIn } from './support/care';
+import { getTabletScreen, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import { sayToTablet } from './support/voice';
 

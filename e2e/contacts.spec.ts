@@ -1,5 +1,6 @@
+import { getButton } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, openTabletHome } from './support/onboarding';
+import { openTabletHome } from './support/onboarding';
 
 test('an invited caller accepts, is approved for calls, and loses access on removal', async ({
   createAccount,

@@ -1,5 +1,6 @@
+import { getButton } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, openTabletHome, readStoredData, startPairing } from './support/onboarding';
+import { openTabletHome, readStoredData, startPairing } from './support/onboarding';
 
 test('deleting an account returns its tablet to Pairing with an empty cache', async ({
   createFamily,

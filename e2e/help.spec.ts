@@ -1,5 +1,5 @@
-import { listMailSubjects, openAlerts, pressButton } from './support/care';
-import { getTabletScreen } from './support/device';
+import { listMailSubjects, openAlerts } from './support/care';
+import { getTabletScreen, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 
 test('Help reaches the family, and their answer reaches the tablet', async ({

@@ -1,5 +1,4 @@
-import { pressButton } from './support/callFixtures';
-import { getTabletScreen } from './support/device';
+import { getTabletScreen, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openTabletPage } from './support/messages';
 

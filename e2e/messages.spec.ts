@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { MessagePage } from '@/apis/generated';
 
-import { pressButton } from './support/callFixtures';
-import { getTabletScreen, readSpokenTexts } from './support/device';
+import { getTabletScreen, pressButton, readSpokenTexts } from './support/device';
 import { expect, test as base, type TestFamily } from './support/fixtures';
 import { chooseFiles, createPictureFile } from './support/media';
 import { createVideoFile, openTabletPage, sendText } from './support/messages';

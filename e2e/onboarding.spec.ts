@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { getButton } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  readSignInCode,
-  requestSignInCode,
-  scanQrCode,
-  startPairing,
-} from './support/onboarding';
+import { readSignInCode, requestSignInCode, scanQrCode, startPairing } from './support/onboarding';
 
 test('a new account signs up and sees the empty tablet list', async ({ api, openPhone }) => {
   const email = `${randomUUID()}@example.com`;

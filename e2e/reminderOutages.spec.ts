@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import type { AlertPage } from '@/apis/generated';
 
 import { ApiServer } from './support/apiServer';
-import { advanceDeviceClock, getTabletScreen } from './support/device';
+import { advanceDeviceClock, getButton, getTabletScreen } from './support/device';
 import { expect, START_TIME, type TestFamily } from './support/fixtures';
-import { DOSE_TITLE, DUE_TIME, getButton, getReminderRow, test } from './support/reminders';
+import { DOSE_TITLE, DUE_TIME, getReminderRow, test } from './support/reminders';
 
 async function disconnectTablet(tablet: Page): Promise<void> {
   await tablet.context().setOffline(true);

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { getTabletScreen, readPlayedSounds, readSpokenTexts } from './support/device';
+import { getButton, getTabletScreen, readPlayedSounds, readSpokenTexts } from './support/device';
 import { expect } from './support/fixtures';
-import { DOSE_TITLE, DUE_TIME, getButton, getReminderRow, test } from './support/reminders';
+import { DOSE_TITLE, DUE_TIME, getReminderRow, test } from './support/reminders';
 import { sayToTablet } from './support/voice';
 
 test('a reminder made on the phone chimes and speaks at its time, and Done reaches the phone', async ({

@@ -1,5 +1,6 @@
+import { getButton } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton, openTabletHome } from './support/onboarding';
+import { openTabletHome } from './support/onboarding';
 
 test('on a free tablet, Call asks to upgrade and a text message still arrives', async ({
   createFamily,

@@ -1,6 +1,5 @@
-import { getTabletScreen, readPlayedSounds, readSpokenTexts } from './support/device';
+import { getButton, getTabletScreen, readPlayedSounds, readSpokenTexts } from './support/device';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/onboarding';
 import { isMicrophoneOpen, paintStroke, sayToTablet } from './support/voice';
 
 test('a spoken timer shows listening, then speaking, and rings after five minutes', async ({

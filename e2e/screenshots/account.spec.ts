@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { getButton } from '../support/device';
 import type { ApiServer } from '../support/apiServer';
 import { storeCheckIn } from '../support/care';
 import { expect, test, TIMEZONE, type TestAccount } from '../support/fixtures';
 import {
-  getButton,
   openTabletHome,
   readSignInCode,
   requestSignInCode,

@@ -5,10 +5,9 @@ import {
   callFromTablet,
   connectCall,
   createMorningReminder,
-  pressButton,
   test,
 } from '../support/callFixtures';
-import { getTabletScreen } from '../support/device';
+import { getTabletScreen, pressButton } from '../support/device';
 import { expect } from '../support/fixtures';
 import { captureScreen } from './capture';
 

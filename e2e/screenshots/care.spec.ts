@@ -4,12 +4,11 @@ import {
   CHECK_IN_TIME,
   openAlerts,
   openCheckIns,
-  pressButton,
   scheduleCheckIn,
   storeCheckIn,
   storeHelpRequest,
 } from '../support/care';
-import { getTabletScreen } from '../support/device';
+import { getTabletScreen, pressButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 

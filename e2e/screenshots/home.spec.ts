@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../support/callFixtures';
-import { advanceDeviceClock, getTabletScreen } from '../support/device';
+import { advanceDeviceClock, getTabletScreen, pressButton } from '../support/device';
 import { expect, test, type TestFamily } from '../support/fixtures';
 import { addTrack } from '../support/media';
 import { changeSettings, openTabletPage, postMessage } from '../support/messages';

@@ -1,5 +1,4 @@
-import { pressButton } from '../support/callFixtures';
-import { getTabletScreen } from '../support/device';
+import { getTabletScreen, pressButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { chooseFiles, createPictureFile, uploadFile } from '../support/media';
 import { createVideoFile, openTabletPage, postMessage, sendText } from '../support/messages';

@@ -1,8 +1,9 @@
 import type { AlertPage, TabletListItemRead } from '@/apis/generated';
 
+import { getButton } from '../support/device';
 import { ApiServer } from '../support/apiServer';
 import { test as base, expect, PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/fixtures';
-import { getButton, openTabletHome } from '../support/onboarding';
+import { openTabletHome } from '../support/onboarding';
 import { captureScreen } from './capture';
 
 const TILE_SCREEN_NAMES = {

@@ -2,10 +2,11 @@ import { EventEmitter, once } from 'node:events';
 
 import type { Page } from '@playwright/test';
 
+import { getButton } from '../support/device';
 import type { ApiServer } from '../support/apiServer';
 import { storeCheckIn } from '../support/care';
 import { expect, test } from '../support/fixtures';
-import { getButton, openTabletHome } from '../support/onboarding';
+import { openTabletHome } from '../support/onboarding';
 import { captureScreen } from './capture';
 
 /** Leaves the page's API requests pending, and returns a function that makes them fail. */

@@ -1,6 +1,6 @@
-import { getTabletScreen } from '../support/device';
+import { getButton, getTabletScreen } from '../support/device';
 import { expect } from '../support/fixtures';
-import { DUE_TIME, getButton, getReminderRow, test } from '../support/reminders';
+import { DUE_TIME, getReminderRow, test } from '../support/reminders';
 import { captureScreen } from './capture';
 
 const LONGEST_TITLE =

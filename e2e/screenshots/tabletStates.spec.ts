@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createMorningReminder, pressButton, test } from '../support/callFixtures';
-import { advanceDeviceClock, getTabletScreen } from '../support/device';
+import { createMorningReminder, test } from '../support/callFixtures';
+import { advanceDeviceClock, getTabletScreen, pressButton } from '../support/device';
 import { expect } from '../support/fixtures';
 import { addPhotos, addTrack, waitForSlide } from '../support/media';
 import { scheduleMeeting } from '../support/meetings';

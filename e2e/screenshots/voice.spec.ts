@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/onboarding';
 import { paintStroke, sayToTablet } from '../support/voice';
 import { captureScreen } from './capture';
 

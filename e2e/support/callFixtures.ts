@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ContactListRead, InvitationRead, TabletRead } from '@/apis/generated';
 
+import { pressButton } from './device';
 import { expectMediaBothWays, recordWebRtcActivity } from './calls';
 import { expect, test as base, type TestAccount, type TestFamily } from './fixtures';
 
@@ -39,10 +40,6 @@ export const test = base.extend<CallFixtures>({
 
   phone: async ({ family, openMemberPhone }, use) => use(await openMemberPhone(family.owner)),
 });
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function connectCall(phone: Page, tablet: Page): Promise<void> {
   await pressButton(phone, 'Call');

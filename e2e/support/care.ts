@@ -10,10 +10,6 @@ import type { TestAccount, TestFamily } from './fixtures';
 /** Ten minutes after the tests' start time. */
 export const CHECK_IN_TIME = '2027-03-01T09:00:00-05:00';
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function scheduleCheckIn(family: TestFamily, questions?: string[]): Promise<void> {
   await family.owner.request('POST', `/tablets/${family.tabletId}/reminders`, {
     kind: 'checkin',

@@ -18,3 +18,11 @@ export function readPlayedSounds(tablet: Page): Promise<string[]> {
 export function advanceDeviceClock(page: Page, durationS: number): Promise<void> {
   return page.evaluate(`window.kinlight.clock.advance(${durationS * 1000})`);
 }
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return getButton(page, name).click();
+}

@@ -1,10 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './device';
 import type { ApiServer } from './apiServer';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function requestSignInCode(phone: Page, email: string): Promise<void> {
   await getButton(phone, "I'm family or a caregiver").click();

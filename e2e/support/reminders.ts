@@ -2,6 +2,7 @@ import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
 
 import type { ReminderCreate, ReminderRead, ReminderStatusRead } from '@/apis/generated';
 
+import { getButton } from './device';
 import { expect, test as base, type TestFamily } from './fixtures';
 
 export const DOSE_TITLE = 'Blood pressure pill';
@@ -50,10 +51,6 @@ export const test = base.extend<ReminderFixtures>({
       return phone;
     }),
 });
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** The phone's row for the reminder `title`. */
 export function getReminderRow(phone: Page, title = DOSE_TITLE): Locator {

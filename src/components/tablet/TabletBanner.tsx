@@ -19,7 +19,7 @@ interface TabletBannerProps {
   caption?: string;
   text: string;
   /** The banner's button. */
-  children: ReactNode;
+  children?: ReactNode;
   testID: string;
 }
 

@@ -25,7 +25,6 @@ export const relayedSignalSchema = z.object({ call_id: z.string(), signal: callS
 export type CallStatus = z.infer<typeof callStatusSchema>;
 export type RingReply = z.infer<typeof ringReplySchema>;
 export type IncomingRing = z.infer<typeof incomingRingSchema>;
-export type RelayedSignal = z.infer<typeof relayedSignalSchema>;
 
 /** A phone calls a tablet; a tablet calls an account. */
 export type CallTarget = { tablet_id: string } | { account_id: string };

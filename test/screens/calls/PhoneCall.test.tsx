@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { ApiRefusalError } from '@/common/errors';
@@ -9,6 +9,7 @@ import { isSocketConnectedAtom } from '@/stores/connection';
 
 import { emitRing, listRequestPayloads, mockCallRequests } from '../../api/calls';
 import { ACCOUNT_SESSION, createTestApp, TABLET_ID, type TestApp } from '../../support/render';
+import { pressButton } from '../../support/interactions';
 
 async function renderPhone() {
   const app = await createTestApp(ACCOUNT_SESSION);
@@ -23,10 +24,6 @@ async function renderPhone() {
 
 function callRuth({ store }: TestApp) {
   return act(async () => store.set(startCallAtom, { tablet_id: TABLET_ID }, 'Ruth'));
-}
-
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function renderConnectedCall() {

@@ -11,7 +11,7 @@ import { HelpAlertOverlay } from '@/screens/phone/alerts/HelpAlertOverlay';
 
 import { apiServer, buildApiUrl, buildErrorResponse, mockRoute } from '../../api/server';
 import { buildAlert } from '../../builders/alerts';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 import { ACCOUNT_SESSION, createTestApp } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
 
@@ -56,7 +56,7 @@ describe('the Alerts tab', () => {
     mockRoute('post', ACKNOWLEDGEMENT_PATH, { ...alert, ...ACKNOWLEDGED });
     mockAlerts([], [{ ...alert, ...ACKNOWLEDGED }]);
 
-    await pressWhenEnabled("I'm on it");
+    await pressButton("I'm on it");
 
     expect(await screen.findByText('Marcus is on it')).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('the Alerts tab', () => {
     mockRoute('get', '/tablets/:tabletId/reminder-status', { is_tablet_synced: true });
     await renderPhoneScreen('AlertList', undefined);
 
-    await pressWhenEnabled(linkLabel);
+    await pressButton(linkLabel);
 
     expect(await screen.findByRole('button', { name: 'Sunday, January 10' })).toBeSelected();
   });
@@ -165,14 +165,14 @@ describe('a Help alert while the app is open', () => {
     mockRoute('post', ACKNOWLEDGEMENT_PATH, REFUSAL);
     await showOverlay();
 
-    await pressWhenEnabled("I'm on it");
+    await pressButton("I'm on it");
 
     expect(await screen.findByText(/Too many/)).toBeOnTheScreen();
   });
 
   it('returns two minutes after it is put off', async () => {
     const app = await showOverlay();
-    await pressWhenEnabled('Remind me in 2 minutes');
+    await pressButton('Remind me in 2 minutes');
     expect(screen.queryByTestId('help-alert')).not.toBeOnTheScreen();
 
     await app.setTime('2027-01-11T14:43:00Z');

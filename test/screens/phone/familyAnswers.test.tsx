@@ -5,6 +5,7 @@ import { buildErrorResponse, mockRoute } from '../../api/server';
 import { FREE_FEATURES } from '../../support/createTestTablet';
 import { TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
+import { pressButton } from '../../support/interactions';
 
 const LIST_PATH = `/tablets/${TABLET_ID}/family-answers`;
 const ANSWER = {
@@ -18,10 +19,6 @@ function renderAnswers(answers: object[], tablet = buildListedTablet()) {
   mockRoute('get', `/tablets/${TABLET_ID}`, tablet);
   mockRoute('get', LIST_PATH, answers);
   return renderPhoneScreen('FamilyAnswers', { tabletId: TABLET_ID });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitAnswer(question: string) {

@@ -9,7 +9,7 @@ import { mockOwnedTablet } from '../../api/phoneTablet';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildMessage, buildOutboxEntry } from '../../builders/messages';
 import { FREE_FEATURES } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 import { TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
 
@@ -36,7 +36,7 @@ test('tells a sent message from a seen one', async () => {
 test('a message can be queued while the thread cannot be loaded', async () => {
   await openThread(buildErrorResponse(429, 'rate_limited'));
   typeMessage('  On my way ');
-  await pressWhenEnabled('Send');
+  await pressButton('Send');
   expect(await screen.findByText('Sending')).toBeOnTheScreen();
   expect(screen.getByText('On my way')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('text over the limit is kept and cannot be sent', async () => {
 
 test('attaching on the free tier shows the upgrade prompt', async () => {
   await openThread([], { tier: 'free', features: FREE_FEATURES });
-  await pressWhenEnabled('Add a photo or video');
+  await pressButton('Add a photo or video');
   expect(await screen.findByText('Upgrade to unlock')).toBeOnTheScreen();
 });
 
@@ -59,9 +59,9 @@ test('removing an attachment deletes its staged file', async () => {
   services.mediaPicker.pickVisualMedia.mockResolvedValue([
     { uri: 'file:///photo.jpg', kind: 'image', name: 'photo.jpg' },
   ]);
-  await pressWhenEnabled('Add a photo or video');
-  await pressWhenEnabled('Take a photo');
-  await pressWhenEnabled('Remove attachment');
+  await pressButton('Add a photo or video');
+  await pressButton('Take a photo');
+  await pressButton('Remove attachment');
   await waitFor(() => expect(services.stagedFileNames.size).toBe(0));
 });
 
@@ -70,17 +70,17 @@ test('a refused message shows the reason and can be tried again', async () => {
   const entry = buildOutboxEntry({ status: 'refused', refusalReason: 'Storage is full.' });
   await act(() => store.set(outboxAtom, [entry]));
   expect(await screen.findByText('Not sent. Storage is full.')).toBeOnTheScreen();
-  await pressWhenEnabled('Try again');
+  await pressButton('Try again');
   expect(await screen.findByText('Sending')).toBeOnTheScreen();
 });
 
 test('deletes a message after confirmation', async () => {
   await openThread([buildMessage()]);
-  await pressWhenEnabled('A message from Dana. See you at noon');
+  await pressButton('A message from Dana. See you at noon');
   mockRoute('delete', `${MESSAGES_PATH}/:messageId`);
   mockRoute('get', MESSAGES_PATH, { items: [], next_cursor: null });
-  await pressWhenEnabled('Delete message');
-  await pressWhenEnabled('Delete');
+  await pressButton('Delete message');
+  await pressButton('Delete');
   expect(await screen.findByText('Say hello')).toBeOnTheScreen();
 });
 

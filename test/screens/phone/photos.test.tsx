@@ -9,10 +9,7 @@ import { buildPhotos, mockPhotoList, PHOTOS_PATH } from '../../api/media';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { ACCOUNT_SESSION, createTestApp, TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../../support/interactions';
 
 async function renderLibrary(photos: PhotoRead[] = [], pickedNames = ['lake.heic']) {
   mockPhotoList(photos);

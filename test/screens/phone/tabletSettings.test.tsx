@@ -5,7 +5,7 @@ import type { DeviceStatusRead, SettingsRead, TabletRead } from '@/apis/generate
 import { mockOwnedTablet } from '../../api/phoneTablet';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildSettings, FREE_FEATURES } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 import { TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
 
@@ -25,9 +25,9 @@ async function openSettings(settings?: Partial<SettingsRead>, tablet?: Partial<T
 }
 
 async function saveHomeMessage(text: string) {
-  await pressWhenEnabled('Edit the home message');
+  await pressButton('Edit the home message');
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressWhenEnabled('Save');
+  await pressButton('Save');
 }
 
 test('a switch saves only its own setting', async () => {
@@ -85,6 +85,6 @@ test('says why the weather is hidden', async () => {
 
 test('the wake phrase is locked on the free tier', async () => {
   await openSettings({}, { tier: 'free', features: FREE_FEATURES });
-  await pressWhenEnabled('Wake phrase');
+  await pressButton('Wake phrase');
   expect(await screen.findByText('Upgrade to unlock')).toBeOnTheScreen();
 });

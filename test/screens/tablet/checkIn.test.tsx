@@ -9,7 +9,7 @@ import { voiceAnswerHandlersAtom } from '@/stores/voice';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildOccurrence, buildSchedule, DUE_AT, LOCAL_DATE } from '../../builders/reminders';
 import { createTestTablet } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 
 const PATH = `/tablets/:tabletId/check-ins/${LOCAL_DATE}`;
 
@@ -43,7 +43,7 @@ describe('a check-in on the tablet', () => {
     const reports = mockRoute('put', PATH);
     await showCheckIn();
 
-    await pressWhenEnabled('Not sure');
+    await pressButton('Not sure');
 
     await waitFor(() =>
       expect(reports).toMatchObject([{ meds_taken: null, unsure_questions: ['medication'] }]),
@@ -54,7 +54,7 @@ describe('a check-in on the tablet', () => {
     mockRoute('put', PATH);
     const app = await showCheckIn();
 
-    await pressWhenEnabled('Yes');
+    await pressButton('Yes');
 
     expect(app.store.get(occurrencesAtom)).toMatchObject([{ state: 'done' }]);
     expect(screen.getByText('Question 2 of 2')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('a check-in on the tablet', () => {
     mockRoute('put', PATH);
     await showCheckIn();
 
-    await pressWhenEnabled('Yes');
+    await pressButton('Yes');
 
     expect(screen.getByRole('button', { name: 'Worst' })).toBeDisabled();
   });
@@ -81,7 +81,7 @@ describe('a check-in on the tablet', () => {
   it('closes on Later', async () => {
     const app = await showCheckIn();
 
-    await pressWhenEnabled('Later');
+    await pressButton('Later');
 
     expect(app.store.get(isCheckInActiveAtom)).toBe(false);
   });
@@ -89,7 +89,7 @@ describe('a check-in on the tablet', () => {
   it('resumes and reports an unsent answer after a restart', async () => {
     const failedReports = mockRoute('put', PATH, buildErrorResponse(429, 'rate_limited'));
     const { services } = await showCheckIn();
-    await pressWhenEnabled('Yes');
+    await pressButton('Yes');
     await waitFor(() => expect(failedReports).toHaveLength(1));
     screen.unmount();
     const reports = mockRoute('put', PATH);
@@ -104,7 +104,7 @@ describe('a check-in on the tablet', () => {
     mockRoute('put', PATH, buildErrorResponse(403, 'upgrade_required'));
     const app = await showCheckIn();
 
-    await pressWhenEnabled('Yes');
+    await pressButton('Yes');
 
     await waitFor(() =>
       expect(app.store.get(checkInSessionsAtom)).toMatchObject([{ isReported: true }]),

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import Svg from 'react-native-svg';
 
 import { MINUTE_MS } from '@/domain/time';
@@ -10,6 +10,7 @@ import { voiceRemindersAtom } from '@/stores/reminderAtoms';
 
 import { createTestServices } from '../../services';
 import { renderSunny } from '../../support/renderSunny';
+import { pressButton } from '../../support/interactions';
 
 async function openSunny(options?: Parameters<typeof renderSunny>[0]) {
   const sunny = await renderSunny(options);
@@ -18,13 +19,6 @@ async function openSunny(options?: Parameters<typeof renderSunny>[0]) {
     sunny.store.set(chooseScreenAtom, 'companion');
   });
   return sunny;
-}
-
-async function pressButton(name: string) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled(), {
-    timeout: 30_000,
-  });
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function holdModelReply(sunny: Awaited<ReturnType<typeof renderSunny>>) {

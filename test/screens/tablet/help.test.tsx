@@ -12,7 +12,7 @@ import { helpPhaseAtom, helpRequestsAtom } from '@/stores/help';
 
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { createTestTablet } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 
 const PATH = '/tablets/:tabletId/help-requests/:requestId';
 const COUNTDOWN_END = '2027-01-11T14:41:05.000Z';
@@ -37,7 +37,7 @@ function Tablet() {
 async function startCountdown() {
   const app = await createTestTablet({ settings: { emergency_number: '112' } });
   app.render(<Tablet />);
-  await pressWhenEnabled('Help');
+  await pressButton('Help');
   return app;
 }
 
@@ -73,7 +73,7 @@ describe('Help on the tablet', () => {
     const reports = mockReply(null);
     const app = await startCountdown();
 
-    await pressWhenEnabled('Cancel');
+    await pressButton('Cancel');
     await app.setTime(COUNTDOWN_END);
 
     expect(screen.getByRole('button', { name: 'Help' })).toBeOnTheScreen();
@@ -152,7 +152,7 @@ describe('Help on the tablet', () => {
   it('keeps "I\'m OK" until the server has it', async () => {
     mockRefusal();
     const app = await requestHelp();
-    await pressWhenEnabled("I'm OK");
+    await pressButton("I'm OK");
 
     const reports = mockReply(null);
     await act(() => invalidateAllResources(app.queryClient));

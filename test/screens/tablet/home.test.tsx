@@ -9,7 +9,7 @@ import { syncedWeatherAtom } from '@/stores/weather';
 
 import { buildOccurrence, buildSchedule, DUE_AT } from '../../builders/reminders';
 import { createTestTablet, FREE_FEATURES } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 
 const WEATHER: Weather = {
   city: 'Albany, New York',
@@ -73,7 +73,7 @@ test('the home message goes at the end of its last day', async () => {
 test('a tap reads the home message aloud', async () => {
   const settings = { home_message: 'Lunch today', home_message_author_name: 'Dana' };
   const { services } = await showHome({ settings });
-  await pressWhenEnabled('From Dana: Lunch today');
+  await pressButton('From Dana: Lunch today');
   await waitFor(() =>
     expect(services.speechSynthesis.speak).toHaveBeenCalledWith('From Dana. Lunch today'),
   );

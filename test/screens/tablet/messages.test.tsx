@@ -12,7 +12,7 @@ import { hasNewMessageAtom, inboxAtom, playVideoMessagesAtom } from '@/stores/ta
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildMessage } from '../../builders/messages';
 import { createTestTablet } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 
 const SEEN_PATH = '/tablets/:tabletId/messages/:messageId/seen';
 const SEEN = { seen_at: '2027-01-11T14:40:30Z' };
@@ -36,7 +36,7 @@ async function receiveMessages(...inbox: MessageRead[]) {
 test('new messages show oldest first', async () => {
   await receiveMessages(buildMessage({ body: 'Newer' }), buildMessage({ body: 'Older' }));
   expect(await screen.findByText('Older')).toBeOnTheScreen();
-  await pressWhenEnabled('Close');
+  await pressButton('Close');
   expect(await screen.findByText('Newer')).toBeOnTheScreen();
 });
 
@@ -55,7 +55,7 @@ test('a link is neither shown nor read aloud', async () => {
 test('closing a message reports it seen once', async () => {
   const seenReports = mockRoute('put', SEEN_PATH);
   await receiveMessages(buildMessage());
-  await pressWhenEnabled('Close');
+  await pressButton('Close');
   await waitFor(() => expect(seenReports).toHaveLength(1));
 });
 
@@ -69,7 +69,7 @@ test('a message that nobody touches returns to Home and stays new', async () => 
 test('a message closed while offline is not new after a restart', async () => {
   mockRoute('put', SEEN_PATH, buildErrorResponse(429, 'rate_limited'));
   const { services } = await receiveMessages(buildMessage());
-  await pressWhenEnabled('Close');
+  await pressButton('Close');
   await screen.findByText('Monday morning');
   const { store } = await createTestTablet({ services });
   expect([store.get(inboxAtom).length, store.get(hasNewMessageAtom)]).toEqual([1, false]);
@@ -79,7 +79,7 @@ test('a one-tap reply names the message that it answers', async () => {
   const requests = mockRoute('post', '/tablets/:tabletId/messages', buildMessage());
   const message = buildMessage();
   await receiveMessages(message);
-  await pressWhenEnabled('Call me');
+  await pressButton('Call me');
   await waitFor(() =>
     expect(requests).toMatchObject([{ quick_reply: 'call_me', reply_to_id: message.id }]),
   );
@@ -103,14 +103,21 @@ test('a video that fails says where to find it later', async () => {
   expect(screen.getByText(/It will be in Messages/)).toBeOnTheScreen();
 });
 
+test('a video that failed stays new after Close', async () => {
+  await receiveMessages(buildMessage(VIDEO));
+  fireEvent(await screen.findByTestId('video-player'), 'error');
+  await pressButton('Close');
+  expect(await screen.findByText('New')).toBeOnTheScreen();
+});
+
 test('recent messages replay from Home, newest first', async () => {
   await receiveMessages(
     buildMessage({ ...SEEN, body: 'Newer' }),
     buildMessage({ ...SEEN, body: 'Older' }),
   );
-  await pressWhenEnabled('Messages');
+  await pressButton('Messages');
   expect(screen.getByText('Newer')).toBeOnTheScreen();
-  await pressWhenEnabled('Next');
+  await pressButton('Next');
   expect(screen.getByText('Older')).toBeOnTheScreen();
 });
 

@@ -211,6 +211,14 @@ test('the banner chimes once and does not speak', async () => {
   expect(app.services.speechSynthesis.speak).not.toHaveBeenCalled();
 });
 
+test('a check-in that falls due during a call gets a banner', async () => {
+  const schedule = buildSchedule([buildOccurrence({ kind: 'checkin', title: 'Daily check-in' })]);
+
+  await renderTablet({ Screen: ReminderBanner, schedule });
+
+  expect(screen.getByText('Daily check-in')).toBeOnTheScreen();
+});
+
 test('the banner stays after its deadline is reported, and Done still counts', async () => {
   const app = await renderTablet({ Screen: ReminderBanner });
   await app.setTime(DUE_AT + 20 * MINUTE_MS);

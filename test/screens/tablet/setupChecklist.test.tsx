@@ -6,7 +6,7 @@ import { refreshDeviceStatusAtom } from '@/stores/device';
 import { isSetupPendingAtom, setupStepIndexAtom } from '@/stores/setupChecklist';
 
 import { createTestTablet } from '../../support/createTestTablet';
-import { pressWhenEnabled } from '../../support/pressWhenEnabled';
+import { pressButton } from '../../support/interactions';
 
 async function showStep(stepIndex: number, operatingSystem: Device['operatingSystem'] = 'android') {
   const app = await createTestTablet({ device: { paired_at: '2027-01-11T14:00:00Z' } });
@@ -20,20 +20,20 @@ async function showStep(stepIndex: number, operatingSystem: Device['operatingSys
 
 test('a granted permission is checked off', async () => {
   await showStep(0);
-  await pressWhenEnabled('Allow camera');
+  await pressButton('Allow camera');
   expect(await screen.findByText('Camera on')).toBeOnTheScreen();
 });
 
 test('the sound test chimes and speaks', async () => {
   const { services } = await showStep(1);
-  await pressWhenEnabled('Play sound');
+  await pressButton('Play sound');
   await waitFor(() => expect(services.speechSynthesis.speak).toHaveBeenCalled());
   expect(services.sounds.playSound).toHaveBeenCalledWith('chime');
 });
 
 test('Android is sent to its exact alarm setting', async () => {
   const { services } = await showStep(3);
-  await pressWhenEnabled('Open settings');
+  await pressButton('Open settings');
   expect(services.device.openedSettingsPages).toEqual(['exact_alarms']);
 });
 
@@ -45,6 +45,6 @@ test("an iPad gets Guided Access in place of Android's steps", async () => {
 test('finishing takes the checklist off Home', async () => {
   const { store } = await showStep(5);
   expect(store.get(isSetupPendingAtom)).toBe(true);
-  await pressWhenEnabled('Finish');
+  await pressButton('Finish');
   await waitFor(() => expect(store.get(isSetupPendingAtom)).toBe(false));
 });

@@ -16,6 +16,7 @@ interface MessageContentProps {
   message: MessageRead;
   isVideoReady: boolean;
   onVideoEnd?: () => void;
+  onMediaError?: () => void;
 }
 
 function TextCard({ text, flex }: { text: string; flex: number }): ReactElement {
@@ -33,11 +34,17 @@ export function MessageContent({
   message,
   isVideoReady,
   onVideoEnd,
+  onMediaError,
 }: MessageContentProps): ReactElement {
   const { scale, isPortrait } = useTabletScale();
   const [hasFailed, setHasFailed] = useState(false);
   const { kind, body, media_key: mediaKey, sender_name: senderName } = message;
   const text = flattenLines(replaceLinks(body ?? ''));
+
+  function handleMediaError(): void {
+    setHasFailed(true);
+    onMediaError?.();
+  }
 
   return (
     <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row'} style={{ gap: scale(20) }}>
@@ -51,7 +58,7 @@ export function MessageContent({
               mediaKey={mediaKey}
               isReady={isVideoReady}
               onEnd={onVideoEnd}
-              onError={() => setHasFailed(true)}
+              onError={handleMediaError}
             />
           ) : (
             <MediaImage
@@ -59,7 +66,7 @@ export function MessageContent({
               variant="full"
               contentFit="contain"
               accessibilityLabel={`Photo from ${senderName}`}
-              onError={() => setHasFailed(true)}
+              onError={handleMediaError}
             />
           )}
         </TabletCard>

@@ -26,6 +26,7 @@ interface MessagePageProps {
   /** Called after the confirmation of a reply has been shown. */
   onReplied: () => void;
   onVideoEnd?: () => void;
+  onMediaError?: () => void;
 }
 
 /** Shows one message and reads it aloud. Give it `key={message.id}`. */
@@ -36,6 +37,7 @@ export function MessagePage({
   action,
   onReplied,
   onVideoEnd,
+  onMediaError,
 }: MessagePageProps): ReactElement {
   const { isPortrait } = useTabletScale();
   const { announce, stopAnnouncement } = useAnnouncer();
@@ -75,7 +77,12 @@ export function MessagePage({
         </>
       }
     >
-      <MessageContent message={message} isVideoReady={isAnnounced} onVideoEnd={onVideoEnd} />
+      <MessageContent
+        message={message}
+        isVideoReady={isAnnounced}
+        onVideoEnd={onVideoEnd}
+        onMediaError={onMediaError}
+      />
       <MessageFooter messageId={message.id} action={action} onReply={sendReply} />
     </RecipientPage>
   );

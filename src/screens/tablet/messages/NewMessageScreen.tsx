@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { MessageRead } from '@/apis/generated';
 import { MINUTE_MS } from '@/domain/time';
@@ -16,9 +16,10 @@ const UNATTENDED_TIMEOUT_MS = 3 * MINUTE_MS;
 function NewMessage({ message }: { message: MessageRead }): ReactElement {
   const recordReceipt = useSetAtom(recordReceiptAtom);
   const recordDismissal = useSetAtom(recordDismissalAtom);
-  const markSeen = (): void => {
+  const [hasMediaFailed, setHasMediaFailed] = useState(false);
+  const closeMessage = (): void => {
     recordDismissal();
-    void recordReceipt(message.id, 'seen');
+    void recordReceipt(message.id, hasMediaFailed ? 'presented' : 'seen');
   };
   useClockTimeout(() => void recordReceipt(message.id, 'presented'), UNATTENDED_TIMEOUT_MS);
 
@@ -26,8 +27,9 @@ function NewMessage({ message }: { message: MessageRead }): ReactElement {
     <MessagePage
       message={message}
       hasChime
-      action={{ label: 'Close', icon: X, onPress: markSeen }}
-      onReplied={markSeen}
+      action={{ label: 'Close', icon: X, onPress: closeMessage }}
+      onReplied={closeMessage}
+      onMediaError={() => setHasMediaFailed(true)}
     />
   );
 }

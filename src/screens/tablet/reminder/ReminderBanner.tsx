@@ -9,9 +9,28 @@ import { useOccurrenceActions } from '@/hooks/reminders/useOccurrenceActions';
 import { useQueuedKeys } from '@/hooks/reminders/useQueuedKeys';
 import { useAnnouncement } from '@/hooks/useAnnouncer';
 import { useTapGuard } from '@/hooks/useTapGuard';
-import { dueRemindersAtom, occurrencesAtom } from '@/stores/reminderAtoms';
+import { dueCheckInAtom, dueRemindersAtom, occurrencesAtom } from '@/stores/reminderAtoms';
 import { timezoneAtom } from '@/stores/tablet';
 import { TabletBanner } from '@/components/tablet/TabletBanner';
+
+/** A check-in needs the whole screen, so its banner has no button. */
+function CheckInBanner(): ReactNode {
+  const checkIn = useAtomValue(dueCheckInAtom);
+  useAnnouncement({ hasChime: checkIn !== null }, checkIn?.key);
+
+  if (!checkIn) return null;
+  const { icon, color } = REMINDER_KIND_STYLES.checkin;
+  return (
+    <TabletBanner
+      testID="check-in-banner"
+      icon={icon}
+      iconColor={color}
+      color="yellowTint"
+      caption="When you have finished talking"
+      text={checkIn.title}
+    />
+  );
+}
 
 /** A reminder during a call or meeting: one chime and only Done, which outlasts its deadline. */
 export function ReminderBanner(): ReactNode {
@@ -27,7 +46,7 @@ export function ReminderBanner(): ReactNode {
   const isTapAllowed = useTapGuard(occurrence?.key ?? '');
   useAnnouncement({ hasChime: occurrence !== undefined }, queuedKeys.length);
 
-  if (!occurrence) return null;
+  if (!occurrence) return <CheckInBanner />;
   const { icon, color } = REMINDER_KIND_STYLES[occurrence.kind];
   const queueLabel = waitingOccurrences.length > 0 ? ` · ${waitingOccurrences.length} more` : '';
   return (
