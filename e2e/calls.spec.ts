@@ -17,7 +17,10 @@ import {
 import { getTabletScreen, pressButton, readPlayedSounds, readSpokenTexts } from './support/device';
 import { expect } from './support/fixtures';
 
-test('an approved call connects with no touch on the tablet', async ({ phone, tablet }) => {
+test('an approved call connects with no touch on the tablet @main-flow', async ({
+  phone,
+  tablet,
+}) => {
   await connectCall(phone, tablet);
   await expect(tablet.getByText('Talking with Dana')).toBeVisible();
 });
@@ -28,7 +31,7 @@ test('the ring sounds and speaks the name of the caller', async ({ phone, tablet
   expect(await readPlayedSounds(tablet)).toContain('ringtone');
 });
 
-test('a call at night warns the caller, then wakes the dark tablet', async ({
+test('a call at night warns the caller, then wakes the dark tablet @main-flow', async ({
   family,
   phone,
   tablet,

@@ -3,7 +3,7 @@ import { getTabletScreen, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import { sayToTablet } from './support/voice';
 
-test('mood 4 and pain 2 appear in the day view and the chart', async ({
+test('mood 4 and pain 2 appear in the day view and the chart @main-flow', async ({
   createFamily,
   openPhone,
   openTablet,

@@ -2,7 +2,7 @@ import { getTabletScreen, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openTabletPage } from './support/messages';
 
-test('a home message saved on the phone shows on the tablet within 5 seconds', async ({
+test('a home message saved on the phone shows on the tablet within 5 seconds @main-flow', async ({
   createFamily,
   openPhone,
   openTablet,

@@ -23,7 +23,7 @@ function isDimmed(tablet: Page): Promise<boolean> {
   return tablet.evaluate('window.kinlight.device.isDimmed');
 }
 
-test('at 11 PM the screen is black and dimmed, with a clock', async ({ tablet }) => {
+test('at 11 PM the screen is black and dimmed, with a clock @main-flow', async ({ tablet }) => {
   await expect(tablet.getByTestId('night-page')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
   await expect(tablet.getByText(/^11:0\d PM$/)).toBeVisible();
   await expect.poll(() => isDimmed(tablet)).toBe(true);

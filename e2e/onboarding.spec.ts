@@ -4,7 +4,10 @@ import { getButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import { readSignInCode, requestSignInCode, scanQrCode, startPairing } from './support/onboarding';
 
-test('a new account signs up and sees the empty tablet list', async ({ api, openPhone }) => {
+test('a new account signs up and sees the empty tablet list @main-flow', async ({
+  api,
+  openPhone,
+}) => {
   const email = `${randomUUID()}@example.com`;
   const phone = await openPhone();
 
@@ -17,7 +20,7 @@ test('a new account signs up and sees the empty tablet list', async ({ api, open
   await expect(getButton(phone, 'Add your first tablet')).toBeVisible();
 });
 
-test('scanning the QR code pairs the tablet, which greets the recipient', async ({
+test('scanning the QR code pairs the tablet, which greets the recipient @main-flow', async ({
   createAccount,
   openPhone,
   openTablet,

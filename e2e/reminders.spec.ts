@@ -5,7 +5,7 @@ import { expect } from './support/fixtures';
 import { DOSE_TITLE, DUE_TIME, getReminderRow, test } from './support/reminders';
 import { sayToTablet } from './support/voice';
 
-test('a reminder made on the phone chimes and speaks at its time, and Done reaches the phone', async ({
+test('a reminder made on the phone chimes and speaks at its time, and Done reaches the phone @main-flow', async ({
   openReminders,
   openSyncedTablet,
   setTime,
@@ -29,7 +29,7 @@ test('a reminder made on the phone chimes and speaks at its time, and Done reach
   await expect(tablet.getByTestId('reminder-summary')).toContainText('done at 9:00');
 });
 
-test('a reminder ignored for 15 minutes is missed, and caregivers get a push', async ({
+test('a reminder ignored for 15 minutes is missed, and caregivers get a push @main-flow', async ({
   addReminder,
   api,
   family,

@@ -41,7 +41,7 @@ async function waitForCrossfade(tablet: Page): Promise<void> {
   });
 }
 
-test('an idle tablet crossfades through its photos, with the clock', async ({
+test('an idle tablet crossfades through its photos, with the clock @main-flow', async ({
   tablet,
   advanceTime,
 }) => {
@@ -83,7 +83,7 @@ test('a touch returns to Home without pressing the tile beneath it', async ({
   await expect(getTabletScreen(tablet, 'home')).toBeVisible();
 });
 
-test('an offline tablet runs its slideshow under the banner, and still reminds', async ({
+test('an offline tablet runs its slideshow under the banner, and still reminds @main-flow', async ({
   tablet,
 }) => {
   await tablet.context().setOffline(true);

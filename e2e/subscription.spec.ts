@@ -2,7 +2,7 @@ import { getButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openTabletHome } from './support/onboarding';
 
-test('on a free tablet, Call asks to upgrade and a text message still arrives', async ({
+test('on a free tablet, Call asks to upgrade and a text message still arrives @main-flow', async ({
   createFamily,
   openPhone,
   openTablet,

@@ -2,7 +2,7 @@ import { getButton, getTabletScreen, readPlayedSounds, readSpokenTexts } from '.
 import { expect, test } from './support/fixtures';
 import { isMicrophoneOpen, paintStroke, sayToTablet } from './support/voice';
 
-test('a spoken timer shows listening, then speaking, and rings after five minutes', async ({
+test('a spoken timer shows listening, then speaking, and rings after five minutes @main-flow', async ({
   createFamily,
   openTablet,
   advanceTime,

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
-import { z } from 'zod';
 
 import { invalidateAllResources } from '@/apis/queryClient';
 import { SECOND_MS } from '@/domain/time';
@@ -15,7 +14,6 @@ import { loadAuthTokenAtom } from '@/stores/session';
 
 import { useResourceChanges } from './useResourceChanges';
 import { useServices } from './useServices';
-import { useSocketEvent } from './useSocketEvent';
 
 const UNREACHABLE_DELAY_MS = 15 * SECOND_MS;
 
@@ -61,5 +59,4 @@ export function useServerConnection(): void {
   }, [isSocketConnected, store]);
 
   useResourceChanges();
-  useSocketEvent('clock:changed', z.unknown(), () => void invalidateAllResources(queryClient));
 }

@@ -14,6 +14,7 @@ from dev.tools import CurrentDevTools
 from kinlight.alerts.device_health import RECONNECT_PERIOD
 from kinlight.alerts.models import HeartbeatMonitor
 from kinlight.mail.mailer import Mail
+from kinlight.realtime.sync_queue import SYNC_EVENT
 from kinlight.schemas import ApiModel, Instant
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import RequestTransaction
@@ -78,5 +79,5 @@ async def update_clock(
     await transaction.commit()
     tools.clock.set_time(now)
     emit = transaction.runtime.socket_server.emit
-    transaction.run_after_commit(partial(emit, "clock:changed", {"now": now.isoformat()}))
+    transaction.run_after_commit(partial(emit, SYNC_EVENT, {}))
     return DevStateRead(now=now, app_url=tools.app_url)
