@@ -1,12 +1,15 @@
 import { act } from '@testing-library/react-native';
 
-import { getLocalTime, HOUR_MS } from '@/domain/time';
+import { DAY_MS, getLocalDate, getLocalTime, HOUR_MS } from '@/domain/time';
 import { TabletRoot } from '@/navigation/TabletRoot';
 import { activeScreenAtom } from '@/stores/activeScreen';
 import { isSocketConnectedAtom } from '@/stores/connection';
 import { recentPhotosAtom } from '@/stores/photos';
+import { reminderScheduleAtom } from '@/stores/reminderAtoms';
 
 import { buildPhotos } from '../../api/media';
+import { mockRoute } from '../../api/server';
+import { buildOccurrence, buildSchedule } from '../../builders/reminders';
 import { createTestTablet } from '../../support/createTestTablet';
 import { BROKEN_CAPTION, listMountedCaptions, playSlides } from '../../support/slides';
 
@@ -15,12 +18,23 @@ const START_TIME = Date.parse('2027-01-11T12:00:00-05:00');
 /** The clock jumps an hour at a time, and the timers then run for this long. */
 const TIMER_DURATION_PER_HOUR_MS = 20_000;
 
+const FIRST_DOSE_TIME = Date.parse('2027-01-11T23:00:00-05:00');
+
+function buildDailyDoses() {
+  return Array.from({ length: DAY_COUNT }, (_, dayIndex) => {
+    const dueAt = FIRST_DOSE_TIME + dayIndex * DAY_MS;
+    return buildOccurrence({ dueAt, localDate: getLocalDate(dueAt, 'America/New_York') });
+  });
+}
+
 /** Leaves a whole tablet untouched, while the family replaces one photo every hour. */
 async function recordHourlySamples() {
   const app = await createTestTablet({ settings: { slide_interval_s: 5, shuffle: false } });
   const { services, store } = app;
   const keptPhotos = buildPhotos('lake', BROKEN_CAPTION, 'farm');
   await app.setTime(START_TIME - HOUR_MS);
+  await store.set(reminderScheduleAtom, buildSchedule(buildDailyDoses()));
+  mockRoute('post', '/tablets/:tabletId/reminder-reports');
   store.set(isSocketConnectedAtom, true);
   app.render(<TabletRoot />);
 
@@ -54,6 +68,8 @@ afterAll(() => void jest.useRealTimers());
 
 test.each([
   ['21:00', 'night'],
+  ['23:00', 'reminder'],
+  ['00:00', 'night'],
   ['06:00', 'night'],
   ['07:00', 'slideshow'],
 ])('at %s each day the screen is %s', (localTime, expectedScreen) => {
