@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { z } from 'zod';
 
 import '@/navigation/ModeSwitch';
@@ -23,11 +26,12 @@ function listRequiredPaths(schema: JsonSchema, path: string): string[] {
 }
 
 // A renamed key or a new required field discards what installed apps have stored. Give the field
-// a default instead; update the snapshot only for a new key or a field that is no longer required.
+// a default instead; update storedFormats.txt only for a new key or a field that became optional.
 test('storage keys and their required fields are those of the last release', () => {
   const paths = jest.mocked(createPersistedAtom).mock.calls.flatMap(([key, schema]) => {
     return [key, ...listRequiredPaths(z.toJSONSchema(schema, { io: 'input' }), key)];
   });
 
-  expect([...new Set(paths)].sort().join('\n')).toMatchSnapshot();
+  const expectedPaths = readFileSync(join(__dirname, 'storedFormats.txt'), 'utf8');
+  expect([...new Set(paths)].sort()).toEqual(expectedPaths.trim().split(/\s+/));
 });
