@@ -42,6 +42,15 @@ interface Fixtures {
   advanceTime(durationS: number): Promise<void>;
 }
 
+/** Home's tiles move as the first replies arrive, and a click made meanwhile can miss its tile. */
+async function waitForFirstSync(tablet: Page): Promise<void> {
+  await tablet.waitForFunction(() => {
+    const profile = JSON.parse(localStorage.getItem('device/storage/profile') ?? 'null');
+    const keys = profile?.tier === 'plus' ? ['inbox', 'meetingSchedule'] : ['profile', 'inbox'];
+    return keys.every((key) => localStorage.getItem(`device/storage/${key}`) !== null);
+  });
+}
+
 export const test = base.extend<Fixtures, { workerApi: ApiServer }>({
   workerApi: [
     async ({}, use, { parallelIndex }) => {
@@ -116,12 +125,12 @@ export const test = base.extend<Fixtures, { workerApi: ApiServer }>({
     ),
 
   openTablet: ({ openDevice }, use) =>
-    use((family, options) =>
-      openDevice(
-        family
-          ? { session: { kind: 'device', tabletId: family.tabletId }, token: family.deviceToken }
-          : null,
-        { viewport: TABLET_VIEWPORT, ...options },
-      ),
-    ),
+    use(async (family, options) => {
+      const contextOptions = { viewport: TABLET_VIEWPORT, ...options };
+      if (!family) return openDevice(null, contextOptions);
+      const session = { kind: 'device', tabletId: family.tabletId } as const;
+      const tablet = await openDevice({ session, token: family.deviceToken }, contextOptions);
+      await waitForFirstSync(tablet);
+      return tablet;
+    }),
 });

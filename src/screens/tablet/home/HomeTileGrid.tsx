@@ -66,7 +66,8 @@ export function HomeTileGrid(): ReactElement {
         const isHelpBar = hasHelpBar && row.length === 1;
         return (
           <View
-            key={row[0]}
+            // A stable key keeps a press on Help alive when another tile comes or goes.
+            key={row.includes('help') ? 'help' : row[0]}
             className="flex-row"
             style={[{ gap }, isHelpBar ? { height: helpBarHeight } : { flex: 1 }]}
           >
