@@ -5,10 +5,11 @@ import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
 import { hasNetworkAtom } from '@/stores/connection';
 import { batteryAtom } from '@/stores/device';
 import { reminderScheduleAtom } from '@/stores/reminderAtoms';
+import { tabletProfileAtom } from '@/stores/tablet';
 import { syncedWeatherAtom } from '@/stores/weather';
 
 import { buildOccurrence, buildSchedule, DUE_AT } from '../../builders/reminders';
-import { createTestTablet, FREE_FEATURES } from '../../support/createTestTablet';
+import { buildDevice, createTestTablet, FREE_FEATURES } from '../../support/createTestTablet';
 import { pressButton } from '../../support/interactions';
 
 const WEATHER: Weather = {
@@ -45,6 +46,17 @@ test.each([
 test('a free tablet has no Plus tiles', async () => {
   await showHome({ device: { tier: 'free', features: FREE_FEATURES } });
   expect(listTileLabels()).toEqual(['Photos', 'Help']);
+});
+
+test('Help stays mounted when other tiles come and go, so that a press is not lost', async () => {
+  const app = await showHome({ device: { features: FREE_FEATURES } });
+  const helpTile = screen.getByRole('button', { name: 'Help' });
+
+  await act(() =>
+    app.store.set(tabletProfileAtom, buildDevice({ paired_at: '2027-01-11T14:00:00Z' })),
+  );
+
+  expect(helpTile).toBeOnTheScreen();
 });
 
 test('Photos and Talk are hidden at night', async () => {
