@@ -1,9 +1,9 @@
 import dayjs, { type Dayjs } from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
 
+import { getUtcOffsetMs } from './utcOffset';
+
 dayjs.extend(utcPlugin);
-dayjs.extend(timezonePlugin);
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -17,18 +17,28 @@ export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-/** The only conversion from an instant to a zone's wall clock in the app. */
+/** The app's only conversion to a zone's wall clock. The result has a fixed offset, not a zone. */
 export function toZonedTime(instant: Instant, timezone: string): Dayjs {
-  return dayjs(instant).tz(timezone);
+  const time = dayjs(instant);
+  return time.utcOffset(getUtcOffsetMs(time.valueOf(), timezone) / MINUTE_MS);
 }
 
-/** Converts a wall-clock date (YYYY-MM-DD) and time (HH:mm[:ss]) to epoch milliseconds. */
+/**
+ * Converts a wall-clock date (YYYY-MM-DD) and time (HH:mm[:ss]) to epoch milliseconds. A time that
+ * occurs twice is the first of the two, and one that is skipped moves forward by the gap.
+ */
 export function toInstant(localDate: string, localTime: string, timezone: string): number {
-  return dayjs.tz(`${localDate} ${localTime}`, timezone).valueOf();
+  const wallClockMs = dayjs.utc(`${localDate} ${localTime}`).valueOf();
+  const earlierOffsetMs = getUtcOffsetMs(wallClockMs - DAY_MS, timezone);
+  const laterOffsetMs = getUtcOffsetMs(wallClockMs + DAY_MS, timezone);
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (offsetMs) => getUtcOffsetMs(wallClockMs - offsetMs, timezone) === offsetMs,
+  );
+  return wallClockMs - (validOffsetMs ?? earlierOffsetMs);
 }
 
 export function getDeviceTimezone(): string {
-  return dayjs.tz.guess();
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** Returns YYYY-MM-DD. */

@@ -35,20 +35,7 @@ export const tabletSettingsAtom = createPersistedAtom('settings', settingsSchema
 
 export const recipientNameAtom = atom((get) => get(tabletProfileAtom)?.recipient_name ?? '');
 
-/** A name is unknown if it is corrupt, or newer than the device's time zone database. */
-function isKnownTimezone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export const timezoneAtom = atom((get) => {
-  const timezone = get(tabletProfileAtom)?.timezone;
-  return timezone && isKnownTimezone(timezone) ? timezone : getDeviceTimezone();
-});
+export const timezoneAtom = atom((get) => get(tabletProfileAtom)?.timezone ?? getDeviceTimezone());
 
 /** The tablet's local date, YYYY-MM-DD. */
 export const todayAtom = atom((get) => getLocalDate(get(currentMinuteAtom), get(timezoneAtom)));
