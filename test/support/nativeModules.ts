@@ -45,6 +45,9 @@ jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: { addListener: jest.fn(), supportsOnDeviceRecognition: () => false },
 }));
 jest.mock('expo-video', () => ({}));
+jest.mock('react-native/Libraries/Settings/Settings', () => ({
+  default: { get: () => ['en-US'] },
+}));
 jest.mock('react-native-compressor', () => ({}));
 jest.mock('react-native-incall-manager', () => ({}));
 jest.mock('react-native-volume-manager', () => ({ VolumeManager: { setVolume: jest.fn() } }));

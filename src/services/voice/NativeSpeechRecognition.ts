@@ -1,5 +1,6 @@
+import { Paths } from 'expo-file-system';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import { Platform } from 'react-native';
+import { Platform, Settings } from 'react-native';
 
 import type { VoiceMode } from '@/domain/voice/voiceMode';
 
@@ -9,10 +10,22 @@ import type { RecognitionRequest, SpeechRecognition } from './types';
 export const UTTERANCE_PAUSE_MS = 2000;
 const ABORT_TIMEOUT_MS = 1000;
 const SILENCE_ERRORS = ['no-speech', 'speech-timeout'];
+const RECORDER_FILE_PATTERN = /^temp_.+\.pcm$/;
 
-/** iOS reports on-device support for the device's own locale only, so no other may be used. */
+/**
+ * iOS reports on-device support for the device's own language only, so no other may be used.
+ * `Intl` cannot tell it: iOS resolves the locale of an English-only app to English on any device.
+ */
 function getRecognitionLocale(): string {
-  return Platform.OS === 'ios' ? Intl.DateTimeFormat().resolvedOptions().locale : 'en-US';
+  if (Platform.OS !== 'ios') return 'en-US';
+  const preferredLanguages: string[] | undefined = Settings.get('AppleLanguages');
+  return preferredLanguages?.[0] ?? '';
+}
+
+/** Where this is false, the library ignores `requiresOnDeviceRecognition` and may use a server. */
+function canRecognizeOnDevice(): boolean {
+  if (Platform.OS === 'android' && Platform.Version < 33) return false;
+  return getRecognitionLocale().startsWith('en') && recognizer.supportsOnDeviceRecognition();
 }
 
 /** Resolves at the aborted session's `end` event, which would otherwise end the next session. */
@@ -33,7 +46,19 @@ function abortSession(): Promise<void> {
 function restorePlaybackCategory(): void {
   const { category, mode } = recognizer.getAudioSessionCategoryAndOptionsIOS();
   if (category === 'playAndRecord' && mode === 'default') {
-    recognizer.setCategoryIOS({ category: 'playback', categoryOptions: [], mode: 'default' });
+    recognizer.setCategoryIOS({
+      category: 'playback',
+      categoryOptions: ['mixWithOthers'],
+      mode: 'default',
+    });
+  }
+}
+
+/** On Android each continuous session leaves an empty file in the cache, thousands a week. */
+function deleteRecorderFiles(): void {
+  if (Platform.OS !== 'android') return;
+  for (const entry of Paths.cache.list()) {
+    if (RECORDER_FILE_PATTERN.test(entry.name)) entry.delete();
   }
 }
 
@@ -50,14 +75,9 @@ export class NativeSpeechRecognition implements SpeechRecognition {
   }
 
   async getVoiceMode(): Promise<VoiceMode> {
-    // Below Android 13, `requiresOnDeviceRecognition` is only a preference.
-    const isOldAndroid = Platform.OS === 'android' && Platform.Version < 33;
-    const locale = getRecognitionLocale();
-    if (isOldAndroid || !locale.startsWith('en') || !recognizer.supportsOnDeviceRecognition()) {
-      return 'unsupported';
-    }
+    if (!canRecognizeOnDevice()) return 'unsupported';
     const { installedLocales } = await recognizer.getSupportedLocales({});
-    if (!installedLocales.includes(locale)) {
+    if (!installedLocales.includes(getRecognitionLocale())) {
       return Platform.OS === 'android' ? 'language_missing' : 'unsupported';
     }
     const { granted } = await recognizer.getMicrophonePermissionsAsync();
@@ -82,7 +102,15 @@ export class NativeSpeechRecognition implements SpeechRecognition {
   }
 
   private openSession(request: RecognitionRequest): void {
+    // Support can end after `getVoiceMode`, as when Dictation is turned off.
+    if (!canRecognizeOnDevice()) return request.onEnd(true);
+
+    let partialTranscript: string | undefined;
+    // A session can end without a final result, and what was heard until then still counts.
     const finishSession = (hasFailed: boolean): void => {
+      if (partialTranscript && !hasFailed) request.onTranscript(partialTranscript);
+      // The listener may have stopped the session, after which no callback runs.
+      if (this.subscriptions.length === 0) return;
       this.closeSession();
       request.onEnd(hasFailed);
     };
@@ -91,11 +119,9 @@ export class NativeSpeechRecognition implements SpeechRecognition {
         const transcript = results[0]?.transcript.trim();
         if (!transcript) return;
         clearTimeout(this.pauseTimeoutId);
+        partialTranscript = isFinal ? undefined : transcript;
         if (isFinal) return request.onTranscript(transcript);
-        this.pauseTimeoutId = setTimeout(() => {
-          request.onTranscript(transcript);
-          if (this.subscriptions.length > 0) finishSession(false);
-        }, UTTERANCE_PAUSE_MS);
+        this.pauseTimeoutId = setTimeout(() => finishSession(false), UTTERANCE_PAUSE_MS);
         request.onPartialTranscript(transcript);
       }),
       // iOS sends no `end` after some errors, so an error ends the session itself.
@@ -123,6 +149,9 @@ export class NativeSpeechRecognition implements SpeechRecognition {
     if (this.subscriptions.length === 0) return;
     clearTimeout(this.pauseTimeoutId);
     this.subscriptions.splice(0).forEach((subscription) => subscription.remove());
-    this.pendingAbort = abortSession();
+    // A file that cannot be deleted now is deleted after the next session.
+    this.pendingAbort = abortSession()
+      .then(deleteRecorderFiles)
+      .catch(() => undefined);
   }
 }

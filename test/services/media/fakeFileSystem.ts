@@ -2,11 +2,6 @@
 
 export const fileSizes = new Map<string, number>();
 
-export const Paths = {
-  document: 'file:///document',
-  cache: 'file:///cache',
-  availableDiskSpace: 0,
-};
 export const FileMode = { ReadOnly: 'r' };
 export const UploadType = { MULTIPART: 1 };
 
@@ -26,6 +21,19 @@ export class File extends Entry {
   static downloadFileAsync = jest.fn();
 
   static readBytes = jest.fn((_length: number) => Uint8Array.of(0xff, 0xd8));
+
+  static upload = jest.fn();
+
+  upload = File.upload;
+
+  create({ overwrite = false } = {}) {
+    if (this.exists && !overwrite) throw new Error(`${this.uri} already exists`);
+    fileSizes.set(this.uri, 0);
+  }
+
+  write(content: string) {
+    fileSizes.set(this.uri, Buffer.byteLength(content));
+  }
 
   open() {
     return { readBytes: File.readBytes, close() {} };
@@ -58,9 +66,19 @@ export class File extends Entry {
 export class Directory extends Entry {
   create() {}
 
+  delete() {
+    this.list().forEach((file) => file.delete());
+  }
+
   list() {
     return [...fileSizes.keys()]
       .filter((uri) => uri.startsWith(this.uri))
       .map((uri) => new File(uri));
   }
 }
+
+export const Paths = {
+  document: new Directory('file:///document'),
+  cache: new Directory('file:///cache'),
+  availableDiskSpace: 0,
+};

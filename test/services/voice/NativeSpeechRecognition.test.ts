@@ -1,11 +1,15 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import { Platform } from 'react-native';
+import { Platform, Settings } from 'react-native';
 
 import {
   NativeSpeechRecognition,
   UTTERANCE_PAUSE_MS,
 } from '@/services/voice/NativeSpeechRecognition';
 
+import { fileSizes } from '../media/fakeFileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('../media/fakeFileSystem'));
+jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { get: jest.fn() } }));
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
 
 function createRecognizer() {
@@ -51,9 +55,7 @@ async function startSession(recognizer = createRecognizer()) {
 function setPlatform(name: 'android' | 'ios', version: number, locale = 'en-US') {
   jest.replaceProperty(Platform, 'OS', name);
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-  jest
-    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
-    .mockReturnValue({ locale } as Intl.ResolvedDateTimeFormatOptions);
+  jest.mocked(Settings.get).mockReturnValue([locale, 'en-US']);
 }
 
 beforeEach(() => {
@@ -72,7 +74,7 @@ describe('the voice mode', () => {
 
   test.each([
     ['android', 32, 'en-US'],
-    ['ios', 18, 'fr-FR'],
+    ['ios', 18, 'es-US'],
   ] as const)(
     'is unsupported on %s %d in %s, where audio could leave the device',
     async (...platform) => {
@@ -113,12 +115,68 @@ describe('a session', () => {
     );
   });
 
+  test("on iOS uses the device's language, whose on-device support was checked", async () => {
+    setPlatform('ios', 18, 'en-GB');
+
+    const { library } = await startSession();
+
+    expect(library.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'en-GB' }));
+  });
+
+  test('fails without opening the microphone once on-device support has ended', async () => {
+    const recognizer = createRecognizer();
+    recognizer.library.supportsOnDeviceRecognition.mockReturnValue(false);
+
+    const { library, request } = await startSession(recognizer);
+
+    expect(library.start).not.toHaveBeenCalled();
+    expect(request.onEnd.mock.calls).toEqual([[true]]);
+  });
+
+  test.each([
+    ['end', null, [['hey sunny']]],
+    ['error', { error: 'no-speech' }, [['hey sunny']]],
+    ['error', { error: 'interrupted' }, []],
+  ])(
+    'that ends on %s %j after a partial result delivers %j',
+    async (name, event, expectedCalls) => {
+      const { emitEvent, request } = await startSession();
+      emitEvent('result', { isFinal: false, results: [{ transcript: 'hey sunny' }] });
+
+      emitEvent(name, event);
+      await jest.runAllTimersAsync();
+
+      expect(request.onTranscript.mock.calls).toEqual(expectedCalls);
+    },
+  );
+
+  test('that is stopped by its last transcript does not report an end', async () => {
+    const { emitEvent, request, stopListening } = await startSession();
+    request.onTranscript.mockImplementation(stopListening);
+    emitEvent('result', { isFinal: false, results: [{ transcript: 'hey sunny' }] });
+
+    emitEvent('end');
+
+    expect(request.onEnd).not.toHaveBeenCalled();
+  });
+
+  test("on Android deletes the recorder's file, and no other", async () => {
+    fileSizes.set('file:///cache/temp_1.pcm', 0).set('file:///cache/font.ttf', 100);
+    const { stopListening } = await startSession();
+
+    stopListening();
+    await jest.runAllTimersAsync();
+
+    expect([...fileSizes.keys()]).toEqual(['file:///cache/font.ttf']);
+  });
+
   test('delivers a final result once', async () => {
     const { emitEvent, request } = await startSession();
 
     emitEvent('result', { isFinal: false, results: [{ transcript: 'hey' }] });
     emitEvent('result', { isFinal: true, results: [{ transcript: ' hey sunny' }] });
     jest.advanceTimersByTime(UTTERANCE_PAUSE_MS);
+    emitEvent('end');
 
     expect(request.onTranscript.mock.calls).toEqual([['hey sunny']]);
   });
