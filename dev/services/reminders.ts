@@ -12,6 +12,7 @@ export function createDevReminderServices(): ReminderServices {
         link.click();
         URL.revokeObjectURL(link.href);
       },
+      deleteSharedFiles: () => Promise.resolve(),
     },
   };
 }

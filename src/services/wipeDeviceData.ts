@@ -4,6 +4,7 @@ import type { Services } from './types';
 export async function wipeDeviceData(services: Services): Promise<void> {
   await Promise.all([
     services.deleteAllMedia(),
+    services.fileSharing.deleteSharedFiles(),
     services.localNotifications.replaceNotifications([]),
   ]);
 }

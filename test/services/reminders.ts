@@ -5,6 +5,9 @@ export function createTestReminderServices() {
     localNotifications: {
       replaceNotifications: jest.fn(async (_notifications: LocalNotification[]) => {}),
     },
-    fileSharing: { shareCsv: jest.fn(async (_fileName: string, _content: string) => {}) },
+    fileSharing: {
+      shareCsv: jest.fn(async (_fileName: string, _content: string) => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
   };
 }

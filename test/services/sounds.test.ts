@@ -48,3 +48,20 @@ test('playing a sound again stops its earlier player', async () => {
   await firstPlayback;
   expect(firstPlayer.release).toHaveBeenCalledTimes(1);
 });
+
+test('a sound that fails to load releases its player', async () => {
+  const player = mockNextPlayer();
+  const playback = createSoundPlayer().playSound('chime');
+  player.addListener.mock.lastCall[1]({ error: 'Source error' });
+  await playback;
+  expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+test('a sound that cannot start rejects and releases its player', async () => {
+  const player = mockNextPlayer();
+  player.play.mockImplementation(() => {
+    throw new Error('Session activation failed');
+  });
+  await expect(createSoundPlayer().playSound('chime')).rejects.toThrow('Session activation failed');
+  expect(player.release).toHaveBeenCalledTimes(1);
+});

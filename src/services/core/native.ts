@@ -7,7 +7,7 @@ import { readEnvironment } from '@/config/environment';
 
 import { startCrashReporter } from './crashReporter';
 import { createSoundPlayer } from './sounds';
-import { nativeSpeechSynthesis } from './speechSynthesis';
+import { createSpeechSynthesis } from './speechSynthesis';
 import { asyncKeyValueStorage, secureTokenStore } from './storage';
 import type { CoreServices } from './types';
 
@@ -31,7 +31,7 @@ export function createNativeCoreServices(): CoreServices {
       subscribe: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     },
-    speechSynthesis: nativeSpeechSynthesis,
+    speechSynthesis: createSpeechSynthesis(),
     sounds: createSoundPlayer(),
     // Many tablets have no vibration motor.
     haptics: { playTap: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined) },

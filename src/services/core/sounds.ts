@@ -20,9 +20,12 @@ export function createSoundPlayer(): SoundPlayer {
 
   function waitUntilStopped(name: SoundName, player: AudioPlayer): Promise<void> {
     return new Promise((resolve) => {
-      const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-        if (didJustFinish && !player.loop) stopSound(name);
-      });
+      const subscription = player.addListener(
+        'playbackStatusUpdate',
+        ({ didJustFinish, error }) => {
+          if (error || (didJustFinish && !player.loop)) stopSound(name);
+        },
+      );
       stopFunctions.set(name, () => {
         stopFunctions.delete(name);
         subscription.remove();
@@ -41,7 +44,13 @@ export function createSoundPlayer(): SoundPlayer {
       const player = createAudioPlayer(SOUND_SOURCES[name], { keepAudioSessionActive: true });
       player.loop = options?.isLooping ?? false;
       const playback = waitUntilStopped(name, player);
-      player.play();
+      try {
+        player.play();
+      } catch (error) {
+        // iOS throws when it cannot activate the audio session, as during a cellular call.
+        stopSound(name);
+        throw error;
+      }
       await Promise.all([audioModeResult, playback]);
     },
     stopSound,

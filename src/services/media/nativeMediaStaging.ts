@@ -20,13 +20,24 @@ function getStagedFile({ fileName }: StagedMedia): File {
   return new File(openStagingDirectory(), fileName);
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 async function stageCompressedFile(picked: PickedMedia): Promise<StagedMedia> {
-  const compressedFile = new File(await compressMedia(picked));
-  assertFileSize(compressedFile.size);
-  const fileName = `${randomUUID()}${compressedFile.extension}`;
-  const staged = { fileName, kind: picked.kind, name: picked.name };
-  await compressedFile.move(getStagedFile(staged));
-  return staged;
+  const compressedUri = await compressMedia(picked);
+  try {
+    const compressedFile = new File(compressedUri);
+    assertFileSize(compressedFile.size);
+    const fileName = `${randomUUID()}${compressedFile.extension}`;
+    const staged = { fileName, kind: picked.kind, name: picked.name };
+    await compressedFile.move(getStagedFile(staged));
+    return staged;
+  } finally {
+    deleteIfExists(new File(compressedUri));
+    // The pickers copy the full-size original, with its location, into the cache and leave it.
+    if (picked.uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(picked.uri));
+  }
 }
 
 export const nativeMediaStaging: MediaStaging = {
@@ -63,7 +74,6 @@ export const nativeMediaStaging: MediaStaging = {
   },
 
   async deleteFile(staged) {
-    const file = getStagedFile(staged);
-    if (file.exists) file.delete();
+    deleteIfExists(getStagedFile(staged));
   },
 };

@@ -21,7 +21,14 @@ export function createNativeTrackPlayer(
     else listener.onProgress(status.currentTime);
   });
   return {
-    play: () => player.play(),
+    play() {
+      try {
+        player.play();
+      } catch {
+        // iOS throws when it cannot activate the audio session, as during a FaceTime call.
+        listener.onError();
+      }
+    },
     pause: () => player.pause(),
     release() {
       subscription.remove();

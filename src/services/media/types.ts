@@ -28,7 +28,7 @@ export interface UploadResponse {
 
 /** Holds files between picking and upload. Failures on the device are MediaErrors. */
 export interface MediaStaging {
-  /** Compresses the file and copies it to storage that survives a restart. */
+  /** Compresses the file into storage that survives a restart, and deletes the picker's copy. */
   stageFile(picked: PickedMedia): Promise<StagedMedia>;
   getFileUri(staged: StagedMedia): Promise<string>;
   /** Posts the file as the multipart field `file`. Resolves on any HTTP status. */

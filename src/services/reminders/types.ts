@@ -14,6 +14,8 @@ export interface LocalNotifications {
 export interface FileSharing {
   /** Offers `content` as a CSV file in the system's share sheet. */
   shareCsv(fileName: string, content: string): Promise<void>;
+  /** Deletes the app's copy of each shared file, when a session ends. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface ReminderServices {

@@ -68,6 +68,50 @@ describe('staging', () => {
     await expect(nativeMediaStaging.stageFile(VIDEO)).rejects.toThrow('file_too_large');
   });
 
+  test.each([100, 51 * BYTES_PER_MB])(
+    'a result of %d bytes leaves nothing in the cache',
+    async (sizeBytes) => {
+      fileSizes.set(VIDEO.uri, 500);
+      mockCompressedFile(sizeBytes);
+
+      await Promise.allSettled([nativeMediaStaging.stageFile(VIDEO)]);
+
+      expect(Paths.cache.list()).toEqual([]);
+    },
+  );
+
+  test('a picked file outside the cache is kept', async () => {
+    fileSizes.set('file:///gallery/picked.mov', 500);
+    mockCompressedFile(100);
+
+    await nativeMediaStaging.stageFile({ ...VIDEO, uri: 'file:///gallery/picked.mov' });
+
+    expect(fileSizes.has('file:///gallery/picked.mov')).toBe(true);
+  });
+
+  test('a file that needs no compression is staged whole', async () => {
+    const uri = 'file:///cache/song.mp3';
+    fileSizes.set(uri, 500);
+    jest.mocked(compressMedia).mockResolvedValue(uri);
+
+    await nativeMediaStaging.stageFile({ uri, kind: 'audio', name: 'song.mp3' });
+
+    expect([...fileSizes]).toEqual([['file:///document/uploads/id.mp3', 500]]);
+  });
+
+  test('an upload reports its progress, except while its size is unknown', async () => {
+    mockCompressedFile(100);
+    const staged = await nativeMediaStaging.stageFile(VIDEO);
+    const onProgress = jest.fn();
+    await nativeMediaStaging.uploadFile(staged, { target: SOURCE, fields: {}, onProgress });
+    const [, options] = File.upload.mock.lastCall;
+
+    options.onProgress({ bytesSent: 10, totalBytes: -1 });
+    options.onProgress({ bytesSent: 25, totalBytes: 100 });
+
+    expect(onProgress.mock.calls).toEqual([[0.25]]);
+  });
+
   test.each([
     [0, 'device_storage_full'],
     [5000, 'file_unreadable'],

@@ -19,3 +19,15 @@ test.each([
   const calledEntries = Object.entries(listener).filter(([, { mock }]) => mock.calls.length > 0);
   expect(calledEntries.map(([name]) => name)).toEqual([expectedCallback]);
 });
+
+test('an audio session that cannot be activated is an error, not an exception', () => {
+  const play = jest.fn(() => {
+    throw new Error('Session activation failed');
+  });
+  (createAudioPlayer as jest.Mock).mockReturnValue({ addListener: jest.fn(), play });
+  const listener = { onProgress: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
+
+  createNativeTrackPlayer({ uri: 'https://api.example/media/key', headers: {} }, listener).play();
+
+  expect(listener.onError).toHaveBeenCalledTimes(1);
+});
