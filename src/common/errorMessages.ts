@@ -1,3 +1,6 @@
+export const APPROVAL_REQUIRED_MESSAGE =
+  'You need auto-answer turned on to change contacts, plan meetings or link a tablet. Ask the owner to turn it on for you.';
+
 /**
  * The sentence that users see for each error `code` of the API. A code that comes with `fields`
  * shows the field's sentence instead, and the codes of pairing and calls select a screen.
@@ -31,7 +34,7 @@ export const ERROR_MESSAGES: Record<string, string> = {
   unavailable: "Kinlight isn't answering right now. Please try again in a moment.",
   upgrade_required: 'This needs Kinlight Plus.',
   owner_required: 'A tablet needs an owner. Transfer it to someone else first.',
-  approver_required: 'Only the owner, or a caregiver whose own calls are on, can turn on calls.',
+  approver_required: APPROVAL_REQUIRED_MESSAGE,
   upload_interrupted: "That upload didn't finish. Please try again.",
   internal_error: 'Something went wrong on our side. Please try again.',
   too_many_meetings: 'This tablet already has 200 meetings. Delete one to add another.',

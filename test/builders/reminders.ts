@@ -59,6 +59,7 @@ export function buildOccurrenceRead(overrides: Partial<OccurrenceRead> = {}): Oc
     snooze_count: 0,
     acted_at: null,
     missed_reason: null,
+    is_tablet_unlinked: false,
     done_by_name: null,
     ...overrides,
   };

@@ -6,8 +6,8 @@ from dev.seed.checkins import PAINFUL_DAY_AGE, get_check_in_time
 from dev.seed.family import SeededFamily
 from kinlight.alerts.models import Alert, AlertKind
 from kinlight.alerts.wording import format_local_datetime, format_local_time
-from kinlight.reminders.alerts import describe_undone, format_title
 from kinlight.reminders.models import EventState, ReminderEvent
+from kinlight.reminders.wording import describe_undone, format_title
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
 

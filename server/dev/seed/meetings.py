@@ -2,6 +2,8 @@ from datetime import datetime, time, timedelta
 from uuid import uuid4
 
 from dev.seed.family import SeededFamily
+from kinlight.access.rules import Role
+from kinlight.access.service import TabletAccess
 from kinlight.meetings.schemas import MeetingUpdate
 from kinlight.meetings.service import save_meeting
 from kinlight.transaction import Transaction
@@ -17,4 +19,5 @@ async def seed_meetings(transaction: Transaction, family: SeededFamily) -> None:
         meeting_id="823 4567 8901",
         passcode="garden",
     )
-    await save_meeting(transaction, tablet, uuid4(), meeting)
+    access = TabletAccess(tablet, Role.OWNER, transaction.now, family.owner)
+    await save_meeting(transaction, access, uuid4(), meeting)

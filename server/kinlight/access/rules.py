@@ -17,6 +17,7 @@ class Action(StrEnum):
     VIEW_TABLET = auto()
     VIEW_DEVICE_STATUS = auto()
     MANAGE_TABLET = auto()
+    REPLACE_DEVICE = auto()
     TRANSFER_TABLET = auto()
     DELETE_TABLET = auto()
     LEAVE_TABLET = auto()
@@ -50,6 +51,7 @@ class Action(StrEnum):
     JOIN_CALL = auto()
     VIEW_CALL_LOG = auto()
     VIEW_MEETINGS = auto()
+    JOIN_MEETING = auto()
     MANAGE_MEETINGS = auto()
     REPORT_MEETING = auto()
     VIEW_FAMILY_ANSWERS = auto()
@@ -81,6 +83,7 @@ ROLES_BY_ACTION: dict[Action, frozenset[Role]] = {
     Action.VIEW_TABLET: EVERYONE,
     Action.VIEW_DEVICE_STATUS: CAREGIVERS,
     Action.MANAGE_TABLET: CAREGIVERS,
+    Action.REPLACE_DEVICE: CAREGIVERS,
     Action.TRANSFER_TABLET: OWNER,
     Action.DELETE_TABLET: OWNER,
     Action.LEAVE_TABLET: MEMBERS,
@@ -114,12 +117,19 @@ ROLES_BY_ACTION: dict[Action, frozenset[Role]] = {
     Action.JOIN_CALL: EVERYONE,
     Action.VIEW_CALL_LOG: CAREGIVERS,
     Action.VIEW_MEETINGS: CAREGIVERS | DEVICE,
+    Action.JOIN_MEETING: CAREGIVERS | DEVICE,
     Action.MANAGE_MEETINGS: CAREGIVERS,
     Action.REPORT_MEETING: DEVICE,
     Action.VIEW_FAMILY_ANSWERS: CAREGIVERS | DEVICE,
     Action.MANAGE_FAMILY_ANSWERS: CAREGIVERS,
     Action.CHAT_WITH_COMPANION: DEVICE,
 }
+
+# Each of these leads to a camera, so a caregiver needs `auto_answer` for it. That starts off, since
+# an invitation can reach a mistyped address.
+APPROVAL_REQUIRED_ACTIONS = frozenset(
+    {Action.REPLACE_DEVICE, Action.MANAGE_CONTACTS, Action.JOIN_MEETING, Action.MANAGE_MEETINGS}
+)
 
 FEATURES_BY_TIER: dict[Tier, frozenset[Feature]] = {
     Tier.FREE: frozenset({Feature.SLIDESHOW, Feature.TEXT_MESSAGES, Feature.REMINDERS}),

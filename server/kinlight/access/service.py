@@ -5,7 +5,14 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from kinlight.access.credentials import Credential, TokenKind
-from kinlight.access.rules import ROLES_BY_ACTION, Action, Feature, Role, has_feature
+from kinlight.access.rules import (
+    APPROVAL_REQUIRED_ACTIONS,
+    ROLES_BY_ACTION,
+    Action,
+    Feature,
+    Role,
+    has_feature,
+)
 from kinlight.accounts.models import Account
 from kinlight.auth.models import AccountSession
 from kinlight.errors import ForbiddenError, NotFoundError, UnauthorizedError
@@ -52,11 +59,13 @@ class TabletAccess:
     member: TabletMember | None = None
 
     def is_allowed(self, action: Action) -> bool:
-        return self.role in ROLES_BY_ACTION[action]
+        return self.role in ROLES_BY_ACTION[action] and not self._lacks_approval(action)
 
     def require_action(self, action: Action) -> None:
-        if not self.is_allowed(action):
+        if self.role not in ROLES_BY_ACTION[action]:
             raise ForbiddenError(f"Role {self.role} is not allowed to {action}")
+        if self._lacks_approval(action):
+            raise ForbiddenError(f"A caregiver needs auto_answer to {action}", "approver_required")
 
     def require_feature(self, feature: Feature) -> None:
         if not has_feature(self.tablet, feature, self.now):
@@ -66,6 +75,13 @@ class TabletAccess:
         if self.account is None:
             raise ForbiddenError("A session token is required, got a device token")
         return self.account
+
+    def _lacks_approval(self, action: Action) -> bool:
+        return (
+            action in APPROVAL_REQUIRED_ACTIONS
+            and self.role is Role.CAREGIVER
+            and not (self.member and self.member.auto_answer)
+        )
 
 
 async def authenticate(transaction: Transaction, credential: Credential) -> Principal:

@@ -9,7 +9,7 @@ from kinlight.access.rules import Action, Role
 from kinlight.access.service import TabletAccess
 from kinlight.accounts.models import Account
 from kinlight.contacts.invitations import invite_to_tablets, withdraw_invitations
-from kinlight.contacts.members import publish_member_changes, remove_memberships, require_approver
+from kinlight.contacts.members import publish_member_changes, remove_memberships
 from kinlight.contacts.schemas import BulkContactCreate, BulkInvitationCreate, BulkResultRead
 from kinlight.database import match_ids
 from kinlight.errors import NotFoundError
@@ -56,8 +56,6 @@ async def approve_person(
     transaction: Transaction, account: Account, request: BulkContactCreate
 ) -> BulkResultRead:
     accesses = await authorize_tablets(transaction, account, request.tablet_ids)
-    for access in accesses:
-        require_approver(access)
     result = await transaction.session.scalars(
         update(TabletMember)
         .where(

@@ -44,6 +44,12 @@ def compose_invitation_mail(
 def compose_acceptance_mail(batch: Sequence[Invitation], invitee: Account) -> QueuedMail:
     invitee_name = get_sender_name(invitee)
     target = describe_tablets([invitation.tablet for invitation in batch])
+    restriction = (
+        "They can already see health information and change reminders. They can't make calls, "
+        "plan meetings or change contacts yet."
+        if batch[0].role is MemberRole.CAREGIVER
+        else "They can't make calls yet."
+    )
     next_step = (
         "open Contacts in Kinlight and turn on auto-answer for them"
         if len(batch) == 1
@@ -54,7 +60,8 @@ def compose_acceptance_mail(batch: Sequence[Invitation], invitee: Account) -> Qu
         subject=f"{invitee_name} accepted your Kinlight invitation",
         body=(
             f"{invitee_name} ({invitee.email}) joined {target} as a {batch[0].role}.\n\n"
-            f"They can't make calls yet. If this is the person you meant to invite, {next_step}.\n"
+            f"{restriction} If this is the person you meant to invite, {next_step}. "
+            "If not, remove them.\n"
         ),
         tablet_id=batch[0].tablet_id,
     )

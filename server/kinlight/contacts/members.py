@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from kinlight.access.rules import Action, Role
+from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
 from kinlight.accounts.models import Account
 from kinlight.calls import service as calls_service
@@ -69,6 +69,8 @@ async def lock_member(transaction: Transaction, tablet_id: UUID, account_id: UUI
 async def publish_member_changes(transaction: Transaction, tablet_ids: Collection[UUID]) -> None:
     await publish_changes(transaction, "tablets", tablet_ids, Action.VIEW_TABLET)
     await publish_changes(transaction, "contacts", tablet_ids, Action.VIEW_TABLET)
+    # Membership decides which meetings are suspended, and who sees their passcodes.
+    await publish_changes(transaction, "meetings", tablet_ids, Action.VIEW_MEETINGS)
 
 
 async def revoke_caregiver_effects(
@@ -89,15 +91,6 @@ async def revoke_caregiver_effects(
         publish_account_change(transaction, resource, [account.id])
 
 
-def require_approver(access: TabletAccess) -> None:
-    """A caregiver invited at a mistyped address must not be able to approve their own calls."""
-    if access.role is not Role.OWNER and not (access.member and access.member.auto_answer):
-        raise ForbiddenError(
-            "Setting auto_answer requires the owner or a caregiver whose auto_answer is on",
-            "approver_required",
-        )
-
-
 async def update_member(
     transaction: Transaction, access: TabletAccess, account_id: UUID, changes: ContactUpdate
 ) -> ContactRead:
@@ -108,9 +101,6 @@ async def update_member(
             raise ForbiddenError("Only the owner can change the owner's membership")
         if "role" in changes.model_fields_set:
             raise ConflictError("owner_required", "Transfer ownership to change the owner's role")
-
-    if changes.auto_answer and not member.auto_answer:
-        require_approver(access)
 
     old_role = member.role
     changes.apply_to(member)

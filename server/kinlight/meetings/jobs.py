@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from kinlight.access.rules import Action, Feature, has_feature
 from kinlight.jobs import JobRegistry
-from kinlight.meetings.models import Meeting, MeetingState
+from kinlight.meetings.models import IS_SUSPENDED, Meeting, MeetingState
 from kinlight.meetings.service import RESOURCE, mark_meeting_failed
 from kinlight.realtime.emit import publish_changes
 from kinlight.tablets.models import Tablet
@@ -20,7 +20,7 @@ jobs = JobRegistry()
 async def mark_overdue_meetings_failed(transaction: Transaction) -> bool:
     """A tablet that is offline or switched off cannot report its own failure."""
     result = await transaction.session.execute(
-        select(Meeting, Tablet)
+        select(Meeting, Tablet, IS_SUSPENDED)
         .join(Tablet)
         .where(
             Meeting.state == MeetingState.SCHEDULED,
@@ -31,11 +31,11 @@ async def mark_overdue_meetings_failed(transaction: Transaction) -> bool:
     )
     rows = result.all()
     is_configured = transaction.config.meeting_url_template is not None
-    for meeting, tablet in rows:
+    for meeting, tablet, is_suspended in rows:
         if is_configured and has_feature(tablet, Feature.MEETINGS, meeting.join_deadline_at):
-            await mark_meeting_failed(transaction, tablet, meeting)
+            await mark_meeting_failed(transaction, tablet, meeting, is_suspended)
         else:
             meeting.state = MeetingState.SKIPPED
-    tablet_ids = {tablet.id for _, tablet in rows}
+    tablet_ids = {tablet.id for _, tablet, _ in rows}
     await publish_changes(transaction, RESOURCE, tablet_ids, Action.VIEW_MEETINGS)
     return len(rows) == BATCH_SIZE

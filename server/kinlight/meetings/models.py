@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, exists, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kinlight.database import Base, PrimaryKey, TabletForeignKey
+from kinlight.database import Base, OptionalAccountForeignKey, PrimaryKey, TabletForeignKey
+from kinlight.tablets.models import MemberRole, TabletMember
 
 
 class MeetingState(StrEnum):
@@ -33,7 +34,17 @@ class Meeting(Base):
     # Increases when the start, ID or passcode changes, after which the tablet joins afresh.
     revision: Mapped[int] = mapped_column(default=1)
     join_deadline_at: Mapped[datetime]
+    # The member who last saved it.
+    saved_by: Mapped[OptionalAccountForeignKey]
 
     @property
     def ends_at(self) -> datetime:
         return self.starts_at + timedelta(minutes=self.duration_minutes)
+
+
+# A meeting opens the camera, so the tablet joins only while the member who saved it is approved.
+IS_SUSPENDED = ~exists().where(
+    TabletMember.tablet_id == Meeting.tablet_id,
+    TabletMember.account_id == Meeting.saved_by,
+    TabletMember.auto_answer | (TabletMember.role == MemberRole.OWNER),
+)

@@ -27,7 +27,7 @@ async def get_meeting_schedule(
     transaction: RequestTransaction, access: ViewAccess
 ) -> MeetingScheduleRead:
     """Upcoming meetings and those of the last seven days, by start."""
-    return await service.get_schedule(transaction, access.tablet)
+    return await service.get_schedule(transaction, access)
 
 
 @router.put("/{id}")
@@ -35,8 +35,8 @@ async def save_meeting(
     transaction: RequestTransaction, access: ManageAccess, id: UUID, body: MeetingUpdate
 ) -> MeetingRead:
     """Create or replace the meeting with this client-made ID."""
-    meeting = await service.save_meeting(transaction, access.tablet, id, body)
-    return service.build_meeting_read(transaction.config, meeting)
+    meeting = await service.save_meeting(transaction, access, id, body)
+    return service.build_meeting_read(transaction.config, access, meeting, is_suspended=False)
 
 
 @router.delete("/{id}", status_code=204)

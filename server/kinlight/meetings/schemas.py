@@ -32,11 +32,15 @@ class MeetingRead(ApiModel):
     starts_at: datetime
     ends_at: datetime
     duration_minutes: int
-    meeting_id: str
+    meeting_id: str = Field(description="Empty for a caregiver whose `auto_answer` is off.")
     passcode: str | None
     state: MeetingState
     revision: int
     join_url: str | None = None
+    is_suspended: bool = Field(
+        default=False,
+        description="Whoever saved it has left or lost `auto_answer`, so it has no `join_url`.",
+    )
 
 
 class MeetingScheduleRead(ApiModel):

@@ -5,12 +5,13 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from kinlight.access.rules import Action
+from kinlight.access.service import TabletAccess
 from kinlight.alerts.models import AlertKind
 from kinlight.alerts.service import AlertDraft, raise_alert, resolve_alert
 from kinlight.alerts.wording import format_local_time
 from kinlight.config import Config
 from kinlight.errors import ConflictError, InvalidFieldsError, NotFoundError
-from kinlight.meetings.models import Meeting, MeetingState
+from kinlight.meetings.models import IS_SUSPENDED, Meeting, MeetingState
 from kinlight.meetings.schemas import (
     MeetingRead,
     MeetingReportCreate,
@@ -28,23 +29,34 @@ LISTED_HISTORY = timedelta(days=7)
 MAX_LISTED_MEETING_COUNT = 200
 
 
-def build_meeting_read(config: Config, meeting: Meeting) -> MeetingRead:
+def build_meeting_read(
+    config: Config, access: TabletAccess, meeting: Meeting, is_suspended: bool
+) -> MeetingRead:
     meeting_read = MeetingRead.model_validate(meeting)
-    if config.meeting_url_template:
+    meeting_read.is_suspended = is_suspended
+    if not access.is_allowed(Action.JOIN_MEETING):
+        meeting_read.meeting_id, meeting_read.passcode = "", None
+    elif config.meeting_url_template and not is_suspended:
         meeting_read.join_url = config.meeting_url_template.replace(
             "{meeting_id}", quote(meeting.meeting_id, safe="")
         ).replace("{passcode}", quote(meeting.passcode or "", safe=""))
     return meeting_read
 
 
-async def get_schedule(transaction: Transaction, tablet: Tablet) -> MeetingScheduleRead:
-    meetings = await transaction.session.scalars(
-        select(Meeting)
-        .where(Meeting.tablet_id == tablet.id, Meeting.starts_at > transaction.now - LISTED_HISTORY)
+async def get_schedule(transaction: Transaction, access: TabletAccess) -> MeetingScheduleRead:
+    rows = await transaction.session.execute(
+        select(Meeting, IS_SUSPENDED)
+        .where(
+            Meeting.tablet_id == access.tablet.id,
+            Meeting.starts_at > transaction.now - LISTED_HISTORY,
+        )
         .order_by(Meeting.starts_at, Meeting.id)
     )
     return MeetingScheduleRead(
-        meetings=[build_meeting_read(transaction.config, meeting) for meeting in meetings],
+        meetings=[
+            build_meeting_read(transaction.config, access, meeting, is_suspended)
+            for meeting, is_suspended in rows
+        ],
         is_meeting_service_configured=transaction.config.meeting_url_template is not None,
         classes_url=transaction.config.classes_url,
     )
@@ -70,13 +82,15 @@ async def require_meeting_capacity(transaction: Transaction, tablet: Tablet) -> 
 
 
 async def save_meeting(
-    transaction: Transaction, tablet: Tablet, id_: UUID, body: MeetingUpdate
+    transaction: Transaction, access: TabletAccess, id_: UUID, body: MeetingUpdate
 ) -> Meeting:
+    tablet = access.tablet
     meeting = await find_meeting(transaction, tablet, id_)
     if meeting is None:
         await require_meeting_capacity(transaction, tablet)
         meeting = Meeting(id=id_, tablet_id=tablet.id, revision=0)
         transaction.session.add(meeting)
+    meeting.saved_by = access.require_account().id
     meeting.title = body.title
     meeting.duration_minutes = body.duration_minutes
 
@@ -103,7 +117,20 @@ def build_alert_key(meeting: Meeting) -> str:
     return f"{meeting.id}/{meeting.starts_at.isoformat()}"
 
 
-async def mark_meeting_failed(transaction: Transaction, tablet: Tablet, meeting: Meeting) -> None:
+def describe_failure_cause(tablet: Tablet, is_suspended: bool) -> str:
+    if tablet.paired_at is None:
+        return "No tablet is linked."
+    if is_suspended:
+        return (
+            "It's on hold, because the person who planned it can no longer call the tablet. "
+            "To let the tablet join, open it in Meetings and save it."
+        )
+    return "Check the meeting ID and passcode, and that the tablet is online."
+
+
+async def mark_meeting_failed(
+    transaction: Transaction, tablet: Tablet, meeting: Meeting, is_suspended: bool = False
+) -> None:
     meeting.state = MeetingState.FAILED
     start_time = format_local_time(meeting.starts_at, tablet.timezone)
     draft = AlertDraft(
@@ -113,7 +140,7 @@ async def mark_meeting_failed(transaction: Transaction, tablet: Tablet, meeting:
         title="Meeting could not start",
         body=(
             f"{tablet.recipient_name}'s tablet could not join {meeting.title} at {start_time}. "
-            "Check the meeting ID and passcode, and that the tablet is online."
+            f"{describe_failure_cause(tablet, is_suspended)}"
         ),
     )
     await raise_alert(transaction, draft)

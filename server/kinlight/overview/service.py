@@ -4,7 +4,7 @@ from kinlight.access.rules import Action, Feature, Role, has_feature
 from kinlight.access.service import TabletAccess
 from kinlight.accounts.models import Account
 from kinlight.alerts.models import AlertKind
-from kinlight.meetings.models import Meeting
+from kinlight.meetings.models import IS_SUSPENDED, Meeting
 from kinlight.messages.models import Message
 from kinlight.music.models import Track
 from kinlight.overview.schemas import LastMessageRead, TabletListItemRead, TabletOverviewRead
@@ -71,7 +71,9 @@ async def get_overview(transaction: Transaction, access: TabletAccess) -> Tablet
             select(func.count()).where(Photo.tablet_id == tablet.id).scalar_subquery(),
             select(func.count()).where(Track.tablet_id == tablet.id).scalar_subquery(),
             select(func.min(Meeting.starts_at))
-            .where(Meeting.tablet_id == tablet.id, Meeting.starts_at >= transaction.now)
+            .where(
+                Meeting.tablet_id == tablet.id, Meeting.starts_at >= transaction.now, ~IS_SUSPENDED
+            )
             .scalar_subquery(),
         )
     )

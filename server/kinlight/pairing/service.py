@@ -54,7 +54,7 @@ async def claim_tablet(
     await enforce_rate_limit(transaction, CLAIMS_PER_ACCOUNT, account.id)
     access = None
     if claim.tablet_id is not None:
-        access = await authorize(transaction, credential, claim.tablet_id, Action.MANAGE_TABLET)
+        access = await authorize(transaction, credential, claim.tablet_id, Action.REPLACE_DEVICE)
 
     code_hash = hash_code(transaction, claim.code)
     pairing = await transaction.session.get(Pairing, code_hash, with_for_update=True)

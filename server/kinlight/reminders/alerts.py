@@ -15,11 +15,10 @@ from kinlight.alerts.service import (
     resolve_alert,
     send_alert_update,
 )
-from kinlight.alerts.wording import format_local_datetime
 from kinlight.database import match_ids
-from kinlight.reminders.models import EventState, MissedReason, ReminderEvent, ReminderKind
+from kinlight.reminders.models import EventState, ReminderEvent, ReminderKind
 from kinlight.reminders.schedule import TabletSchedule
-from kinlight.tablets.models import Tablet
+from kinlight.reminders.wording import describe_done, describe_undone, format_title
 from kinlight.transaction import Transaction
 
 # A tablet's ID and a due time.
@@ -129,33 +128,3 @@ async def load_groups(
         if get_group_key(event) in group_keys:
             groups[get_group_key(event)].append(event)
     return groups
-
-
-def format_title(events: Sequence[ReminderEvent]) -> str:
-    subject = events[0].title if len(events) == 1 else f"{len(events)} reminders"
-    is_missed = all(event.missed_reason is MissedReason.NO_ANSWER for event in events)
-    return f"{subject} missed" if is_missed else f"{subject} not confirmed"
-
-
-def describe_undone(tablet: Tablet, events: Sequence[ReminderEvent]) -> list[str]:
-    outcomes = {
-        MissedReason.NO_ANSWER: f"Missed: nobody answered on {tablet.recipient_name}'s tablet.",
-        MissedReason.NOT_CONFIRMED: "Not confirmed: the tablet was offline.",
-        None: "The tablet is back online, and has had no answer yet.",
-    }
-    due_time = format_local_datetime(events[0].due_at, tablet.timezone)
-    sentences = [
-        f"{titles}, due {due_time}. {outcome}"
-        for reason, outcome in outcomes.items()
-        if (titles := ", ".join(event.title for event in events if event.missed_reason is reason))
-    ]
-    if any(event.kind is ReminderKind.MEDICATION for event in events):
-        sentences.append("The medication may still have been taken, so check before another dose.")
-    return sentences
-
-
-def describe_done(tablet: Tablet, event: ReminderEvent) -> str:
-    # An alert's text outlives an account's deletion, so it names no caregiver.
-    name = "A caregiver" if event.is_done_by_caregiver else tablet.recipient_name
-    done_time = format_local_datetime(event.acted_at or event.due_at, tablet.timezone)
-    return f"{name} marked {event.title} done on {done_time}."

@@ -21,6 +21,7 @@ from kinlight.errors import InvalidFieldsError
 from kinlight.reminders.models import CheckInQuestion, EventState, MissedReason, ReminderEvent
 from kinlight.reminders.queries import get_caregiver_name
 from kinlight.reminders.recurrence import to_local_date
+from kinlight.reminders.wording import format_not_confirmed
 from kinlight.tablets.models import Tablet, TabletMember
 from kinlight.transaction import Transaction
 
@@ -48,7 +49,6 @@ STATUS_LABELS = {
     EventState.PAUSED: "Paused",
     EventState.CANCELED: "Canceled",
     MissedReason.NO_ANSWER: "Missed",
-    MissedReason.NOT_CONFIRMED: "Not confirmed: the tablet was offline",
 }
 
 HISTORY_ROLES = list_member_roles(Action.VIEW_HISTORY)
@@ -61,6 +61,7 @@ SELECT_EVENTS = (
         ReminderEvent.title,
         ReminderEvent.state,
         ReminderEvent.missed_reason,
+        ReminderEvent.is_tablet_unlinked,
         ReminderEvent.snooze_count,
         ReminderEvent.acted_at,
         ReminderEvent.is_done_by_caregiver,
@@ -165,11 +166,17 @@ def build_base_row(tablet: Tablet, instant: datetime) -> CsvRow:
     }
 
 
+def format_status(event: HistoryRow) -> str:
+    if event.missed_reason is MissedReason.NOT_CONFIRMED:
+        return format_not_confirmed(event.is_tablet_unlinked)
+    return STATUS_LABELS.get(event.missed_reason or event.state, "No answer yet")
+
+
 def build_event_row(tablet: Tablet, event: HistoryRow) -> CsvRow:
     row = build_base_row(tablet, event.due_at) | {
         "Type": event.kind.capitalize().replace("Checkin", "Check-in"),
         "Reminder": event.title,
-        "Status": STATUS_LABELS.get(event.missed_reason or event.state, "No answer yet"),
+        "Status": format_status(event),
         "Snoozes": event.snooze_count,
     }
     if event.acted_at:

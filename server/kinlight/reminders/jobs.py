@@ -41,10 +41,15 @@ async def mark_overdue_events_missed(transaction: Transaction) -> bool:
     schedules = await claim_schedules(transaction, tablet_ids, TABLET_BATCH_SIZE)
     if not schedules:
         return False
+    unlinked_ids = [id_ for id_, locked in schedules.items() if locked.tablet.paired_at is None]
     events = await transaction.session.scalars(
         update(ReminderEvent)
         .where(match_ids(ReminderEvent.tablet_id, schedules), is_overdue)
-        .values(state=EventState.MISSED, missed_reason=MissedReason.NOT_CONFIRMED)
+        .values(
+            state=EventState.MISSED,
+            missed_reason=MissedReason.NOT_CONFIRMED,
+            is_tablet_unlinked=match_ids(ReminderEvent.tablet_id, unlinked_ids),
+        )
         .returning(ReminderEvent)
     )
     await update_alerts(transaction, schedules, events.all())

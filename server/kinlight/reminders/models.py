@@ -133,6 +133,8 @@ class ReminderEvent(Base):
     snooze_count: Mapped[int] = mapped_column(default=0)
     acted_at: Mapped[datetime | None]
     missed_reason: Mapped[MissedReason | None]
+    # Whether no device was linked when the server marked it not confirmed.
+    is_tablet_unlinked: Mapped[bool] = mapped_column(server_default=text("false"))
     # Stays true after `done_by` is cleared by the deletion of that account.
     is_done_by_caregiver: Mapped[bool] = mapped_column(default=False)
     done_by: Mapped[OptionalAccountForeignKey]

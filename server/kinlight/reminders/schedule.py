@@ -65,6 +65,7 @@ class TabletSchedule:
             "deadline_at": occurrence.due_at + RESPONSE_TIMEOUT,
             "state": EventState.PAUSED if is_paused else EventState.PENDING,
             "snooze_count": 0,
+            "is_tablet_unlinked": False,
             **get_reminder_content(reminder),
         }
 

@@ -98,6 +98,9 @@ class OccurrenceRead(ReminderContent, OccurrenceTimeRead):
     snooze_count: int
     acted_at: datetime | None
     missed_reason: MissedReason | None
+    is_tablet_unlinked: bool = Field(
+        default=False, description="With `not_confirmed`: no device was linked at the deadline."
+    )
     done_by_name: str | None = Field(None, description="Set when a caregiver marked it done.")
 
 

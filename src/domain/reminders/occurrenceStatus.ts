@@ -38,6 +38,7 @@ export function describeOccurrence(
 ): OccurrenceStatus {
   const { timezone, recipient_name: name } = tablet;
   const deadline = Date.parse(occurrence.deadline_at);
+  const cause = occurrence.is_tablet_unlinked ? 'no tablet was linked' : 'the tablet was offline';
   switch (occurrence.state) {
     case 'done':
       return describeDone(occurrence, tablet);
@@ -47,7 +48,7 @@ export function describeOccurrence(
         : {
             label: 'Not confirmed',
             tone: 'unknown',
-            explanation: `Not confirmed: the tablet was offline. ${name} may still have done it, so ask first.`,
+            explanation: `Not confirmed: ${cause}. ${name} may still have done it, so ask first.`,
           };
     case 'paused':
       return { label: 'Paused', tone: 'neutral', explanation: 'This falls in a pause.' };

@@ -12,6 +12,11 @@ export function isCaregiver(tablet: Pick<TabletRead, 'role'>): boolean {
   return tablet.role === 'owner' || tablet.role === 'caregiver';
 }
 
+/** Whether the server refuses this member whatever leads to a camera, with `approver_required`. */
+export function isUnapprovedCaregiver(tablet: Pick<TabletRead, 'role' | 'auto_answer'>): boolean {
+  return tablet.role === 'caregiver' && !tablet.auto_answer;
+}
+
 /** Formats a past instant as "8:10 AM" on the tablet's current date, else as "yesterday" or a date. */
 export function formatPastInstant(instant: Instant, timezone: string, now: number): string {
   const day = formatRelativeDate(getLocalDate(instant, timezone), getLocalDate(now, timezone));

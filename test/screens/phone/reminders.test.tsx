@@ -58,6 +58,29 @@ test('the phone warns while the tablet lacks the latest changes', async () => {
   expect(await screen.findByText(/It may still prompt/)).toBeOnTheScreen();
 });
 
+test('a failed status request withdraws "has the latest changes"', async () => {
+  mockRoute('put', `${REMINDER_PATH}/occurrences/2027-01-11/done`);
+  await renderReminders();
+  mockRoute('get', `${TABLET_PATH}/reminder-status`, buildErrorResponse(429, 'rate_limited'));
+
+  await pressControl(/^Blood pressure pill,/);
+  await pressControl('Mark as done');
+  await pressControl("Yes, it's done");
+
+  await screen.findByText(/may be out of date/);
+  expect(screen.queryByText(/has the latest changes/)).toBeNull();
+});
+
+test('a dose that was due while no tablet was linked says so', async () => {
+  await renderReminders({
+    occurrence: { state: 'missed', missed_reason: 'not_confirmed', is_tablet_unlinked: true },
+  });
+
+  await pressControl(/^Blood pressure pill,/);
+
+  expect(await screen.findByText(/Not confirmed: no tablet was linked/)).toBeOnTheScreen();
+});
+
 test('a dose is marked done only after a confirmation', async () => {
   const requestBodies = mockRoute('put', `${REMINDER_PATH}/occurrences/2027-01-11/done`);
   await renderReminders();

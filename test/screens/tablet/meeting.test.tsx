@@ -1,26 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { MeetingRead } from '@/apis/generated';
 import { JOINED_MESSAGE } from '@/domain/meetings/pageScripts';
 import { ClassesScreen } from '@/screens/tablet/classes/ClassesScreen';
 import { MeetingScreen } from '@/screens/tablet/meeting/MeetingScreen';
 import { audioOwnerAtom } from '@/stores/audio';
 import { activeMeetingAtom, meetingScheduleAtom } from '@/stores/meetings';
 
+import { buildMeeting } from '../../builders/meetings';
 import { createTestTablet, FREE_FEATURES } from '../../support/createTestTablet';
 
-const MEETING: MeetingRead = {
-  id: 'c1d2e3f4-5a6b-4c7d-8e9f-0a1b2c3d4e5f',
-  title: 'Catch-up',
-  starts_at: '2027-01-11T14:42:00Z',
-  ends_at: '2027-01-11T15:42:00Z',
-  duration_minutes: 60,
-  meeting_id: '123',
-  passcode: null,
-  state: 'scheduled',
-  revision: 1,
-  join_url: 'https://meet.example.com/123',
-};
+const MEETING = buildMeeting();
 
 async function createTabletWithSchedule(options?: Parameters<typeof createTestTablet>[0]) {
   const app = await createTestTablet(options);

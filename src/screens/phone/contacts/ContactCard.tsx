@@ -18,9 +18,10 @@ import { ContactSheet } from './ContactSheet';
 interface ContactCardProps {
   tabletId: string;
   contact: ContactRead;
+  isReadOnly: boolean;
 }
 
-export function ContactCard({ tabletId, contact }: ContactCardProps): ReactElement {
+export function ContactCard({ tabletId, contact, isReadOnly }: ContactCardProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { update } = useContactActions(tabletId);
   const setAutoAnswer = useAction((isOn: boolean) =>
@@ -30,6 +31,10 @@ export function ContactCard({ tabletId, contact }: ContactCardProps): ReactEleme
   const isSelf = useAccount().data?.id === contact.account_id;
   const isOwner = contact.role === 'owner';
   const isAutoAnswerOn = setAutoAnswer.pendingInput ?? contact.auto_answer;
+  const disabledDescription =
+    contact.role === 'caregiver'
+      ? "Can't call, plan meetings or change contacts"
+      : "Can't call the tablet";
 
   return (
     <Card className="gap-3 pb-1">
@@ -43,7 +48,7 @@ export function ContactCard({ tabletId, contact }: ContactCardProps): ReactEleme
             {ROLE_LABELS[contact.role]} · {contact.email}
           </AppText>
         </View>
-        {!isOwner && !isSelf && (
+        {!isReadOnly && !isOwner && !isSelf && (
           <IconButton
             icon={Ellipsis}
             label={`Manage ${name}`}
@@ -55,9 +60,9 @@ export function ContactCard({ tabletId, contact }: ContactCardProps): ReactEleme
         <SwitchRow
           label="Auto-answer"
           accessibilityLabel={`Auto-answer for ${name}`}
-          description={isAutoAnswerOn ? 'Calls connect by themselves' : "Can't call the tablet"}
+          description={isAutoAnswerOn ? 'Calls connect by themselves' : disabledDescription}
           value={isAutoAnswerOn}
-          isDisabled={(isOwner && !isSelf) || setAutoAnswer.isPending}
+          isDisabled={isReadOnly || (isOwner && !isSelf) || setAutoAnswer.isPending}
           onChange={setAutoAnswer.run}
         />
       </View>

@@ -8,12 +8,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import type { MeetingRead, TabletRead } from '@/apis/generated';
+import { APPROVAL_REQUIRED_MESSAGE } from '@/common/errorMessages';
 import { DetailPage } from '@/components/DetailPage';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { SectionLabel } from '@/components/SectionLabel';
 import { UpgradeCard } from '@/components/UpgradePrompt';
+import { isUnapprovedCaregiver } from '@/domain/tablets/status';
 import { useMeetingSchedule } from '@/hooks/meetings/useMeetings';
 import { useTablet } from '@/hooks/tablets/useTablet';
 import { currentMinuteAtom } from '@/stores/clock';
@@ -28,6 +30,7 @@ interface MeetingSectionsProps {
 
 function MeetingSections({ tablet, meetings, onOpenForm }: MeetingSectionsProps): ReactNode {
   const now = useAtomValue(currentMinuteAtom);
+  const isReadOnly = isUnapprovedCaregiver(tablet);
   const upcomingMeetings = meetings.filter(({ ends_at }) => Date.parse(ends_at) > now);
   const pastMeetings = meetings.filter(({ ends_at }) => Date.parse(ends_at) <= now).reverse();
   const renderRow = (meeting: MeetingRead): ReactNode => (
@@ -36,12 +39,19 @@ function MeetingSections({ tablet, meetings, onOpenForm }: MeetingSectionsProps)
       meeting={meeting}
       timezone={tablet.timezone}
       now={now}
-      onPress={() => onOpenForm(meeting)}
+      onPress={isReadOnly ? undefined : () => onOpenForm(meeting)}
     />
   );
 
   return (
     <>
+      {isReadOnly && <Notice tone="unknown" message={APPROVAL_REQUIRED_MESSAGE} />}
+      {!isReadOnly && upcomingMeetings.some(({ is_suspended }) => is_suspended) && (
+        <Notice
+          tone="unknown"
+          message="A meeting is on hold, because the person who planned it can no longer call the tablet. To let the tablet join, open it and save it."
+        />
+      )}
       {meetings.length > 0 && <TimezoneNotice tablet={tablet} />}
       {upcomingMeetings.length === 0 ? (
         <EmptyState
@@ -49,7 +59,7 @@ function MeetingSections({ tablet, meetings, onOpenForm }: MeetingSectionsProps)
           iconColor="blue"
           title="No meetings planned"
           message={`Paste an invitation, and ${tablet.recipient_name}'s tablet joins by itself.`}
-          action={{ label: 'Plan a meeting', onPress: () => onOpenForm() }}
+          action={isReadOnly ? undefined : { label: 'Plan a meeting', onPress: () => onOpenForm() }}
         />
       ) : (
         <>
@@ -70,7 +80,8 @@ export function MeetingListScreen({ route }: StaticScreenProps<{ tabletId: strin
   const tabletQuery = useTablet(tabletId);
   const isUnlocked = tabletQuery.data?.features.includes('meetings') ?? false;
   const scheduleQuery = useMeetingSchedule(tabletId, isUnlocked);
-  const canAdd = isUnlocked && scheduleQuery.data?.is_meeting_service_configured;
+  const isReadOnly = !tabletQuery.data || isUnapprovedCaregiver(tabletQuery.data);
+  const canAdd = isUnlocked && !isReadOnly && scheduleQuery.data?.is_meeting_service_configured;
 
   function openForm(meeting?: MeetingRead): void {
     const timezone = tabletQuery.data?.timezone;

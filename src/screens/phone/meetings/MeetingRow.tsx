@@ -12,15 +12,17 @@ const STATUS_BY_STATE: Record<MeetingRead['state'], ListRowProps['status']> = {
   skipped: { label: 'Skipped', tone: 'neutral' },
 };
 
+const SUSPENDED_STATUS: ListRowProps['status'] = { label: 'On hold', tone: 'unknown' };
+
 interface MeetingRowProps {
   meeting: MeetingRead;
   timezone: string;
   now: number;
-  onPress(): void;
+  onPress?: () => void;
 }
 
 export function MeetingRow({ meeting, timezone, now, onPress }: MeetingRowProps): ReactNode {
-  const { title, starts_at, state } = meeting;
+  const { title, starts_at, state, is_suspended } = meeting;
   const date = formatRelativeDate(getLocalDate(starts_at, timezone), getLocalDate(now, timezone));
   return (
     <ListRow
@@ -28,7 +30,7 @@ export function MeetingRow({ meeting, timezone, now, onPress }: MeetingRowProps)
       iconColor="blue"
       title={title}
       details={[date, formatTime(starts_at, timezone)]}
-      status={STATUS_BY_STATE[state]}
+      status={is_suspended && state === 'scheduled' ? SUSPENDED_STATUS : STATUS_BY_STATE[state]}
       onPress={onPress}
     />
   );

@@ -34,12 +34,16 @@ export function ReminderNotices({ tablet, query }: ReminderNoticesProps): ReactN
 }
 
 function SyncStatus({ tablet }: { tablet: TabletRead }): ReactNode {
-  const status = useReminderStatus(tablet.id).data;
+  const statusQuery = useReminderStatus(tablet.id);
+  const isStale = useIsDataStale(statusQuery);
+  const status = statusQuery.data;
   const tabletName = `${tablet.recipient_name}'s tablet`;
   if (!status) return null;
   if (tablet.paired_at === null) {
     return <Notice tone="missed" message="No tablet is linked, so nothing is reminding anyone." />;
   }
+  // The cached status may predate the caregiver's own last change.
+  if (isStale) return <StaleDataNotice query={statusQuery} />;
   if (!status.is_tablet_synced) {
     const message = `${tabletName} doesn't have the latest changes yet. It may still prompt as before.`;
     return <Notice tone="unknown" icon={RefreshCw} message={message} />;
