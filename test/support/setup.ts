@@ -1,4 +1,8 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+
+// Runs before the library's own cleanup, which first yields to the event loop. Replies and
+// animation frames that arrive then would update the finished test's tree outside act().
+afterEach(cleanupAsync);
 
 // The default of one second is less than a screen's first render takes on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
