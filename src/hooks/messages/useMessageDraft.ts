@@ -1,4 +1,4 @@
-import { atom, useAtom, useSetAtom } from 'jotai';
+import { atom, useAtom, useSetAtom, useStore } from 'jotai';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -36,6 +36,7 @@ interface MessageDraftState {
 }
 
 export function useMessageDraft(tabletId: string): MessageDraftState {
+  const store = useStore();
   const [bodies, setBodies] = useAtom(draftBodiesAtom);
   const [attachments, setAttachments] = useAtom(draftAttachmentsAtom);
   const enqueueMessage = useSetAtom(enqueueMessageAtom);
@@ -53,8 +54,10 @@ export function useMessageDraft(tabletId: string): MessageDraftState {
     setAttachments((all) => ({ ...all, [tabletId]: media }));
 
   async function replaceAttachment(media: StagedMedia | null): Promise<void> {
+    // Compression can outlast this screen, and `attachment` may have been sent in the meantime.
+    const replacedMedia = store.get(draftAttachmentsAtom)[tabletId];
     await saveAttachment(media);
-    if (attachment) await deleteStagedMedia(attachment);
+    if (replacedMedia) await deleteStagedMedia(replacedMedia);
   }
 
   return {
