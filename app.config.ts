@@ -35,6 +35,15 @@ function withPersistentActivity(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Android mirrors the layout on a right-to-left device, although the app's text is English. */
+function withLeftToRightLayout(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
 const config: ExpoConfig = {
   name: 'Kinlight',
   slug: 'kinlight',
@@ -108,4 +117,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withPersistentActivity(config);
+export default withLeftToRightLayout(withPersistentActivity(config));
