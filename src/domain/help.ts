@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS } from './time';
 
-export const HELP_COUNTDOWN_MS = 5 * SECOND_MS;
+const HELP_COUNTDOWN_MS = 5 * SECOND_MS;
 const FULL_SCREEN_DURATION_MS = MINUTE_MS;
 /** How long the server repeats an unacknowledged Help alert. */
 const ALERT_REPEAT_DURATION_MS = 30 * MINUTE_MS;

@@ -5,7 +5,7 @@ import { HOUR_MS } from './time';
 export type { WeatherCondition };
 export type Weather = WeatherRead;
 
-export const WEATHER_MAX_AGE_MS = 2 * HOUR_MS;
+const WEATHER_MAX_AGE_MS = 2 * HOUR_MS;
 
 const CONDITION_LABELS: Record<WeatherCondition, string> = {
   clear: 'Clear',

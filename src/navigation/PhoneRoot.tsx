@@ -8,7 +8,7 @@ import { PhoneTabBar } from '@/components/PhoneTabBar';
 import { COLORS } from '@/config/tokens';
 import { useOpenAlertCount } from '@/hooks/alerts/useOpenAlertCount';
 import { useUploadQueueRuntime } from '@/hooks/media/useUploadQueueRuntime';
-import { usePhoneMessageRuntime } from '@/hooks/messages/usePhoneMessageRuntime';
+import { useOutboxDelivery } from '@/hooks/messages/useOutboxDelivery';
 import { useServerConnection } from '@/hooks/useServerConnection';
 import { DisplayNameGate } from '@/screens/onboarding/DisplayNameGate';
 import { HelpAlertOverlay } from '@/screens/phone/alerts/HelpAlertOverlay';
@@ -56,7 +56,7 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function PhoneRoot(): ReactNode {
   useServerConnection();
-  usePhoneMessageRuntime();
+  useOutboxDelivery();
   useUploadQueueRuntime();
 
   return (

@@ -21,7 +21,7 @@ export const ACCOUNT: AccountRead = {
   created_at: '2026-12-01T12:00:00Z',
 };
 
-export const OWNER_CONTACT: ContactRead = {
+const OWNER_CONTACT: ContactRead = {
   account_id: OWNER_ID,
   email: ACCOUNT.email,
   display_name: ACCOUNT.display_name,

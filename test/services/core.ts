@@ -7,7 +7,7 @@ export const TEST_API_URL = 'http://api.test';
 type Listener = (payload: unknown) => void;
 
 /** A socket that stays disconnected until a test emits `connect`. */
-export class FakeRealtimeConnection implements RealtimeConnection {
+class FakeRealtimeConnection implements RealtimeConnection {
   private readonly listeners = new Set<{ eventName: string; listener: Listener }>();
 
   readonly request = jest.fn(

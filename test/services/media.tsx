@@ -9,7 +9,7 @@ import type {
   VideoPlayerProps,
 } from '@/services/media/types';
 
-export class FakeTrackPlayer {
+class FakeTrackPlayer {
   state: 'paused' | 'playing' | 'released' = 'paused';
 
   constructor(

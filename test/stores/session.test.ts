@@ -1,4 +1,4 @@
-import { loadAuthTokenAtom, sessionAtom } from '@/stores/session';
+import { endSessionAtom, loadAuthTokenAtom, sessionAtom } from '@/stores/session';
 
 import { createTestApp, DEVICE_SESSION } from '../support/render';
 
@@ -38,4 +38,12 @@ test('corrupt credentials do not keep requests from being sent', async () => {
   const { store } = await createTestApp(null, services);
 
   expect(await store.set(loadAuthTokenAtom)).toBeNull();
+});
+
+test('the end of a session deletes the files that were shared', async () => {
+  const { services, store } = await createTestApp(DEVICE_SESSION);
+
+  await store.set(endSessionAtom);
+
+  expect(services.fileSharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });

@@ -21,7 +21,7 @@ export const peerSignalSchema = z.union([
   }),
 ]);
 
-export const mediaSignalSchema = z.object({
+const mediaSignalSchema = z.object({
   type: z.literal('media'),
   is_microphone_on: z.boolean(),
   is_camera_on: z.boolean(),

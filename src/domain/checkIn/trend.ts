@@ -1,7 +1,7 @@
 import { addDays, formatLocalDate } from '../time';
 import { formatPain, getMoodLabel } from './answerLabels';
 
-export const TREND_DAY_COUNT = 14;
+const TREND_DAY_COUNT = 14;
 
 /** A null score is a gap: no check-in, no answer or "Not sure". It is never drawn as zero. */
 export interface TrendDay {

@@ -1,7 +1,7 @@
 /** The messages that a page, or a script injected into it, posts to the app. */
 export const JOINED_MESSAGE = 'kinlight:joined';
 export const PLAYING_MESSAGE = 'kinlight:playing';
-export const SILENT_MESSAGE = 'kinlight:silent';
+const SILENT_MESSAGE = 'kinlight:silent';
 
 /**
  * Posts `JOINED_MESSAGE` once another participant's media plays. A preview does not count: a

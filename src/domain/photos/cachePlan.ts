@@ -1,4 +1,4 @@
-export const CACHED_PHOTO_COUNT = 200;
+const CACHED_PHOTO_COUNT = 200;
 
 export interface CachePlan {
   keysToDelete: string[];

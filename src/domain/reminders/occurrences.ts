@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/domain/time';
 
 export const RESPONSE_TIMEOUT_MS = 15 * MINUTE_MS;
 export const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
-export const MAX_SNOOZE_COUNT = 3;
+const MAX_SNOOZE_COUNT = 3;
 
 export const REMINDER_KINDS = ['medication', 'appointment', 'routine', 'checkin'] as const;
 export const CHECK_IN_QUESTIONS = ['medication', 'meals', 'mood', 'pain', 'activity'] as const;
@@ -48,12 +48,15 @@ export function canSnooze(occurrence: Occurrence): boolean {
   return occurrence.snoozeCount < MAX_SNOOZE_COUNT;
 }
 
+/** On Hermes, `localeCompare` creates a native collator for each comparison. */
+const titleCollator = new Intl.Collator();
+
 /** Orders by prompt time, so that a reminder on screen is not displaced by a later one. */
 export function compareOccurrences(first: Occurrence, second: Occurrence): number {
   return (
     first.promptAt - second.promptAt ||
     REMINDER_KINDS.indexOf(first.kind) - REMINDER_KINDS.indexOf(second.kind) ||
-    first.title.localeCompare(second.title) ||
+    titleCollator.compare(first.title, second.title) ||
     (first.key < second.key ? -1 : 1)
   );
 }

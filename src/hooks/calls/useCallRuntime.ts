@@ -12,7 +12,7 @@ import { useCallEvents } from './useCallEvents';
 import { useRingtone } from './useRingtone';
 
 export const SHORT_NOTICE_DURATION_MS = 2 * SECOND_MS;
-export const SPOKEN_NOTICE_DURATION_MS = 8 * SECOND_MS;
+const SPOKEN_NOTICE_DURATION_MS = 8 * SECOND_MS;
 
 /** The tablet's side of calls: socket events, the ring's sound and the end notice. */
 export function useCallRuntime(): void {

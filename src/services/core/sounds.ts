@@ -5,7 +5,7 @@ import ringtoneSource from '../../../assets/sounds/ringtone.wav';
 import { setPlaybackAudioMode } from './audioMode';
 import type { SoundName, SoundPlayer } from './types';
 
-export const SOUND_SOURCES: Record<SoundName, number> = {
+const SOUND_SOURCES: Record<SoundName, number> = {
   chime: chimeSource,
   ringtone: ringtoneSource,
 };

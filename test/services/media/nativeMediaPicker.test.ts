@@ -1,8 +1,9 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
 import { nativeMediaPicker } from '@/services/media/nativeMediaPicker';
 
-jest.mock('expo-document-picker', () => ({}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: false }),
@@ -34,4 +35,13 @@ test('a denied camera permission is reported', async () => {
   const selection = nativeMediaPicker.pickVisualMedia({ ...REQUEST, source: 'camera' });
 
   await expect(selection).rejects.toThrow('camera_permission_denied');
+});
+
+test("an audio file keeps its own name, not that of the picker's copy", async () => {
+  const asset = { uri: 'file:///cache/1.mp3', name: 'Moon River.mp3', lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await nativeMediaPicker.pickAudioFiles()).toEqual([
+    { uri: asset.uri, name: 'Moon River.mp3', kind: 'audio' },
+  ]);
 });

@@ -1,1 +1,0 @@
-export { useOutboxDelivery as usePhoneMessageRuntime } from './useOutboxDelivery';
