@@ -7,3 +7,5 @@ THUMBNAIL_EDGE_PX = 512
 MAX_VIDEO_DURATION_S = 60
 # A camera that stops at the limit overruns it by a few frames.
 VIDEO_DURATION_TOLERANCE_S = 0.5
+# Less than this is what remains of a damaged file.
+MIN_AUDIO_DURATION_S = 0.5

@@ -1,6 +1,7 @@
 """Builds media files in memory, and uploads them."""
 
 from io import BytesIO
+from random import Random
 
 import av
 from PIL import Image
@@ -32,13 +33,13 @@ def create_video(duration_s=2, codec="libx264", rotation=0, metadata=None, is_in
     return file.getvalue()
 
 
-def create_audio(container_format="wav", codec="pcm_s16le"):
-    """One second of silence."""
+def create_audio(container_format="wav", codec="pcm_s16le", duration_s=1):
+    """Noise, which no codec compresses, so that the file's size is proportional to its length."""
     file = BytesIO()
     with av.open(file, "w", format=container_format) as container:
         stream = container.add_stream(codec, rate=44100, layout="mono")
-        frame = av.AudioFrame(format="s16", layout="mono", samples=44100)
-        frame.planes[0].update(bytes(frame.planes[0].buffer_size))
+        frame = av.AudioFrame(format="s16", layout="mono", samples=44100 * duration_s)
+        frame.planes[0].update(Random(0).randbytes(frame.planes[0].buffer_size))
         frame.sample_rate = 44100
         container.mux(stream.encode(frame))
         container.mux(stream.encode())
