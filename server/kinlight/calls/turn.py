@@ -8,8 +8,9 @@ from uuid import UUID
 from kinlight.calls.schemas import IceServer
 from kinlight.config import Config
 
-# An ICE restart makes a new allocation, so the credential must outlast an ordinary call.
-CREDENTIAL_LIFETIME = timedelta(hours=2)
+# coturn keeps an allocation past the expiry but refuses a new one, which each ICE restart needs.
+# Families leave a call open all day for company.
+CREDENTIAL_LIFETIME = timedelta(hours=24)
 
 
 def create_ice_servers(config: Config, call_id: UUID, now: datetime) -> list[IceServer]:

@@ -14,11 +14,11 @@ def config_overrides():
     return {"turn_urls": TURN_URLS, "turn_secret": "turn-secret"}
 
 
-def test_credential_is_the_hmac_of_a_username_that_expires_in_two_hours(config):
+def test_credential_is_the_hmac_of_a_username_that_expires_in_a_day(config):
     [server] = create_ice_servers(config, UUID(int=0), datetime(2027, 1, 1, tzinfo=UTC))
-    assert server.username == "1798768800:00000000-0000-0000-0000-000000000000"
+    assert server.username == "1798848000:00000000-0000-0000-0000-000000000000"
     # printf %s USERNAME | openssl dgst -binary -sha1 -hmac turn-secret | base64
-    assert server.credential == "mflQMU4306fi/goBh2qU3NVo+Z8="
+    assert server.credential == "+ZMtxchBimKxvO6hM5oKY2LLQxQ="
 
 
 async def test_both_parties_receive_credentials(family, tablet_socket, phone_socket):
