@@ -13,7 +13,7 @@ from kinlight.calls.schemas import CallRing, IncomingRing, RingReply, build_call
 from kinlight.calls.service import end_call, find_live_call, publish_call_log_change
 from kinlight.calls.turn import create_ice_servers
 from kinlight.errors import ConflictError, ForbiddenError, InvalidFieldsError, RateLimitedError
-from kinlight.tablets.models import Tablet
+from kinlight.tablets.locking import lock_tablet
 from kinlight.transaction import Transaction
 
 MAX_UNANSWERED_RING_COUNT = 5
@@ -25,9 +25,7 @@ async def start_call(transaction: Transaction, principal: Principal, ring: CallR
     access, caller_id = await authorize_ring(transaction, principal, ring)
     tablet = access.tablet
     # Serializes the rings of one tablet across processes.
-    await transaction.session.execute(
-        select(Tablet.id).where(Tablet.id == tablet.id).with_for_update(key_share=True)
-    )
+    await lock_tablet(transaction, tablet.id)
     if await transaction.session.get(Call, ring.call_id):
         raise ConflictError("conflict", f"call_id {ring.call_id} is already in use")
 

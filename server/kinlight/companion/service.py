@@ -8,6 +8,7 @@ from kinlight.companion.models import FamilyAnswer
 from kinlight.companion.schemas import FamilyAnswerUpdate
 from kinlight.errors import ConflictError, NotFoundError
 from kinlight.realtime.emit import publish_change
+from kinlight.tablets.locking import lock_tablet
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import Transaction
 
@@ -29,7 +30,7 @@ async def save_family_answer(
 ) -> FamilyAnswer:
     session = transaction.session
     # The tablet's row lock serializes concurrent saves, for the limit and for a retried request.
-    await session.refresh(tablet, ["id"], with_for_update={"key_share": True})
+    await lock_tablet(transaction, tablet.id)
     answer = await session.get(FamilyAnswer, answer_id)
     if answer is None:
         if len(await list_family_answers(transaction, tablet)) >= MAX_ANSWER_COUNT:
