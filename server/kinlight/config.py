@@ -56,6 +56,7 @@ class Config(DatabaseConfig):
     chat_model_url: HttpUrl | None = None
     chat_model_name: str | None = None
     chat_model_api_key: SecretStr | None = None
+    chat_model_reasoning_effort: str | None = None
 
     @field_validator("secret_key")
     @classmethod

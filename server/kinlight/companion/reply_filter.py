@@ -2,11 +2,13 @@
 
 import re
 
+from kinlight.companion.spoken_text import convert_to_spoken_text
+
 MAX_WORD_COUNT = 60
 
-REASONING_BLOCK = re.compile(r"<think>.*?(?:</think>|$)", re.DOTALL)
-MARKDOWN_SYMBOLS = re.compile(r"[*_`#]")
-SENTENCE_END = re.compile(r"""(?<!\bMr)(?<!\bMrs)(?<!\bMs)(?<!\bDr)(?<!\bSt)[.!?]["')]*(?= |$)""")
+SENTENCE_END = re.compile(
+    r"""(?<!\bMr)(?<!\bMrs)(?<!\bMs)(?<!\bDr)(?<!\bSt)[.!?]["'\u201d)]*(?= |$)"""
+)
 
 # Any talk of medication counts, since a needless refusal costs less than missed advice.
 DOSING_ADVICE = re.compile(
@@ -72,8 +74,7 @@ def truncate_reply(text: str) -> str | None:
 
 def filter_reply(completion: str, caregiver_name: str) -> str | None:
     """Return the text that the tablet may speak, or None when `completion` is unusable."""
-    text = MARKDOWN_SYMBOLS.sub("", REASONING_BLOCK.sub("", completion))
-    text = " ".join(text.replace("\N{RIGHT SINGLE QUOTATION MARK}", "'").split())
+    text = convert_to_spoken_text(completion)
     if DOSING_ADVICE.search(text) or USAGE_ADVICE.search(text):
         return f"I can't give advice about medicine. Please ask {caregiver_name}."
     return None if FORBIDDEN_PHRASE.search(text) else truncate_reply(text)

@@ -11,10 +11,17 @@ from kinlight.settings.models import TabletSettings
 from kinlight.tablets.models import Tier
 
 TURNS = [{"role": "user", "content": "I grew marigolds"}]
+MODEL_CONFIG = {
+    "chat_model_url": "http://model.test/v1/",
+    "chat_model_name": "small-model",
+    "chat_model_api_key": "model-key",
+}
 
 
-def build_completion(content):
-    return httpx.Response(200, json={"choices": [{"message": {"content": content}}]})
+def build_completion(content, finish_reason="stop", **message_fields):
+    message = {"role": "assistant", "content": content, **message_fields}
+    choice = {"index": 0, "message": message, "finish_reason": finish_reason}
+    return httpx.Response(200, json={"object": "chat.completion", "choices": [choice]})
 
 
 class StubModelServer:
@@ -31,11 +38,7 @@ class StubModelServer:
 
 @pytest.fixture
 def config_overrides():
-    return {
-        "chat_model_url": "http://model.test/v1/",
-        "chat_model_name": "small-model",
-        "chat_model_api_key": "model-key",
-    }
+    return MODEL_CONFIG
 
 
 @pytest.fixture(autouse=True)
@@ -64,8 +67,39 @@ async def test_request_follows_the_chat_completions_api(client, family, model_se
     body = json.loads(request.content)
     assert request.url == "http://model.test/v1/chat/completions"
     assert request.headers["Authorization"] == "Bearer model-key"
-    assert body["model"] == "small-model"
-    assert body["messages"] == [{"role": "system", "content": chat.SYSTEM_PROMPT}, *TURNS]
+    assert body == {
+        "model": "small-model",
+        "messages": [{"role": "system", "content": chat.SYSTEM_PROMPT}, *TURNS],
+        "max_completion_tokens": chat_model.MAX_TOKEN_COUNT,
+        "store": False,
+    }
+
+
+@pytest.mark.parametrize(
+    "config_overrides", [{**MODEL_CONFIG, "chat_model_reasoning_effort": "none"}]
+)
+async def test_configured_reasoning_effort_is_sent(client, family, model_server):
+    await post_chat(client, family)
+
+    assert json.loads(model_server.requests[0].content)["reasoning_effort"] == "none"
+
+
+@pytest.mark.parametrize("field_name", ["reasoning", "reasoning_content"])
+async def test_reasoning_field_is_ignored(client, family, model_server, field_name):
+    model_server.response = build_completion("Hello.", **{field_name: "She greets me."})
+
+    assert (await post_chat(client, family)).json() == {"reply": "Hello."}
+
+
+async def test_error_is_logged_with_its_status_and_not_its_body(
+    client, family, model_server, caplog
+):
+    model_server.response = httpx.Response(400, json={"error": {"message": "Bad: marigolds"}})
+
+    await post_chat(client, family)
+
+    assert "status 400" in caplog.text
+    assert "marigolds" not in caplog.text
 
 
 async def test_dosing_advice_becomes_a_refusal_that_names_the_owner(client, family, model_server):
@@ -88,7 +122,10 @@ async def test_reply_is_null_without_a_model_address(client, family, model_serve
         httpx.Response(500),
         httpx.Response(200, text="<html>"),
         httpx.Response(200, json={"choices": []}),
-        build_completion(None),
+        build_completion(None, refusal="I cannot help with that."),
+        build_completion("", "length", reasoning="She mentions a flower, so"),
+        build_completion("She mentions a flower. I should", "length"),
+        build_completion("What a", "content_filter"),
     ],
 )
 async def test_reply_is_null_when_the_model_fails(client, family, model_server, response):
