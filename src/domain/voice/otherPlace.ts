@@ -4,7 +4,7 @@ import { TIME_WORDS } from './rules/timeAndDateRules';
 import { WEATHER_WORDS } from './rules/weatherRules';
 import { maskUnknownWords } from './vocabulary';
 
-const LOCAL_WORDS = new Set([...TIME_WORDS, ...WEATHER_WORDS, 'date', 'calendar', 'store']);
+const LOCAL_WORDS = new Set([...TIME_WORDS, ...WEATHER_WORDS, 'date', 'calendar', 'store', 'full']);
 
 /** Tested against masked text, in which "_" stands for a word that may be the name of a location. */
 const OTHER_PLACE = matchAny(

@@ -1,8 +1,9 @@
-import { casual as chrono, type ParsedResult } from 'chrono-node';
+import { casual, type ParsedResult } from 'chrono-node';
 
 import { addDays, formatLocalDate, getLocalDate, toInstant, toZonedTime } from '../time';
-import { convertNumberWords, normalizeUtterance } from './normalizeUtterance';
-import { matchAny, MONTH } from './patterns';
+import { normalizeUtterance } from './normalizeUtterance';
+import { matchAny, MONTH, WEEKDAY } from './patterns';
+import { convertSpokenForms } from './spokenForms';
 
 export interface Moment {
   now: number;
@@ -12,9 +13,11 @@ export interface Moment {
 export interface SpokenTime {
   /** YYYY-MM-DD, when a day was named. */
   date: string | null;
-  /** The readings of a named clock time as HH:mm, most likely first: "at 8" has two. */
+  /** Whether different days were named, as in "today and Friday". */
+  isDateAmbiguous: boolean;
+  /** The readings of a named clock time as HH:mm, earliest first: "at 8" has two. */
   times: string[];
-  /** The utterance without its date and time phrases. */
+  /** The utterance without the phrases that gave `date` and `times`. */
   remainder: string;
 }
 
@@ -25,52 +28,63 @@ const DAY_OF_MONTH = new RegExp(
 const DEFINITE_COMPONENTS = ['day', 'weekday', 'hour'] as const;
 /** chrono reads "the day" as "in one day", and a duration as the time at which it ends. */
 const NOT_A_POINT_IN_TIME = /^(right )?now$|^for |^the (day|week|month|year)$|\b(sec|min|hour)/i;
-const PART_OF_DAY = /\b(?:in the|this|at) (?:morning|afternoon|evening|night)\b|\btonight\b/gi;
+/** chrono reads "call May", "the sun" and "the 6 o'clock news" as dates and times. */
+const NOT_A_DATE = new RegExp(`^(?:${MONTH}|sun|sat|wed|\\d+ o'? ?clock)\\W*$`, 'i');
+const PART_OF_DAY = new RegExp(
+  `(?:\\b(?:in the|this|at)|(?<=\\btomorrow|${WEEKDAY}|\\0)) (morning|afternoon|evening|night)\\b|\\bto(night)\\b`,
+  'gi',
+);
+const DAWN_HOUR = 5;
 const PERIOD_OF_DAYS = matchAny(
   '(?:this|next|last|the|my) (?:\\w+ )?(?:weeks?|weekend|months?|year)',
+  '(?:month|year) (?:is|comes|was) (?:next|last)',
+  `(?<!(?:day|week) )(?:after|before|until) (?:next )?${WEEKDAY}`,
   '\\d+ day|(?:few|couple of|next \\d+) days',
 );
+export const HOLIDAY =
+  "(?:christmas|easter|thanksgiving|halloween|hanukkah|passover|new year|birthday|anniversary|holiday|(?:valentine|mother|father|memorial|labor|veteran|patrick|president|independence)'?s? day)s?";
 const UNRESOLVED_DAY = matchAny(
   '\\d+(?:st|nd|rd|th|/\\d+)|\\d+ (?:days|weeks|months|years)',
   `(?:in|for) ${MONTH}`,
-  'christmas|easter|thanksgiving|halloween|hanukkah|passover|new years?|birthday|anniversary|holidays?',
-  '(?:valentine|mother|father|memorial|labor|veteran|patrick|president|independence)s? day',
+  HOLIDAY,
 );
-const EVENING_OR_AFTERNOON = /\b(afternoon|evening|tonight|night)\b/i;
 
-/** Rewrites the spoken forms that chrono does not read. */
-function convertSpokenForms(utterance: string): string {
-  return convertNumberWords(utterance)
-    .replace(/\btom+or+ow('?s)?\b/gi, 'tomorrow')
-    .replace(/\b([ap])\.m\.?/gi, '$1m')
-    .replace(/\b(?:the )?day after tomorrow\b/i, 'in 2 days')
-    .replace(/\b(?:the )?day before yesterday\b/i, '2 days ago')
-    .replace(/\b(\d+ days?|a week|\d+ weeks?) from (?:today|now)\b/i, 'in $1')
-    .replace(/\bafter today\b/i, 'tomorrow')
-    .replace(/\bhalf past (\d\d?)\b/i, '$1:30')
-    .replace(/\b(?:a )?quarter (?:past|after) (\d\d?)\b/i, '$1:15')
-    .replace(/\b(?:a )?quarter (?:to|of|till) (\d\d?)\b/i, (_match, hour) => `${hour - 1 || 12}:45`)
-    .replace(/\b(at \d\d?) ([0-5]\d)\b/i, '$1:$2')
-    .replace(/\b(?:at )?(\d\d?) o'? ?clock\b/i, 'at $1:00')
-    .replace(/\bfor (\d\d?(?::\d\d)?)(?= ?[ap]m\b|\W*$| to\b| tomorrow| today| tonight)/i, 'at $1');
-}
+const chrono = casual.clone();
+// As the first refiner, it runs before a month or weekday is merged with a clock time.
+chrono.refiners.unshift({
+  refine: (_context, results) => results.filter(({ text }) => !NOT_A_DATE.test(text)),
+});
 
 function formatTwoDigits(value: number | null): string {
   return String(value ?? 0).padStart(2, '0');
 }
 
-function listTimeReadings({ start, text }: ParsedResult, utterance: string): string[] {
+function findPartOfDay(text: string): string | undefined {
+  const [match] = [...text.matchAll(PART_OF_DAY)];
+  return (match?.[1] ?? match?.[2])?.toLowerCase();
+}
+
+function listTimeReadings({ start, text }: ParsedResult, partOfDay: string | undefined): string[] {
   const hour = start.get('hour') ?? 0;
   const formatReading = (readingHour: number): string =>
     `${formatTwoDigits(readingHour)}:${formatTwoDigits(start.get('minute'))}`;
   const morningHour = hour % 12;
-  if (/\d ?[ap]m\b|noon$|midnight/i.test(text) || hour > 12) return [formatReading(hour)];
-  if (/\bmorning\b/i.test(utterance)) return [formatReading(morningHour)];
-  // Nobody means 3 in the morning by "at 3".
-  if (EVENING_OR_AFTERNOON.test(utterance) || morningHour < 7) {
-    return [formatReading(morningHour + 12)];
+  if (/midnight/i.test(text)) return ['00:00'];
+  if (/\d ?[ap]m\b|\bnoon/i.test(text)) return [formatReading(hour)];
+  if (partOfDay === 'morning' || (partOfDay === 'night' && morningHour < DAWN_HOUR)) {
+    return [formatReading(morningHour)];
   }
+  if (partOfDay || hour > 12) return [formatReading(morningHour + 12)];
   return [formatReading(morningHour), formatReading(morningHour + 12)];
+}
+
+/** Drops an unlikely reading: except for an alarm, nobody means 3 in the morning by "at 3". */
+export function listDaytimeReadings(times: string[]): string[] {
+  return times.length > 1 ? times.filter((time) => time >= '07:00') : times;
+}
+
+function formatResultDate({ start }: ParsedResult): string {
+  return [start.get('year'), start.get('month'), start.get('day')].map(formatTwoDigits).join('-');
 }
 
 function findNextDayOfMonth(dayOfMonth: number, today: string): string | null {
@@ -83,6 +97,7 @@ export function parseSpokenTime(utterance: string, { now, timezone }: Moment): S
   // chrono computes in the device's zone, so it is given the tablet's date as a device-zone date.
   const wallClock = toZonedTime(now, timezone);
   const reference = new Date(wallClock.year(), wallClock.month(), wallClock.date());
+  const today = getLocalDate(now, timezone);
   const dayOfMonth = DAY_OF_MONTH.exec(text);
   const textWithoutDay = text.replace(DAY_OF_MONTH, '');
   const results = chrono
@@ -91,21 +106,32 @@ export function parseSpokenTime(utterance: string, { now, timezone }: Moment): S
     })
     .filter(({ start }) => DEFINITE_COMPONENTS.some((component) => start.isCertain(component)))
     .filter((result) => !NOT_A_POINT_IN_TIME.test(result.text));
-  const day = results.find(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
   const clockTime = results.find(({ start }) => start.isCertain('hour'));
-  const date =
-    day &&
-    [day.start.get('year'), day.start.get('month'), day.start.get('day')].map(formatTwoDigits);
+  const days = results.filter(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
+  // Another day or time belongs to the subject: "on Monday at 9, about Friday's party".
+  const day = days.find((result) => result === clockTime) ?? days[0];
+  const dates = [
+    dayOfMonth && findNextDayOfMonth(Number(dayOfMonth[1]), today),
+    ...[day, ...days].map((result) => result && formatResultDate(result)),
+  ].filter((date) => typeof date === 'string');
+  const partOfDay = findPartOfDay(text);
+  const times = clockTime ? listTimeReadings(clockTime, partOfDay) : [];
+  const [date = null] = dates;
+  const isAfterMidnight =
+    /\bat (?:midnight|(?:12|[1-4])\b)/i.test(text) &&
+    (partOfDay === 'night' || /midnight/i.test(text)) &&
+    times.some((time) => Number(time.slice(0, 2)) < DAWN_HOUR) &&
+    (date !== today || wallClock.hour() >= DAWN_HOUR);
 
   return {
-    date: dayOfMonth
-      ? findNextDayOfMonth(Number(dayOfMonth[1]), getLocalDate(now, timezone))
-      : (date?.join('-') ?? null),
-    times: clockTime ? listTimeReadings(clockTime, text) : [],
+    date: date && isAfterMidnight ? addDays(date, 1) : date,
+    isDateAmbiguous: new Set(dates.map((other) => formatLocalDate(other, 'dddd'))).size > 1,
+    times,
     remainder: results
+      .filter((result) => result === day || result === clockTime)
       .reduce((remainder, result) => remainder.replace(result.text, '\0'), textWithoutDay)
-      .replace(/(?:\b(?:on|at|for|by|in the|this|around)\s+)*\0/gi, '')
-      .replace(PART_OF_DAY, ''),
+      .replace(PART_OF_DAY, '')
+      .replace(/(?:\b(?:on|at|for|by|in the|this|around)\s+)*\0/gi, ''),
   };
 }
 
@@ -117,7 +143,7 @@ export function findNextInstant(dates: string[], times: string[], moment: Moment
   return instants.find((instant) => instant > moment.now) ?? null;
 }
 
-/** Returns the one day that a question is about (today by default), or null for a longer period. */
+/** Returns the one day that a question is about (today by default), or null for any other period. */
 export function resolveAskedDate(utterance: string, moment: Moment): string | null {
   const text = normalizeUtterance(utterance).replace(
     /\b(of|and|date) (the )?(week|month|year)\b/g,
@@ -126,7 +152,8 @@ export function resolveAskedDate(utterance: string, moment: Moment): string | nu
   const today = getLocalDate(moment.now, moment.timezone);
   if (/\blast night\b/.test(text)) return addDays(today, -1);
   if (PERIOD_OF_DAYS.test(text)) return null;
-  const { date } = parseSpokenTime(utterance, moment);
+  const { date, isDateAmbiguous } = parseSpokenTime(utterance, moment);
+  if (isDateAmbiguous) return null;
   return date ?? (UNRESOLVED_DAY.test(text) ? null : today);
 }
 

@@ -1,3 +1,5 @@
+import { normalizeUtterance } from '../normalizeUtterance';
+import { DURATION, matchAny, WEEKDAY } from '../patterns';
 import { containsPhrase, formatSpokenList, parseConfirmation } from './phrases';
 import type { Contact, DialogContext, Reply } from './types';
 
@@ -5,6 +7,10 @@ const MAX_SUGGESTION_COUNT = 3;
 /** Words that a contact's name may equal without meaning that contact. */
 const NOT_THE_CALLEE =
   /\b(?:will you|may (?:i|we)|\w+['’]s (?!phone|cell|mobile|number|house|home|call))/gi;
+
+const LATER_TIME = matchAny(
+  `later|tomorrow|tonight|on ${WEEKDAY}|at (?:\\d+|noon)|in ${DURATION}|after (?:\\d+|lunch|dinner|supper)`,
+);
 
 /** Reduces a name to its sound, since a recognizer may write "Dayna" for Dana or "Sara" for Sarah. */
 function toPhoneticKey(name: string): string {
@@ -41,6 +47,13 @@ export function replyToContactName(utterance: string, context: DialogContext): R
 
 export function replyToStartCall(utterance: string, context: DialogContext): Reply {
   if (context.contacts.length === 0) return { text: "I can't make calls from this tablet yet." };
+  // What follows "about" is the topic of the call, and not its time.
+  if (LATER_TIME.test(normalizeUtterance(utterance).replace(/ about .*/, ''))) {
+    return {
+      text: "I can't make a call later, but I can remind you to.",
+      suggestions: ['Set a reminder', 'Call my family'],
+    };
+  }
   const matches = findContacts(utterance, context.contacts);
   const names = (matches.length > 0 ? matches : context.contacts)
     .slice(0, MAX_SUGGESTION_COUNT)

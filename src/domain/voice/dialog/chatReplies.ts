@@ -29,6 +29,14 @@ const REQUEST = matchEither(
   ),
 );
 
+const HELP_REFUSAL = matchAny(
+  '^(?:oh |well )?(?:no|nope|not (?:now|right now|really)|i do not$)',
+  'i (?:am|will be) (?:ok|okay|fine|all right|alright)',
+);
+const HELP_ACCEPTANCE = matchAny(
+  'yes|yeah|yep|yup|uh huh|(?<!not )sure|^please$|please do|i do$|i (?:think|guess) so|i might|hurry',
+);
+
 /** Replies that must not depend on a model: who Sunny is, and a person who is unwell or unhappy. */
 const FIXED_REPLIES: readonly (readonly [Matcher, (context: DialogContext) => Reply])[] = [
   [
@@ -102,10 +110,8 @@ export function findFixedReply(utterance: string, context: DialogContext): Reply
 export function replyToHelpOffer(utterance: string): Reply | null {
   const text = normalizeUtterance(utterance);
   // "I'm OK" and "all right" decline here, although they confirm elsewhere.
-  if (/^(yes|yeah|yep|please$|i do$|i think so)/.test(text)) return { handoff: { target: 'help' } };
-  return /^no\b|^i am (ok|okay|fine|all right|alright)/.test(text)
-    ? { text: 'Okay. Tap Help if that changes.' }
-    : null;
+  if (HELP_REFUSAL.test(text)) return { text: 'Okay. Tap Help if that changes.' };
+  return HELP_ACCEPTANCE.test(text) ? { handoff: { target: 'help' } } : null;
 }
 
 export function replyToChat(utterance: string): Reply {

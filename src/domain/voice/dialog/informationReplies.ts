@@ -28,7 +28,7 @@ export function replyToGetDate(utterance: string, context: DialogContext): Reply
   const today = getLocalDate(context.now, context.timezone);
   const isAboutToday =
     /^is (it|today)\b|\b(what|which|the|current) (month|year)\b(?! will)/i.test(utterance) &&
-    !/\b(in|from|next|last|tomorrow)\b(?!\W*$)/i.test(utterance);
+    !/\b(in(?!\W*$)|from|next|last|tomorrow)\b/i.test(utterance);
   const date = isAboutToday ? today : resolveAskedDate(utterance, context);
   if (date === null) return { text: "I can't work out that date." };
   const subjects = {
@@ -66,6 +66,11 @@ export function replyToGetWeather(utterance: string, context: DialogContext): Re
     )
   ) {
     return { text: "I can't tell you that. I only know the temperature and the forecast." };
+  }
+  const unit = /\b(celsius|centigrade|fahrenheit)\b/i.exec(utterance)?.[0].toLowerCase();
+  if (unit && (unit === 'fahrenheit') !== (weather.unit === 'fahrenheit')) {
+    const unitName = capitalizeFirstLetter(weather.unit);
+    return { text: `I can't do that. I only know the temperature in ${unitName}.` };
   }
   if (/\bwhen\b.*\b(rain|snow)/i.test(utterance) && !parseSpokenTime(utterance, context).date) {
     const kind = /snow/i.test(utterance) ? 'snow' : 'rain';

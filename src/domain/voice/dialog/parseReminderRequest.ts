@@ -5,10 +5,16 @@ import {
   type WeekdayCode,
 } from '../../reminders/repeatRule';
 import { addDays, formatLocalDate, getLocalDate, MINUTE_MS, SECOND_MS } from '../../time';
-import { convertNumberWords } from '../normalizeUtterance';
 import { parseDuration } from '../parseDuration';
-import { WEEKDAY } from '../patterns';
-import { findNextInstant, parseSpokenTime, type Moment } from '../spokenTime';
+import { MONTH, WEEKDAY } from '../patterns';
+import { convertSpokenNumbers } from '../spokenForms';
+import {
+  findNextInstant,
+  HOLIDAY,
+  listDaytimeReadings,
+  parseSpokenTime,
+  type Moment,
+} from '../spokenTime';
 import { capitalizeFirstLetter } from './phrases';
 
 const MAX_TITLE_LENGTH = 80;
@@ -21,21 +27,37 @@ const WEEKLY_REPEAT = new RegExp(
   'i',
 );
 const OTHER_REPEAT = /\b(?:every(?!one|thing|body)|each|weekly|monthly|hourly|twice a|times a)\b/i;
+const SEVERAL_TIMES = /\bat \d[\d:]*(?: ?[ap]\.?m\.?)?,? and (?:again )?(?:at )?\d/i;
+const LIMITED_REPEAT =
+  /\b(?:until|till|except|this week|for (?:a|\d+|the next \w*) ?(?:days?|weeks?|months?))\b/i;
+const UNRESOLVED_DATE = new RegExp(
+  `\\b(?:on (?:my |st\\.? )?${HOLIDAY}|next (?:month|year)|in (?:${MONTH}|(?:a|\\d+) (?:months?|years?)))\\b`,
+  'i',
+);
 const TITLE_START =
   /^.*?\b(?:remind(?:er|ers|ed|ing)?|forget(?:ting)?|remember|memory|notif(?:y|ied|ication)|alert(?:ed)?|note(?: to self)?|memo|tell|let me know|heads up|prompt|nudge|ping|warn)\b/i;
 const TITLE_FILLER =
-  /^(?:[\s,:.]|(?:me|myself|us|to|that|about|of|for|later|please|again|set(?= to| for)|remind|alert|so i don'?t forget|when it'?s time|i (?:need|have) to)\b)+/i;
+  /^(?:[\s,:.]|(?:me|myself|us|to|that|about|of|for|later|please|again|set(?= to| for)|(?:remind|alert)(?= me| us)|(?:it )?is|so i don'?t forget|when it'?s time|i (?:need|have) to)\b)+/i;
 const CALENDAR_ENTRY =
   /\b(?:add|put) (.+?) (?:to|on|in) my (?:calendar|schedule|(?:list of )?reminders?)/i;
 const VAGUE_TITLE =
   /^(?:(?:do|get) )?(?:something|this|that|it|that thing)?(?: done| later| in a ?while)?$/i;
-const SECOND_PERSON: Record<string, string> = { my: 'your', me: 'you', myself: 'yourself' };
+const SECOND_PERSON: Record<string, string> = {
+  my: 'your',
+  me: 'you',
+  myself: 'yourself',
+  'i am': 'you are',
+  'i was': 'you were',
+  i: 'you',
+};
 
 export interface ReminderRequest {
   title: string | null;
   /** The first occurrence; null when no time was given or it has passed. */
   dueAt: number | null;
   hasTime: boolean;
+  /** A day was named that cannot be resolved, such as "on Easter". */
+  hasUnresolvedDate: boolean;
   /** Empty for a one-off, and null for a repetition that voice cannot create. */
   weekdays: WeekdayCode[] | null;
 }
@@ -45,14 +67,19 @@ function extractTitle(text: string): string | null {
     .replace(TITLE_FILLER, '')
     .replace(/(?:[\s,.!?]|\b(?:please|thanks|thank you|for me|later|at|on)\b)+$/i, '')
     .replace(/\s+/g, ' ')
-    .replace(/\b(?:my|me|myself)\b/gi, (word) => SECOND_PERSON[word.toLowerCase()] ?? word);
+    .replace(
+      /\b(?:my|me|myself|i am|i was|i(?!['’]m))\b/gi,
+      (word) => SECOND_PERSON[word.toLowerCase()] ?? word,
+    );
   if (VAGUE_TITLE.test(title)) return null;
   return capitalizeFirstLetter([...title].slice(0, MAX_TITLE_LENGTH).join('').trim());
 }
 
 function parseWeekdays(text: string): WeekdayCode[] | null {
-  if (DAILY_REPEAT.test(text)) return [...WEEKDAY_CODES];
+  const isDaily = DAILY_REPEAT.test(text);
   const phrase = WEEKLY_REPEAT.exec(text)?.[0].toLowerCase();
+  if (SEVERAL_TIMES.test(text) || ((isDaily || phrase) && LIMITED_REPEAT.test(text))) return null;
+  if (isDaily) return [...WEEKDAY_CODES];
   if (!phrase) return OTHER_REPEAT.test(text) ? null : [];
   if (phrase.includes('weekday')) return WEEKDAY_CODES.slice(0, 5);
   return WEEKDAY_CODES.filter((code) => phrase.includes(WEEKDAY_NAMES[code].toLowerCase()));
@@ -66,7 +93,7 @@ function listCandidateDates(firstDate: string, weekdays: WeekdayCode[]): string[
 }
 
 export function parseReminderRequest(utterance: string, moment: Moment): ReminderRequest {
-  const text = convertNumberWords(utterance);
+  const text = convertSpokenNumbers(utterance);
   const weekdays = parseWeekdays(text);
   const delayS = parseDuration(RELATIVE_TIME.exec(text)?.[0] ?? '');
   const { date, times, remainder } = parseSpokenTime(
@@ -82,8 +109,14 @@ export function parseReminderRequest(utterance: string, moment: Moment): Reminde
       : listCandidateDates(date ?? getLocalDate(moment.now, moment.timezone), weekdays ?? []);
   const dueAt = delayS
     ? Math.round((moment.now + Math.max(delayS * SECOND_MS, MINUTE_MS)) / MINUTE_MS) * MINUTE_MS
-    : findNextInstant(dates, times, moment);
-  return { title: extractTitle(remainder), dueAt, hasTime: !!delayS || times.length > 0, weekdays };
+    : findNextInstant(dates, listDaytimeReadings(times), moment);
+  return {
+    title: extractTitle(remainder),
+    dueAt,
+    hasTime: !!delayS || times.length > 0,
+    hasUnresolvedDate: date === null && UNRESOLVED_DATE.test(text),
+    weekdays,
+  };
 }
 
 export function buildWeekdayRule(weekdays: WeekdayCode[], startDate: string): string {

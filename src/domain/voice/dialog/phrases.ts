@@ -3,8 +3,10 @@ import { matchAny, matchWhole } from '../patterns';
 import { listUnknownWords, toWordSet } from '../vocabulary';
 import type { Question } from './types';
 
-const NEGATION = matchAny('no|nope|not|wrong|cancel|never mind');
-const AFFIRMATION = matchAny('yes|yeah|yep|yup|sure|ok|okay|right|correct|save|please do|go ahead');
+const NEGATION = matchAny('no(?! problem)|nope|not|wrong|cancel|never mind');
+const AFFIRMATION = matchAny(
+  'yes|yeah|yep|yup|uh huh|sure|no problem|ok|okay|right|correct|save|please do|go ahead',
+);
 const DISMISSAL = matchWhole(
   '(?:no )?(?:never ?mind|cancel(?: that| it)?|forget it|stop(?: it| talking)?|be quiet|nothing|no thanks?(?: you)?)',
   'that is (?:all|enough)(?: for now)?|i am done|no more(?: \\w+)?',

@@ -1,12 +1,15 @@
 import { WEEKDAY_CODES, WEEKDAY_NAMES, type WeekdayCode } from '../../reminders/repeatRule';
 import { formatTime, getLocalDate, getLocalTime, toInstant } from '../../time';
-import { convertNumberWords, normalizeUtterance } from '../normalizeUtterance';
+import { normalizeUtterance } from '../normalizeUtterance';
 import { MEDICATION } from '../rules/medicationVocabulary';
+import { convertSpokenNumbers } from '../spokenForms';
 import { formatSpokenDate } from '../spokenTime';
 import { buildWeekdayRule, parseReminderRequest } from './parseReminderRequest';
 import { formatSpokenList, parseConfirmation } from './phrases';
 import type { DialogContext, ReminderDraft, Reply } from './types';
 
+/** "Yes, but make it 4" does not confirm what was read back. */
+const CORRECTION = /\b(but|instead|make (it|that)|change|i (said|meant))\b/i;
 const PAST_TIME_TEXT = "That time has already passed, so I haven't set a reminder.";
 
 function isAboutTakingMedication(title: string): boolean {
@@ -22,9 +25,15 @@ function describeDays(weekdays: WeekdayCode[], startDate: string, context: Dialo
 }
 
 export function replyToCreateReminder(request: string, context: DialogContext): Reply {
-  const { title, dueAt, hasTime, weekdays } = parseReminderRequest(request, context);
+  const { title, dueAt, hasTime, hasUnresolvedDate, weekdays } = parseReminderRequest(
+    request,
+    context,
+  );
   if (weekdays === null) {
     return { text: `I can't repeat a reminder that way. ${context.caregiverName} can set it up.` };
+  }
+  if (hasUnresolvedDate) {
+    return { text: "I can't work out that day. Please ask again with a weekday or a date." };
   }
   if (title === null) {
     return {
@@ -82,7 +91,7 @@ export function replyToReminderTime(
   request: string,
   context: DialogContext,
 ): Reply | null {
-  const answer = convertNumberWords(utterance.toLowerCase());
+  const answer = convertSpokenNumbers(utterance.toLowerCase());
   const preposition = /^(\d+|an?|half an) (hour|min)/.test(answer) ? 'in' : 'at';
   const timePhrase = /^(\d|an? |half|quarter)/.test(answer) ? `${preposition} ${answer}` : answer;
   // Before the request, the words around the time stay out of the title.
@@ -96,6 +105,9 @@ export function replyToReminderConfirmation(
   draft: ReminderDraft,
   context: DialogContext,
 ): Reply | null {
+  if (CORRECTION.test(utterance)) {
+    return { text: "I haven't saved it. Please tell me the whole reminder again." };
+  }
   const isConfirmed = parseConfirmation(utterance);
   if (isConfirmed === null) return null;
   if (!isConfirmed) return { text: "Okay, I haven't saved it." };

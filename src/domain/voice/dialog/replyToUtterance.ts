@@ -13,6 +13,7 @@ import {
 import { replyToCallOffer, replyToContactName, replyToStartCall } from './callReplies';
 import { findFixedReply, replyToChat, replyToHelpOffer } from './chatReplies';
 import { replyToGetDate, replyToGetTime, replyToGetWeather } from './informationReplies';
+import { replyToGetMedicationRecord } from './medicationReplies';
 import { replyToPlayMusic } from './musicReplies';
 import { isDismissal, isOfferedAnswer } from './phrases';
 import {
@@ -21,7 +22,7 @@ import {
   replyToReminderTime,
   replyToReminderTitle,
 } from './reminderReplies';
-import { replyToGetMedicationRecord, replyToGetSchedule } from './scheduleReplies';
+import { replyToGetSchedule } from './scheduleReplies';
 import {
   replyToCancelTimer,
   replyToGetTimer,
@@ -52,6 +53,7 @@ const UNANSWERED_TEXTS: Partial<Record<Question['kind'], string>> = {
   reminder_time: "I didn't catch a time, so I haven't set a reminder.",
   reminder_confirmation: "I didn't hear a yes, so I haven't saved it.",
   contact_name: "I can't call that person from this tablet.",
+  help_offer: 'If you need help, tap Help or say "I need help".',
   day: "I didn't catch the day.",
 };
 

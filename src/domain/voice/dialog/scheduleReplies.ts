@@ -1,8 +1,8 @@
-import type { Occurrence } from '../../reminders/occurrences';
-import { addDays, formatTime, getLocalDate, HOUR_MS } from '../../time';
+import { addDays, formatTime, getLocalDate } from '../../time';
 import { normalizeUtterance } from '../normalizeUtterance';
 import { SCHEDULE_WORDS } from '../rules/scheduleRules';
 import { formatSpokenDate, resolveAskedDate } from '../spokenTime';
+import { buildDayRange, parseTimeRange, type TimeRange } from '../timeRange';
 import { listUnknownWords } from '../vocabulary';
 import { capitalizeFirstLetter, containsPhrase, formatSpokenList } from './phrases';
 import type { DialogContext, Reply } from './types';
@@ -11,9 +11,8 @@ import type { DialogContext, Reply } from './types';
 const KNOWN_DAY_COUNT = 60;
 const MAX_SPOKEN_ITEM_COUNT = 4;
 const MAX_SUGGESTION_LENGTH = 30;
-/** After midnight, "Did I take my pills?" is still about the bedtime dose. */
-const RECENT_DOSE_AGE_MS = 8 * HOUR_MS;
 const NEXT_ITEM_QUESTION = /\bwhen\b|\bwhat (time|day) is\b|\bnext\b.*\b(appointment|meeting)/i;
+const PAST_QUESTION = /\b(what did i (have|do)|did i have|what was (on|planned|scheduled))\b/i;
 
 interface ScheduleItem {
   title: string;
@@ -29,9 +28,13 @@ export function askForDay(intent: 'get_schedule' | 'get_weather'): Reply {
   };
 }
 
-function listUpcomingItems({ occurrences, meetings, now }: DialogContext): ScheduleItem[] {
+/** Returns the items that start at or after `earliestInstant`. */
+function listItems(
+  { occurrences, meetings, now }: DialogContext,
+  earliestInstant: number,
+): ScheduleItem[] {
   const reminderItems = (occurrences ?? [])
-    .filter(({ state }) => state !== 'done')
+    .filter(({ state, dueAt }) => state !== 'done' || dueAt <= now)
     .map(({ title, dueAt, kind }) => ({
       title,
       startsAt: dueAt,
@@ -43,13 +46,13 @@ function listUpcomingItems({ occurrences, meetings, now }: DialogContext): Sched
     isAppointment: true,
   }));
   return [...reminderItems, ...meetingItems]
-    .filter(({ startsAt }) => startsAt > now)
+    .filter(({ startsAt }) => startsAt >= earliestInstant)
     .sort((first, second) => first.startsAt - second.startsAt);
 }
 
 /** Describes the next items whose titles `utterance` names, or else the next appointments. */
 function describeNextAppointments(utterance: string, context: DialogContext): string {
-  const items = listUpcomingItems(context);
+  const items = listItems(context, context.now + 1);
   const keywords = listUnknownWords(normalizeUtterance(utterance), SCHEDULE_WORDS);
   const namedItems = items.filter(({ title }) =>
     keywords.some((word) => containsPhrase(title, word)),
@@ -62,9 +65,42 @@ function describeNextAppointments(utterance: string, context: DialogContext): st
       const day = formatSpokenDate(getLocalDate(startsAt, context.timezone), context);
       return `${title} is ${day} at ${formatTime(startsAt, context.timezone)}.`;
     });
-  return (
-    descriptions.join(' ') || `I don't see any appointments. ${context.caregiverName} may know.`
+  if (descriptions.length === 0) {
+    return `I don't see any appointments. ${context.caregiverName} may know.`;
+  }
+  const isUnmatched = keywords.length > 0 && namedItems.length === 0;
+  return `${isUnmatched ? "I don't see one by that name. " : ''}${descriptions.join(' ')}`;
+}
+
+function describeItems(items: ScheduleItem[], timezone: string): string {
+  // An appointment late in the day must not be crowded out by routine reminders.
+  const spokenItems = [...items]
+    .sort((first, second) => Number(second.isAppointment) - Number(first.isAppointment))
+    .slice(0, MAX_SPOKEN_ITEM_COUNT);
+  const descriptions = items
+    .filter((item) => spokenItems.includes(item))
+    .map(({ title, startsAt }) => `${title} at ${formatTime(startsAt, timezone)}`);
+  const otherCount = items.length - spokenItems.length;
+  if (otherCount > 0) descriptions.push(`${otherCount} more`);
+  return formatSpokenList(descriptions);
+}
+
+/** Lists what is still to come in `range`, or with `isPast`, what it has held so far. */
+function describeRange(
+  range: TimeRange,
+  period: string,
+  isPast: boolean,
+  context: DialogContext,
+): string {
+  const items = listItems(context, range.startsAt).filter(
+    ({ startsAt }) => startsAt < range.endsAt && startsAt <= context.now === isPast,
   );
+  if (items.length === 0) {
+    const isUnderWay = !isPast && range.startsAt < context.now && range.description !== '';
+    return `I don't see anything ${isUnderWay ? 'more ' : ''}planned ${period}.`;
+  }
+  const list = describeItems(items, context.timezone);
+  return `${capitalizeFirstLetter(period)}, you ${isPast ? 'had' : 'have'} ${list}.`;
 }
 
 function describeSchedule(utterance: string, context: DialogContext): Reply {
@@ -75,25 +111,22 @@ function describeSchedule(utterance: string, context: DialogContext): Reply {
   if (context.occurrences === null || date < today || date > addDays(today, KNOWN_DAY_COUNT)) {
     return { text: `I can't see the schedule for that day. ${caregiverName} may know.` };
   }
-  if (NEXT_ITEM_QUESTION.test(utterance) && date === today) {
+  const range = parseTimeRange(utterance, date, context);
+  const day = formatSpokenDate(date, context);
+  const isPastQuestion = date === today && PAST_QUESTION.test(utterance);
+  if (range) {
+    const period = `${day} ${range.description}`
+      .replace('today in the', 'this')
+      .replace('tomorrow in the', 'tomorrow');
+    const isPast = range.endsAt <= now || (isPastQuestion && range.startsAt < now);
+    return { text: describeRange(range, period, isPast, context) };
+  }
+  if (date === today && !isPastQuestion && NEXT_ITEM_QUESTION.test(utterance)) {
     return { text: describeNextAppointments(utterance, context) };
   }
-
-  const day = date === today ? 'for the rest of today' : formatSpokenDate(date, context);
-  const items = listUpcomingItems(context).filter(
-    ({ startsAt }) => getLocalDate(startsAt, timezone) === date,
-  );
-  if (items.length === 0) return { text: `I don't see anything planned ${day}.` };
-  // An appointment late in the day must not be crowded out by routine reminders.
-  const spokenItems = [...items]
-    .sort((first, second) => Number(second.isAppointment) - Number(first.isAppointment))
-    .slice(0, MAX_SPOKEN_ITEM_COUNT);
-  const descriptions = items
-    .filter((item) => spokenItems.includes(item))
-    .map(({ title, startsAt }) => `${title} at ${formatTime(startsAt, timezone)}`);
-  const otherCount = items.length - spokenItems.length;
-  if (otherCount > 0) descriptions.push(`${otherCount} more`);
-  return { text: `${capitalizeFirstLetter(day)}, you have ${formatSpokenList(descriptions)}.` };
+  const todayPeriod = isPastQuestion ? 'so far today' : 'for the rest of today';
+  const period = date === today ? todayPeriod : day;
+  return { text: describeRange(buildDayRange(date, context), period, isPastQuestion, context) };
 }
 
 /** Its suggestions are the touch route to the other things that the recipient may ask about a day. */
@@ -107,48 +140,4 @@ export function replyToGetSchedule(utterance: string, context: DialogContext): R
     familyQuestion ?? "What's the weather?",
   ];
   return { suggestions, ...describeSchedule(utterance, context) };
-}
-
-function describeDose(
-  { title, dueAt, state, actedAt }: Occurrence,
-  askedDate: string,
-  context: DialogContext,
-): string {
-  const { now, timezone } = context;
-  const formatInstant = (instant: number): string => {
-    const date = getLocalDate(instant, timezone);
-    const time = formatTime(instant, timezone);
-    return date === askedDate ? time : `${time} ${formatSpokenDate(date, context)}`;
-  };
-  if (state === 'done') return `${title} was marked done at ${formatInstant(actedAt ?? dueAt)}.`;
-  return dueAt > now
-    ? `${title} comes up at ${formatInstant(dueAt)}.`
-    : `${title}, from ${formatInstant(dueAt)}, is not marked done.`;
-}
-
-/** States the record only: a dose that is not marked done may still have been taken. */
-export function replyToGetMedicationRecord(utterance: string, context: DialogContext): Reply {
-  const today = getLocalDate(context.now, context.timezone);
-  const date = resolveAskedDate(utterance, context);
-  const referral = `If you're not sure, please ask ${context.caregiverName}.`;
-  const isRecent = (dueAt: number): boolean =>
-    dueAt <= context.now && context.now - dueAt < RECENT_DOSE_AGE_MS;
-  const doses = (context.occurrences ?? []).filter(
-    ({ kind, localDate, dueAt }) =>
-      kind === 'medication' && (localDate === date || (date === today && isRecent(dueAt))),
-  );
-  if (date === null || doses.length === 0) return { text: `I have no record of that. ${referral}` };
-
-  const pastDoses = doses.filter(({ dueAt, state }) => dueAt <= context.now || state === 'done');
-  const sentences = pastDoses
-    .slice(-MAX_SPOKEN_ITEM_COUNT)
-    .map((dose) => describeDose(dose, date, context));
-  // Without the next dose, "marked done" would seem to answer a question about a later one.
-  const nextDose = doses.find((dose) => !pastDoses.includes(dose));
-  if (nextDose) sentences.push(describeDose(nextDose, date, context));
-  if (date !== today)
-    sentences.unshift(`${capitalizeFirstLetter(formatSpokenDate(date, context))}:`);
-  if (pastDoses.length === 0) sentences.unshift('Nothing is marked done yet.');
-  if (pastDoses.some(({ state }) => state !== 'done')) sentences.push(referral);
-  return { text: sentences.join(' ') };
 }

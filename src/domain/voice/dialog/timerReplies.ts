@@ -9,6 +9,7 @@ import type { DialogContext, Reply } from './types';
 const MAX_DURATION_S = 24 * 60 * 60;
 const MAX_TIMER_COUNT = 3;
 const NO_TIMER_TEXT = "You don't have a timer running.";
+const REPETITION = /\b(every|each|daily|repeat\w*|weekdays)\b/i;
 const LABEL_PATTERN =
   /\bfor (?!me\b|an?\b|half\b|about\b|noon\b|midnight\b|tomorrow\b|tonight\b|today\b|now\b)((?:the |my )?[a-z]+)|\ban? (?!new|quick|short|second|minute|hour|countdown|kitchen)([a-z]+) timer/;
 
@@ -54,6 +55,9 @@ function setTimer(utterance: string, label: string, context: DialogContext): Rep
 }
 
 export function replyToSetTimer(utterance: string, context: DialogContext): Reply {
+  if (REPETITION.test(utterance)) {
+    return { text: "I can't repeat a timer. You can ask me for a daily reminder." };
+  }
   const label = extractLabel(utterance);
   return (
     setTimer(utterance, label, context) ?? {

@@ -31,6 +31,13 @@ describe('time, date and weather', () => {
     ['Is it Tuesday?', 'Today is Monday, January 11, 2027.'],
     ['Tomorrow is what day?', 'Tomorrow is Tuesday, January 12, 2027.'],
     ["What's the date a week from today?", 'That will be Monday, January 18, 2027.'],
+    ["What's the date in forty-two days?", 'That will be Monday, February 22, 2027.'],
+    ['What day is February twenty-third?', 'That will be Tuesday, February 23, 2027.'],
+    ['What month is next?', "I can't work out that date."],
+    [
+      "What's the temperature in Celsius?",
+      "I can't do that. I only know the temperature in Fahrenheit.",
+    ],
     [
       'Is it cold?',
       "It's 34 degrees right now. Today in Albany: cloudy, with a high of 38 and a low of 25.",
@@ -76,9 +83,39 @@ describe('the schedule', () => {
       'Book club is today at 3:00 PM. Dentist is tomorrow at 2:00 PM.',
     ],
     [['When do I see the dentist?'], 'Dentist is tomorrow at 2:00 PM.'],
+    [
+      ['When is my haircut appointment?'],
+      "I don't see one by that name. Book club is today at 3:00 PM. Dentist is tomorrow at 2:00 PM.",
+    ],
+    [['Check my calendar for the twelfth'], 'Tomorrow, you have Dentist at 2:00 PM.'],
+    [['What did I have today?'], 'So far today, you had Blood pressure pill at 9:00 AM.'],
   ])('%j gets "%s"', (utterances, expectedText) => {
     expect(getReply(utterances, context).text).toBe(expectedText);
   });
+
+  test.each([
+    ['this morning', 'This morning, you have Walk at 11:00 AM.'],
+    ['before lunch', 'Today before lunch, you have Walk at 11:00 AM.'],
+    ['after two', 'Today after 2:00 PM, you have Book club at 3:00 PM.'],
+    ['after 8', "I don't see anything planned today after 8:00 PM."],
+    ['between 2 and 4', 'Today between 2:00 PM and 4:00 PM, you have Book club at 3:00 PM.'],
+    ['from ten to one', 'Today between 10:00 AM and 1:00 PM, you have Walk at 11:00 AM.'],
+    ["at three o'clock", 'Today around 3:00 PM, you have Book club at 3:00 PM.'],
+    ['in the next two hours', 'Today up to 12:00 PM, you have Walk at 11:00 AM.'],
+    ['before 9:30 am', 'Today before 9:30 AM, you had Blood pressure pill at 9:00 AM.'],
+    ['tomorrow morning', "I don't see anything planned tomorrow morning."],
+    ['tomorrow after 8', 'Tomorrow after 8:00 AM, you have Dentist at 2:00 PM.'],
+    ['tomorrow evening after 8', "I don't see anything planned tomorrow after 8:00 PM."],
+  ])('the range "%s" gets "%s"', (range, expectedText) => {
+    expect(getReply(`What's on my calendar ${range}?`, context).text).toBe(expectedText);
+  });
+
+  test.each(['tomorrow and Friday', 'on Friday the 12th', 'after Friday'])(
+    '"%s" is not taken for one day',
+    (days) => {
+      expect(getReply(`What's on my calendar ${days}?`, context).question?.kind).toBe('day');
+    },
+  );
 
   test('a holiday is not taken for today', () => {
     expect(getReply('Check my plans for Thanksgiving', context).question?.kind).toBe('day');
@@ -127,6 +164,14 @@ describe('"Did I take my pills?"', () => {
 
     expect(getReply('Did I take my pills?', { occurrences, now: dueAt + HOUR_MS }).text).toBe(
       'Blood pressure pill was marked done at 11:30 PM yesterday.',
+    );
+  });
+
+  test('the record is not offered as an answer about a drug that it does not name', () => {
+    const occurrences = [buildOccurrence({ state: 'done' })];
+
+    expect(getReply('Did I take my insulin?', { occurrences }).text).toMatch(
+      /^I don't see insulin by name\..*please ask Dana\.$/,
     );
   });
 

@@ -23,6 +23,19 @@ test.each([
   [['Remind me to walk tomorrow', 'nine thirty'], 'Walk', '2027-01-12', '09:30', ONCE],
   [['Remind me at 3', 'call Sam'], 'Call Sam', '2027-01-11', '15:00', ONCE],
   [['New reminder', 'feed the cat', 'noon'], 'Feed the cat', '2027-01-11', '12:00', ONCE],
+  [['Remind me at four forty-five to eat'], 'Eat', '2027-01-11', '16:45', ONCE],
+  [['Remind me at ten to five to eat'], 'Eat', '2027-01-11', '16:50', ONCE],
+  [['Remind me at twenty past six to eat'], 'Eat', '2027-01-11', '18:20', ONCE],
+  [['Remind me at four oh five to eat'], 'Eat', '2027-01-11', '16:05', ONCE],
+  [['Remind me to eat at 6 tomorrow morning'], 'Eat', '2027-01-12', '06:00', ONCE],
+  [['Remind me tonight at midnight to eat'], 'Eat', '2027-01-12', '00:00', ONCE],
+  [['Remind me at 1 tonight to eat'], 'Eat', '2027-01-12', '01:00', ONCE],
+  [['Remind me on the twentieth at 1 to eat'], 'Eat', '2027-01-20', '13:00', ONCE],
+  [['Remind me to call June at 3'], 'Call June', '2027-01-11', '15:00', ONCE],
+  [['Remind me to sit in the sun at 3'], 'Sit in the sun', '2027-01-11', '15:00', ONCE],
+  [['Remind me at 3 about my ride at 5'], 'Your ride at 5', '2027-01-11', '15:00', ONCE],
+  [['Remind me at 3 that I have bingo'], 'You have bingo', '2027-01-11', '15:00', ONCE],
+  [['Remind me to remind Sam at 3'], 'Remind Sam', '2027-01-11', '15:00', ONCE],
 ])('%j is saved as %s on %s at %s', (utterances, title, startDate, timeLocal, rrule) => {
   expect(getReply([...utterances, 'yes']).effect).toEqual({
     type: 'create_reminder',
@@ -47,7 +60,7 @@ test('a reminder is read back before anything is saved', () => {
   ]);
 });
 
-test.each(['No', "That's not right", 'Bananas'])(
+test.each(['No', "That's not right", 'Bananas', 'Yes, but make it 5'])(
   '"%s" after the readback saves nothing',
   (answer) => {
     expect(getReply(['Remind me to walk at 4', answer]).effect).toBeUndefined();
@@ -63,6 +76,9 @@ test('a time that passes during the readback is not saved', () => {
 test.each([
   ['Remind me today at 9 am to eat', /already passed/],
   ['Remind me to drink every 2 hours', /can't repeat/],
+  ['Remind me at 9 and at 5 to feed the cat', /can't repeat/],
+  ['Remind me every day at 8 until Friday to stretch', /can't repeat/],
+  ['Remind me on Easter at 9 to call Sam', /can't work out that day/],
   ['Cancel my pill reminder', /can't change reminders. Dana/],
 ])('"%s" is refused', (utterance, expectedText) => {
   expect(getReply(utterance)).toEqual({ text: expect.stringMatching(expectedText) });

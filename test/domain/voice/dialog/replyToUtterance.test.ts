@@ -58,9 +58,15 @@ describe('safety', () => {
 
   test.each([
     ['Yes', { target: 'help' }],
+    ['Oh yes, please', { target: 'help' }],
     ["I'm all right", undefined],
+    ["Yes, I'm fine", undefined],
   ])('an alarming word is asked about, and "%s" hands over to %j', (answer, expectedHandoff) => {
-    expect(getReply(["My hip is sore", answer]).handoff).toEqual(expectedHandoff);
+    expect(getReply(['My hip is sore', answer]).handoff).toEqual(expectedHandoff);
+  });
+
+  test('an unclear answer to the offer of help is told how to get it', () => {
+    expect(getReply(['My hip is sore', "I don't know"]).text).toMatch(/tap Help/);
   });
 
   test('"go home" closes the screen', () => {
@@ -221,4 +227,22 @@ describe('the bundled conversation', () => {
       introduction: expect.stringMatching(/can't answer/),
     });
   });
+});
+
+test.each(['Call Dana tomorrow', 'Call Dana at 5', 'Call Dana in ten minutes'])(
+  '"%s" does not ring now',
+  (utterance) => {
+    expect(getReply(utterance).text).toMatch(/can't make a call later/);
+  },
+);
+
+test('the topic of a call is not taken for its time', () => {
+  expect(getReply('Call Dana about tomorrow').handoff?.target).toBe('call');
+});
+
+test.each([
+  ['Start playing my music', ''],
+  ['Play Moon River by Andy Williams', 'Moon River'],
+])('"%s" plays the match for "%s"', (utterance, query) => {
+  expect(getReply(utterance).handoff).toEqual({ target: 'music', query });
 });

@@ -54,3 +54,15 @@ test.each([
 test('canceling with no timer says so', () => {
   expect(getReply('Cancel my timer')).toEqual({ text: "You don't have a timer running." });
 });
+
+test('an alarm for 6 that is set at night rings in the morning', () => {
+  const now = Date.parse('2027-01-11T22:00:00-05:00');
+
+  expect(getReply('Set an alarm for 6', { now }).effect).toMatchObject({ durationS: 8 * 3600 });
+});
+
+test('a repeating alarm is refused, and not set once', () => {
+  expect(getReply('Set an alarm for 7 am every day')).toEqual({
+    text: expect.stringMatching(/can't repeat/),
+  });
+});
