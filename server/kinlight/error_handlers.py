@@ -26,6 +26,8 @@ FIELD_SENTENCES = {
     "too_long": "Choose at most {max_length}.",
     "greater_than_equal": "Use {ge} or more.",
     "less_than_equal": "Use {le} or less.",
+    "time_parsing": "Enter a 24-hour time like 09:00.",
+    "date_from_datetime_parsing": "Enter a date like 2027-01-31.",
     "value_error": "{error}",
 }
 # Integrity constraint violation.

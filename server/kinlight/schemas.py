@@ -5,6 +5,7 @@ sentence for the user.
 """
 
 import re
+import unicodedata
 from datetime import UTC, date, datetime, time
 from functools import cache
 from typing import Annotated, Any
@@ -50,12 +51,19 @@ def make_optional() -> Any:
     return Field(default_factory=lambda: None)
 
 
+def normalize_identifier(value: str) -> str:
+    """Fold full-width characters, and drop the invisible ones that come with copied text."""
+    folded = unicodedata.normalize("NFKC", value)
+    return "".join(char for char in folded if unicodedata.category(char) != "Cf").strip()
+
+
 def clean_text(value: object) -> object:
     if not isinstance(value, str):
         return value
     if UNSUPPORTED_CHARACTERS.search(value):
         raise ValueError("Remove the unsupported characters.")
-    return value.strip()
+    # Text made only of invisible characters is empty.
+    return value.strip() if normalize_identifier(value) else ""
 
 
 def clean_line(value: object) -> object:
@@ -65,10 +73,11 @@ def clean_line(value: object) -> object:
 
 def remove_separators(code: str) -> str:
     """Drop the spaces and hyphens with which people group the characters of a code."""
-    return re.sub(r"[\s\-\u2010-\u2015]", "", code)
+    return re.sub(r"[\s\-\u2010-\u2015]", "", normalize_identifier(code))
 
 
 def normalize_email(value: str) -> str:
+    value = normalize_identifier(value)
     # A mail header would decode `=?...?=` (RFC 2047) into a different address.
     if "=?" in value:
         raise ValueError(INVALID_EMAIL_SENTENCE)

@@ -67,9 +67,6 @@ class Series:
         first_date = to_local_date(instant, self.timezone) - timedelta(days=1)
         return (item for item in self.iterate_occurrences(first_date) if item.due_at > instant)
 
-    def includes_date(self, day: date) -> bool:
-        return any(self.iterate_dates(day, day))
-
 
 def to_instant(day: date, time_local: time, timezone: str) -> datetime:
     """A skipped local time moves forward by the gap; a repeated one takes its first instant."""

@@ -44,6 +44,25 @@ async def test_address_matches_without_case_or_spaces(builder, request_code, ver
     assert response.json()["account"]["id"] == str(account.id)
 
 
+@pytest.mark.parametrize(
+    "text",
+    [f"\u202a{EMAIL}\u202c", f"{EMAIL} \u200b", "dana\N{FULLWIDTH COMMERCIAL AT}example.com"],
+)
+async def test_address_matches_without_invisible_or_full_width_characters(
+    request_code, mailer, text
+):
+    await request_code(text)
+
+    assert mailer.sent[-1].to == EMAIL
+
+
+async def test_code_may_be_typed_in_full_width_digits(request_code, verify_code):
+    code = await request_code()
+    full_width_code = "".join(chr(ord("\N{FULLWIDTH DIGIT ZERO}") + int(digit)) for digit in code)
+
+    assert (await verify_code(full_width_code)).status_code == 200
+
+
 async def test_code_may_be_typed_in_groups(request_code, verify_code):
     code = await request_code()
 

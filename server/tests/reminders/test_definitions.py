@@ -23,10 +23,20 @@ async def test_preview_lists_instants_across_a_daylight_saving_change(client, fa
     assert response.json() == {"occurrences": ["2027-03-13T14:00:00Z", "2027-03-14T13:00:00Z"]}
 
 
+async def test_misspelled_time_and_date_are_answered_with_their_formats(reminder_api):
+    response = await reminder_api.post_reminder(time_local="9 PM", start_date="1/2/2027")
+
+    assert response.json()["fields"] == {
+        "time_local": "Enter a 24-hour time like 09:00.",
+        "start_date": "Enter a date like 2027-01-31.",
+    }
+
+
 @pytest.mark.parametrize(
     ("fields", "expected_field"),
     [
         ({"title": "  "}, "title"),
+        ({"title": "\N{ZERO WIDTH SPACE}"}, "title"),
         ({"title": "x" * 81}, "title"),
         ({"speak_text": "x" * 301}, "speak_text"),
         ({"time_local": "25:00"}, "time_local"),
