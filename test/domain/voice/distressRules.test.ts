@@ -121,3 +121,10 @@ test.each([
     expect(classifyUtterance(utterance)).toBe('request_help');
   },
 );
+
+test.each(["I can't move, Sunny", "I don't want to live, Sunny dear", 'Oh, fire! Please!'])(
+  'a form of address does not hide the distress in "%s"',
+  (utterance) => {
+    expect(classifyUtterance(utterance)).toBe('request_help');
+  },
+);
