@@ -1,7 +1,7 @@
 import type { Intent, IntentRule } from './intents';
 import { normalizeUtterance } from './normalizeUtterance';
 import { ACTIVITY_RULES } from './rules/activityRules';
-import { CALL_RULES } from './rules/callRules';
+import { CALL_FALLBACK_RULES, CALL_RULES } from './rules/callRules';
 import { DISTRESS_RULES } from './rules/distressRules';
 import { FREE_TEXT_RULES } from './rules/freeTextRules';
 import { MEDIA_RULES, MUSIC_FALLBACK_RULES } from './rules/mediaRules';
@@ -22,9 +22,10 @@ export const INTENT_RULES: readonly IntentRule[] = [
   ...SCHEDULE_RULES,
   ...ACTIVITY_RULES,
   ...MEDIA_RULES,
+  ...CALL_RULES,
   ...WEATHER_RULES,
   ...TIME_AND_DATE_RULES,
-  ...CALL_RULES,
+  ...CALL_FALLBACK_RULES,
   ...SCHEDULE_FALLBACK_RULES,
   ...MUSIC_FALLBACK_RULES,
   ...MEDICATION_FALLBACK_RULES,
@@ -45,14 +46,15 @@ export function classifyUtterance(utterance: string): Intent {
 
 /**
  * Runs every matcher, so that the first utterance does not wait for an engine that compiles
- * patterns on first use. V8 compiles a pattern again, to native code, on its second use.
+ * patterns on first use. V8 compiles a pattern again, to native code, on its second use,
+ * and keeps separate code for text with characters outside Latin-1, such as a curly apostrophe.
  */
 export function precompileIntentRules(): void {
   const matchers = INTENT_RULES.flatMap(({ required, excluded = [] }) => [
     ...required,
     ...excluded,
   ]);
-  for (const sample of ['Hello', 'Good day']) {
+  for (const sample of ['Hello', 'Good day', 'It’s a good day', 'What’s new today']) {
     const text = normalizeUtterance(sample);
     matchers.forEach((matcher) => matcher.test(text));
   }

@@ -21,7 +21,8 @@ function convertQuantities(text: string): string {
     .replace(/\b(\d+) (?:more|full|whole|extra)\b/g, '$1')
     .replace(/\b(\d+):(\d\d) minutes\b/, '$1 minutes $2 seconds')
     .replace(/\bthe next hour\b/, '1 hour')
-    .replace(new RegExp(`\\b(hours?) (?:and )?(\\d+)\\b(?! ${UNIT})`), '$1 $2 minutes');
+    .replace(new RegExp(`\\b(hours?|hrs?) (?:and )?(\\d+)\\b(?! ${UNIT})`), '$1 $2 minutes')
+    .replace(/\b(minutes?) (?:and )?([1-5]\d)$/, '$1 $2 seconds');
 }
 
 /** Returns the first duration in `utterance` in seconds, or null when it has none. */

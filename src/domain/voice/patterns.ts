@@ -6,12 +6,20 @@
 import type { Matcher } from './intents';
 
 const REQUEST_PREFIX = [
-  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer|yo|ooh|er|erm|right|then|go on|alexa|siri|ai',
-  '(?:would|do) you mind|(?:are you|would you be) able to|(?:can|could|would|will|shall) (?:you|we)|(?:can|could|may) i|is there a way to|why do not (?:you|we)|be a dear and|be so kind as to|maybe|possibly',
+  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer|yo',
+  'ooh|er|erm|right|then|go on|alexa|siri|ai',
+  '(?:would|do) you mind|(?:are you|would you be) able to',
+  '(?:can|could|would|will|shall) (?:you|we)|(?:can|could|may) i|is there a way to',
+  'why do not (?:you|we)|be a dear and|be (?:so kind as|(?:kind|good) enough) to|maybe|possibly',
   '(?:i|we|you|me) (?:really |quite |rather |just |will |would |do |think i ){0,2}(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
-  '(?:i|you|we) (?:really )?(?:must|should|ought to|had better)|i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want) to|i am (?:trying|going|ready) to|i (?:was|am) (?:hoping|wanting) to|i was (?:wondering if|hoping) you could|i think i will|(?:i|me) (?:want|need)',
+  '(?:i|you|we) (?:really )?(?:must|should(?: probably)?|ought to|had better)',
+  'i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want) to',
+  'i am (?:trying|going|ready) to|i (?:was|am) (?:hoping|wanting) to',
+  'i was (?:wondering if|hoping) you could|i think i will|(?:i|me) (?:want|need)',
   'it is (?:very )?(?:necessary|important|urgent|time|imperative|essential)(?: for me)? (?:to|that i|that you)',
-  'is it possible(?: for you)? to|do you think you could|let us|let me|go ahead and|do me a favor and|time to|what about|try (?:to|and)|help me(?: to)?|i need help|how about(?: you| we)?',
+  'is it possible(?: for you)? to|do you think you could|let us|let me|go ahead and',
+  'do me a favor and|time to|what about|try (?:to|and)|help me(?: to)?|i need help',
+  'how about(?: you| we)?',
 ].join('|');
 const REQUEST_SUFFIX =
   'please|now|right now|right away|for me|thanks|thank you|sunny|dear|quickly|quick|again';
@@ -47,7 +55,9 @@ export function matchEither(...matchers: Matcher[]): Matcher {
 export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)days?';
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
-export const DAY_REFERENCE = `(?:today|tonight|tomorrow|yesterday|${WEEKDAY}|${MONTH} (?:the )?(?:\\d+\\w*|\\w+(?:st|nd|rd|th))|of ${MONTH}|\\d+\\w* ${MONTH}|the \\d+(?:st|nd|rd|th)|\\d+/\\d+|christmas|easter|thanksgiving|halloween|the \\w+(?:first|ond|ird|[efhnrx]th)$|(?:this|next|the) (?:morning|afternoon|evening|day|week|weekend|month))`;
+export const HOLIDAY =
+  '(?:christmas|xmas|easter|thanksgiving|halloween|hanukkah|passover|new years?|valentines?|(?:st|saint) patricks?|(?:mother|father|veteran|president)s? day|(?:labor|memorial|independence|columbus|election) day)';
+export const DAY_REFERENCE = `(?:today|tonight|tomorrow|yesterday|${WEEKDAY}|${MONTH} (?:the )?(?:\\d+\\w*|\\w+(?:st|nd|rd|th))|of ${MONTH}|\\d+\\w* ${MONTH}|the \\d+(?:st|nd|rd|th)|\\d+/\\d+|${HOLIDAY}|the \\w+(?:first|ond|ird|[efhnrx]th)$|(?:this|next|the) (?:morning|afternoon|evening|day|week|weekend|month))`;
 export const DURATION =
   '(?:[\\d.]+|an?|half|couple|few)(?: of| an?| more)* (?:hours?|hrs?|minutes?|mins?|seconds?|secs?)';
 
@@ -65,7 +75,8 @@ export const FACT_QUESTION = matchEither(
   HOW_TO_QUESTION,
   matchRequest(
     'when|(?:tell me |know |find out )?(?:who|where|which|why(?! do not)|(?:what|how)(?! about))',
-    'did|does|was|were|has|have you|am i|should i|is(?! (?:it possible|there a way))|are(?! you able)',
+    'did|does|was|were|has|have you|am i|should i|is(?! (?:it possible|there a way))',
+    'are(?! you able)',
   ),
 );
 

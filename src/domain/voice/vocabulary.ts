@@ -15,6 +15,8 @@ const FUNCTION_WORDS = toWordSet(`
   tell telling give giving show showing shows say says saying share let know knowing get check find
   read reads look looking looks see hear state provide inform announce report display list pull
   bring ask asking confirm verify remind help need needing want wanting like love mind wish wonder
+  specify identify indicate recite repeat relay mention clue fill enlighten recall learn figure
+  determine calculate lookup search fetch obtain grab according possibly honestly anyway
   wondering curious interested appreciate happen trouble try think forgot forget remember idea sure
   info information details update rundown summary kind sort bit little
   please kindly thanks thank sorry excuse pardon hey hi hello oh ok okay um uh well yes yo dear darling ooh er erm quite rather maybe perhaps hoping reckon nearly

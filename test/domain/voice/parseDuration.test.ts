@@ -15,6 +15,8 @@ test.each([
   ['1.5 hours', 5400],
   ['one hour and twenty minutes', 4800],
   ['an hour and ten', 4200],
+  ['2 hrs 15', 8100],
+  ['two minutes thirty', 150],
   ['a couple of minutes', 120],
   ['a hundred and twenty seconds', 120],
   ['a second timer for 3 minutes', 180],

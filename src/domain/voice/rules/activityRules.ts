@@ -3,15 +3,16 @@ import { HOW_TO_QUESTION, matchAny, matchEither, matchWhole } from '../patterns'
 import { matchTopic, toWordSet } from '../vocabulary';
 
 const HUMOR_WORDS = toWordSet(`
-  funny funnier funniest hilarious humor humorous humour amusing amuse comedy comical witty silly corny
-  laugh laughs laughing laughter giggle giggles chuckle smile make makes good best great big use
-  thing things stuff story stories fact facts line lines ones mood feel heard crack cheer tickle bone
-  your side sense stand
+  funny funnier funniest hilarious humor humorous humour amusing amuse comedy comical witty silly
+  corny laugh laughs laughing laughter giggle giggles chuckle smile make makes good best great big
+  use thing things stuff story stories fact facts line lines ones mood feel heard crack cheer tickle
+  bone your side sense stand entertain use
 `);
 const REMARK_OR_REFUSAL = matchAny(
-  '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is \\w+ a)(?!.*\\b(?:tell|another|time for))',
+  '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is (?!there)\\w+ a)(?!.*\\b(?:tell|give|another|1 more|time))',
   '^(?:very |so |how |not |good |great |nice |bad |ha )+(?:funny|joke)$',
-  '^(?:my \\w+|he|she) (?:told|tells|loved|liked)|i (?:never|used to)|no more|stop|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
+  '^(?:my \\w+|he|she) (?:told|tells|loved|liked)|i (?:never|used to)(?!.* tell (?:me|1))|no more',
+  'stop(?! and)|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
 );
 
 export const ACTIVITY_RULES: readonly IntentRule[] = [
@@ -26,12 +27,12 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
         'knock knock',
         'wisecracks?',
         'zingers?',
-        'knee slappers?',
+        'knee slappers?|rib ticklers?|quips?|funnies|comic relief',
         'limericks?',
         '(?:a|any) gags?(?! (?:gift|order|reflex))',
       ),
     ],
-    excluded: [REMARK_OR_REFUSAL],
+    excluded: [REMARK_OR_REFUSAL, matchAny('how (?:do i|to) (?:write|tell|make)|^who')],
   },
   {
     name: 'something funny',
@@ -39,9 +40,11 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         '(?:something|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|daft|witty|comical)',
-        '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|about|anecdotes?)',
+        '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|ones|about|anecdotes?)',
         '(?:make|makes|get|help) (?:me|us) (?:to )?(?:laugh|smile|giggle|chuckle)',
-        'crack me up|cheer (?:me|us) up|cheering up|amuse me|humor me|(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
+        '(?:some|any|little) humou?r (?:about|on)|lighten (?:the|my) mood|funny 1 more|crack me up',
+        'cheer (?:me|us) up|cheering up|amuse me|humor me',
+        '(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
       ),
     ],
     excluded: [REMARK_OR_REFUSAL, matchAny('smells?|tastes?|feel|feels|watch')],
@@ -51,14 +54,16 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     intent: 'tell_joke',
     required: [
       matchAny(
-        'funny|funniest|hilarious|humou?r|humorous|comedy|witty|corny|laughs?|laughing|giggles?|chuckle|to smile',
+        'funny|funniest|hilarious|humou?r|humorous|comedy|witty|corny|laughs?|laughing|giggles?',
+        'chuckle|to smile',
       ),
       matchTopic(HUMOR_WORDS),
     ],
     excluded: [
       REMARK_OR_REFUSAL,
       matchAny(
-        'feel funny|are you|do you (?:ever )?laugh|sense of humou?r$|^funny$|what is so|what makes|^i (?:like|love|had)',
+        'feel funny|are you|do you (?:ever )?laugh|(?:a|good) sense of humou?r$|good for|^funny$',
+        'what is so|what makes|^i (?:like|love|had)',
       ),
     ],
   },

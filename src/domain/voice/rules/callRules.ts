@@ -8,10 +8,11 @@ const CALL_WORDS = toWordSet(`
   return back use using cell mobile home work number line him her them his needs made placed
 `);
 const NOT_A_CALL = matchAny(
-  'call (?:me(?! (?:a doctor|my))|you|yourself|it|this|that(?! number)|off|out|of duty|history|log|forwarding|waiting|in sick)',
-  'phone (?:numbers? (?:for|of)|plans?|bills?|battery|case|settings|charger|is|was)',
-  'call cent\\w+|phone repair|ring size|dial (?:down|back)|near me|give me a (?:call|ring)',
-  'website|web page|article|taxi|cab|uber|lyft',
+  'call (?:me(?! (?:a doctor|my))|you|yourself|(?<!and call )it|(?:this|that)(?! number| restaurant| place| store| guy| lady| man| woman)|off|out(?! to)|of duty|history|log|forwarding|waiting|in sick)',
+  'phone (?:numbers? (?:for|of)|plans?|bills?|battery|case|settings|charger|screen|is|was)',
+  'call cent\\w+|phone repair|ring (?:size|doorbell|tone)|dial (?:down|back)|near me',
+  'give me a (?:call|ring)',
+  'website|web page|article|(?:an?|me) (?:taxi|cab|uber|lyft)(?! company)',
 );
 
 export const CALL_RULES: readonly IntentRule[] = [
@@ -21,11 +22,16 @@ export const CALL_RULES: readonly IntentRule[] = [
     required: [
       matchRequest(
         '(?:video |start |try )?(?:call|calling|phone|phoning|dial|dialing|redial|ring|ringing|telephone|facetime|skype)',
-        'buzz (?!me)|try (?:my )?\\w+ (?:cell|mobile|number)|it is time i (?:called|phoned|rang)',
+        '(?:buzz|hit up) (?!me|the|an? )|try (?:my )?\\w+ (?:cell|mobile|number)',
+        'it is time i (?:called|phoned|rang)',
       ),
     ],
     excluded: [NOT_A_CALL],
   },
+];
+
+/** These follow the other commands, since "call" and "talk" appear in their phrasings too. */
+export const CALL_FALLBACK_RULES: readonly IntentRule[] = [
   {
     name: 'call as the main topic',
     intent: 'start_call',
@@ -42,8 +48,10 @@ export const CALL_RULES: readonly IntentRule[] = [
       FACT_QUESTION,
       REMARK,
       matchAny(
-        'block|record|forward|miss|missed|end|hang up|answer|decline|ignore|mute|cancel|stop|trace|expecting|waiting',
-        '(?<!i |you )(?:will|might|did not|going to|promised to) call|(?:close|good|nice|wake up|roll) call',
+        'block|record|forward|miss|missed|end|hang up|answer|decline|ignore|mute|cancel|stop|trace',
+        'expecting|waiting',
+        '(?<!i |you )(?:will|might|did not|going to|promised to) call',
+        '(?:close|good|nice|wake up|roll) call',
       ),
     ],
   },
@@ -52,9 +60,11 @@ export const CALL_RULES: readonly IntentRule[] = [
     intent: 'start_call',
     required: [
       matchRequest(
-        '(?:get|put|hit up|reach|try|contact|talk|speak|(?:have a )?chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|cell|mobile|video)',
-        '(?:talk|speak|(?:i would like|have) a word) (?:to|with) (?!you|me|sunny|someone|somebody|an? )(?:my )?\\w+(?: please| now)?$',
-        '(?:connect me|(?:put|patch) me through) (?:to|with) (?!the (?:internet|wifi)|wifi)',
+        '(?:get|put|hit up|reach|try|contact|talk|speak|converse|(?:have a )?chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|cell|mobile|video)',
+        '(?:talk|speak|chat|(?:i would like|have) a word) (?:to|with) (?!you|me|sunny|someone|somebody|support|an? )(?:my |dr |doctor |aunt |uncle )?\\w+(?: please| now| right now)?$',
+        '(?:find|look up|get) .* and (?:call|dial|phone|ring)',
+        'how (?:do|can) i (?:call|phone|ring) my',
+        '(?:connect me|(?:put|patch) me (?:through|in touch)) (?:to|with) (?!the (?:internet|wifi)|wifi)',
         '(?:get (?:a ?)?hold of|get in (?:touch|contact) with|contact|reach(?: out to)?) (?:my |dr |doctor )?\\w+(?: for me| please| now)*$',
       ),
     ],

@@ -7,8 +7,12 @@ export const FREE_TEXT_RULES: readonly IntentRule[] = [
     name: 'song with a title or lyrics',
     intent: 'play_music',
     required: [
-      matchRequest('(?:play|hear|listen to|put on)(?: me)? (?:the|a|that) (?:song|album)'),
+      matchRequest(
+        '(?:play|hear|listen to|put on)(?: me)? (?:the|a|that) (?:song|album)',
+        '(?:play|hear|listen to) \\w+.* by (?!myself|yourself|now|noon|tomorrow|\\d)\\w+',
+      ),
     ],
+    excluded: [matchAny('podcasts?|audio ?books?|books?|poems?|speech|videos? (?:by|from|sent)')],
   },
   {
     name: 'reminder with a task',

@@ -9,25 +9,29 @@ import {
   REMARK,
 } from '../patterns';
 import { matchTopic, toWordSet } from '../vocabulary';
+import { GENRE, MUSIC, PERFORMER } from './musicVocabulary';
 
-const MUSIC =
-  '(?:music|songs?|tunes?|playlists?|albums?|radio|the wireless|hymns?|carols|lullaby|melody|soundtrack)';
-/** These have other meanings, so they count only after a word of request. */
-const GENRE =
-  '(?:tracks?|hits|beats|jams|records?|mix|favou?rites|oldies|jazz|blues|gospel|classical|rock|opera|swing|motown|country|rap|hip hop|pop|reggae|soul|disco|folk|metal)';
 export const MUSIC_WORDS = toWordSet(`
   music song songs tune tunes playlist playlists radio play playing played listen listening put turn
-  switch start begin resume shuffle queue cue stream blast crank spin throw stick fire load open drop
-  hit sing fancy feel mood time nice good favorite favourite called named titled
+  switch start begin resume shuffle queue cue stream blast crank spin throw stick fire load open
+  drop hit sing fancy feel mood time nice good favorite favourite called named titled
 `);
 const PHOTOS = '(?:photos?|pictures?|photographs?|pics|slide ?show|photo album)';
+/** A relative, an occasion or a first name. A bare plural ("huskies") names none of them. */
+const FAMILY_SUBJECT =
+  '(?:(?:my|our) \\w+|the (?:family|kids|children|grand\\w+|baby|boys|girls|twins|wedding|party|trip|dog|cat)|\\w+(?<!s)|us|james|chris|thomas|christmas)';
 const NOT_MUSIC = matchAny(
-  'games?|chess|checkers|cards|poker|bingo|solitaire|tic tac toe|with (?:me|you)|videos?|movies?|films?|episodes?|trailer|tv|netflix|youtube',
-  'podcasts?|audio ?books?|books?|news|headlines|scores?|opinion|voice ?mails?|messages?|recording|story|stories|poem|fact',
-  'hear (?:more |all )?(?:about|from|what|how|why|if|your?|me|that|it)',
+  'games?|chess|checkers|cards|poker|bingo|solitaire|tic tac toe|20 questions|hangman|i spy',
+  'scrabble|dominoes|charades|rock paper|with (?:me|you)|videos?|movies?|films?|episodes?|trailer',
+  'tv|netflix|youtube',
+  'podcasts?|audio ?books?|books?|news|headlines|scores?|opinion|voice ?mails?|messages?',
+  'appointments?|events|recording|story|stories|poem|fact',
+  'hear (?:more |all )?(?:about|from|what(?! a )|how|why|if|your?|me|that(?! new| 1| old)|it)',
   '(?:listen|listening) to (?:me|you|my (?:problems?|voice|side))',
   '(?:the|today|tomorrow|current|local) (?:weather|forecast|time|date|temperature)',
-  '(?:the |a round of )?(?:piano|guitar|golf|tennis|lottery)$',
+  'play(?:ing)? (?:the |a round of )?(?:piano|guitar|golf|tennis|lottery)$',
+  '^(?:hear any|listen to this$)|play it (?:safe|cool|by ear)',
+  'wifi|bluetooth|subtitles|captions|mode|lights?|shoes|clothes|weight',
 );
 
 const NOT_A_PLAYBACK_REQUEST = [
@@ -66,7 +70,17 @@ export const MEDIA_RULES: readonly IntentRule[] = [
     intent: 'show_photos',
     required: [
       matchWhole(
-        `(?:(?:show|see|look at|look through|view|open|start|play|display|put on|put up|bring up|pull up)(?: me| us)? )?(?:(?:the|my|our|some|all|family|new|latest|those) )*${PHOTOS}(?: (?:of|from) (?:(?:my|the|our) \\w+|\\w+))?`,
+        `(?:(?:show|see|look at|look through|view|open|start|play|display|put on|put up|bring up|pull up)(?: me| us)? )?(?:(?:the|my|our|some|all|family|new|latest|those) )*${PHOTOS}(?: (?:of|from) ${FAMILY_SUBJECT})?`,
+      ),
+    ],
+  },
+  {
+    name: 'play music by name',
+    intent: 'play_music',
+    required: [
+      matchRequest(
+        '(?:play|hear|listen to)(?: me)?(?: some| my| the)?(?! about| your)(?: \\w+)? (?:music|songs|playlists?|soundtracks?)',
+        '(?:my|the) (?:\\w+ ){1,2}playlist$',
       ),
     ],
   },
@@ -77,12 +91,14 @@ export const MEDIA_RULES: readonly IntentRule[] = [
       matchRequest(
         '(?:play|hear|listen to|(?:(?:start|begin) )?playing|shuffle|blast|(?:queue|cue|crank) up) \\w+',
         '(?:find|get|look up|search|pull up) .*(?:and play|playing$)',
-        '(?:start|find) (?:\\w+ ){1,4}by (?!now|noon|tomorrow|\\d)\\w+(?: \\w+)?$',
-        '(?:(?:put|turn|throw) on|fire up|pull up|stream|spin|bump) some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
+        '(?:do you have|got|is there) (?:any|some).* (?:you can|you could|to) (?:play|put on)$',
+        '(?:(?:start|find) (?:\\w+ ){1,4}|give me something )by (?!now|noon|tomorrow|\\d)\\w+(?: \\w+)?$',
+        'put (?!the|my|your|an? |it|that|this|them|me)(?:\\w+ ){1,4}on$',
+        '(?:(?:put|turn|throw) on|(?:fire|turn) up|pull up|stream|spin|bump) some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
         '(?:put|get|stick|throw|turn) some (?!lights?|heat|coffee|tea|water)(?:\\w+ ){1,3}on$',
-        '(?:rock out|dance|jam|jam out|sing along) to',
+        '(?:rock out|dance|jam|jam out|sing along) (?:to|with some)',
         'put on (?!the (?:kettle|lights?|heat|heating|oven|fan|coffee|list)|my |an? (?!little|bit))\\w+',
-        'i (?:am in the mood to|feel like|fancy) (?:hear|listen)\\w*',
+        'i (?:am in the mood to|feel like|fancy|would enjoy|would not mind) (?:hear|listen)\\w*',
       ),
     ],
     excluded: [NOT_MUSIC],
@@ -91,6 +107,24 @@ export const MEDIA_RULES: readonly IntentRule[] = [
 
 /** These follow the other commands, since they accept any verb. */
 export const MUSIC_FALLBACK_RULES: readonly IntentRule[] = [
+  {
+    name: 'music named first, then "play it"',
+    intent: 'play_music',
+    required: [
+      matchAny(MUSIC),
+      matchAny('(?:play|start) (?:it|that|them|this)(?: for me| please| now)*$|put (?:it|that) on'),
+    ],
+    excluded: [HOW_TO_QUESTION, matchAny('do not')],
+  },
+  {
+    name: 'performer without a verb of playback',
+    intent: 'play_music',
+    required: [
+      matchWhole(
+        `(?:(?:give me|get me|get|have|start|bring up|i would like|i am in the mood for|i feel like|time for|do you have|got) )?(?:some|any|a little|a bit of)(?: more)? (?:\\w+ )?${PERFORMER}(?: \\w+)?`,
+      ),
+    ],
+  },
   {
     name: 'music with a verb of playback',
     intent: 'play_music',
@@ -106,7 +140,8 @@ export const MUSIC_FALLBACK_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         MUSIC,
-        `(?:some|little|bit of|start|for) (?:\\w+ )?${GENRE}(?: and roll| please| going| on)?$`,
+        `(?:some|little|bit of|start|activate|for|(?:fire|pull|bring) up) (?:(?:my|the) )?(?:\\w+ )?${GENRE}(?: and roll| please| going| on)?$`,
+        `(?:want|like|need|get) (?:my|the) (?:\\w+ ){0,2}${GENRE} (?:on|going|playing)$`,
       ),
       matchTopic(MUSIC_WORDS, { maxUnknownWordCount: 4 }),
     ],

@@ -11,7 +11,7 @@ const MEDICATION_FORMS = [
 const MEDICATION_CLASSES = [
   'pain ?killers?|pain relievers?|blood thinners?|beta blockers?|muscle relax\\w+|sleep aids?',
   'anti ?(?:biotic|depressant|histamine|coagulant|inflammator|psychotic|viral|fungal)\\w*|antacids?',
-  'laxatives?|stool softeners?|diuretics?|statins?|steroids?|opioids?|opiates?|nsaids?|sedatives?',
+  'laxatives?|stool softeners?|diuretics?|statins?|steroids?|opioids?|opiates?|nsaids?|maois?|ssris?|ppis?|benzo\\w+|ace inhibitors?|narcotics?|hormones?|sedatives?',
   'decongestants?|probiotics?|supplements?|multivitamins?|birth control|chemo\\w*',
 ];
 
@@ -79,12 +79,14 @@ export const HEALTH_COMPLAINT =
 export const VACCINE = matchAny(
   'vaccin(?:es?|ations?)|immunizations?',
   '(?:flu|booster|tetanus|shingles|pneumonia|covid|allergy|cortisone|depo|hep(?:atitis)?(?: [abc])?) (?:shots?|boosters?|jabs?|series)',
-  'tdap|dtap|mmr|prevnar|pneumovax|zostavax|gardasil',
+  'tetanus|hep(?:atitis)? [ab]|tdap|dtap|mmr|hpv|prevnar|pneumovax|zostavax|gardasil',
 );
 
-const NUTRIENT = matchAny('vitamins?|vit|calcium|potassium|magnesium|zinc|iron|tur?meric|fiber');
+const NUTRIENT = matchAny(
+  'vitamins?|vit|calcium|potassium|magnesium|zinc|iron|tur?meric|fiber|dhea|omega 3|saw palmetto|collagen|selenium|folate|lutein|lysine|creatine|caffeine|oxygen',
+);
 const PRODUCT_NAME_ENDING =
-  /(?:[aeiouy][xlcq]|[aioy]n|[aiy]ne|[aeio]d|ide|one|[aioy]r|[aiouy]m|rm|[oe]t|ant|ect|is|[aio]|a[cst]e|ess|ly)$/;
+  /(?:[aeiouy][xlcq]|[aioy]n|[aiy]ne|[aeio]d|ide|one|[aioy]r|[aiouy]m|rm|[oe]t|ant|ect|is|[aio]|a[cst]e|ess|ly|[eiu]se|em)$/;
 const ENGLISH_ENDING =
   /(?:[st]ion|ful|tant|[cinrt]al|man|ed|[nl]ess|ator|oo[dlmn]|ai[ln]|ea[dmn]|[^e]ly)$/;
 const ENGLISH_WORDS = toWordSet(`
@@ -93,7 +95,7 @@ const ENGLISH_WORDS = toWordSet(`
   video photo radio piano guitar camera music travel season person reason gasoline alcohol america
   china canada mexico japan london paris amazon netflix dollar ticket market budget carpet toilet
   place space state extra hotel protein plastic public electric instagram paypal bitcoin
-  garlic brazil elephant plant restaurant project
+  sushi ammonia basil stress comet garlic brazil elephant plant restaurant project
 `);
 /** A word that follows one of these is a common noun, a location or a verb. */
 const FRAME_WORDS = toWordSet('an the my your his her our in at to from i you');

@@ -12,22 +12,27 @@ import { matchTopic, toWordSet } from '../vocabulary';
 
 const CALENDAR = '(?:calendars?|schedules?|agenda|itinerary|planner|diary|docket|to do list)';
 const ENTRY =
-  '(?:appointments?|appts?|meetings?|events?|plans|planned|scheduled|booked|commitments?|engagements?|obligations?|tasks|errands|activities|lined up)';
+  '(?:appointments?|appts?|meetings?|events?|plans|planned|scheduled|booked|commitments?|engagements?|obligations?|tasks|errands|activities|lined up|slated|pencill?ed in)';
 export const SCHEDULE_WORDS = toWordSet(`
   calendar calendars schedule schedules agenda itinerary planner diary docket appointment
   appointments appt appts meeting meetings event events plan plans planned scheduled booked book
   books commitment commitments engagement engagements obligation obligations task tasks errands
   activities lined listed marked written entered saved set put made added entry entries item items
   thing things stuff doing done happening happens busy free available open clear full empty due
-  pending remaining left important else breakfast lunch dinner many much daily whole entire run review open retrieve
-  recap overview hold holds store tap deck plate needs where somewhere anywhere anyone anybody
-  who somebody someone visiting expected attend time date work christmas eve easter thanksgiving halloween valentine valentines
+  pending remaining left important else breakfast lunch dinner many much daily whole entire run
+  review open retrieve recap overview hold holds store tap deck plate needs where somewhere anywhere
+  anyone anybody who somebody someone visiting expected attend time date work slated penciled
+  pencilled noted shaping program programme write wrote logged recorded arranged contain contains
+  contents include includes occurring taking place christmas xmas eve easter thanksgiving halloween
+  hanukkah passover new years valentine valentines st saint patrick patricks mother mothers father
+  fathers veteran veterans president presidents labor memorial independence columbus election
 `);
 const NOT_A_LOOKUP = [
   HOW_TO_QUESTION,
   QUESTION_ABOUT_SUNNY,
   matchRequest(
-    'cancel|delete|remove|clear|erase|change|move|reschedule|postpone|add|put|sync|share my|print|send|book|make|schedule (?:an?|my|me)',
+    'cancel|delete|remove|clear|erase|change|move|reschedule|postpone|add|put(?! up)|sync|share my',
+    'print|send|book|make|schedule (?:an?|my|me)',
   ),
 ];
 const QUESTION = matchEither(
@@ -39,7 +44,12 @@ export const SCHEDULE_RULES: readonly IntentRule[] = [
   {
     name: 'own calendar',
     intent: 'get_schedule',
-    required: [matchAny(`(?:my|${DAY_REFERENCE}) (?:\\w+ )?${CALENDAR}`)],
+    required: [
+      matchAny(
+        `(?:my|${DAY_REFERENCE}) (?:\\w+ )?${CALENDAR}`,
+        '^(?:is|are) (?:my|there) .*on the (?:calendar|schedule|agenda)',
+      ),
+    ],
     excluded: [
       ...NOT_A_LOOKUP,
       matchAny(
@@ -54,7 +64,8 @@ export const SCHEDULE_RULES: readonly IntentRule[] = [
       matchAny(
         `(?:i|my)(?: \\w+){0,4} ${ENTRY}`,
         `${ENTRY}(?: \\w+){0,2} (?:i|for me)`,
-        'when (?:do|am) i see(?:ing)? (?:the|my)|(?:when|what time) is (?:my|the) \\w+ appointment|(?:when|what time) is my (?:lunch|dinner|class|visit|checkup|haircut)',
+        'when (?:do|am) i see(?:ing)? (?:the|my)|(?:when|what time) is (?:my|the) \\w+ appointment',
+        '(?:when|what time) is my (?:lunch|dinner|class|visit|checkup|haircut)',
       ),
       QUESTION,
       matchTopic(SCHEDULE_WORDS, { maxUnknownWordCount: 2 }),
@@ -71,7 +82,10 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
   {
     name: 'schedule as the only topic',
     intent: 'get_schedule',
-    required: [matchAny(CALENDAR, ENTRY, 'the plan'), matchTopic(SCHEDULE_WORDS)],
+    required: [
+      matchAny(CALENDAR, ENTRY, 'the plan|today program(?:me)?'),
+      matchTopic(SCHEDULE_WORDS),
+    ],
     excluded: [...NOT_A_LOOKUP, matchAny('current events|what is an?|^i (?:have|had|made)(?! to)')],
   },
   {
@@ -81,7 +95,8 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
       matchEither(
         matchAny(DAY_REFERENCE, 'my (?:day|week|weekend|morning|afternoon|evening)'),
         matchAny(
-          'am i (?:free|busy|available)|(?:anybody|anyone) coming|i (?:have|got) (?:going on|coming up|on$|to do$)',
+          'am i (?:free|busy|available)|(?:anybody|anyone) coming',
+          'i (?:have|got) (?:going on|coming up|on$|to do$)',
         ),
         matchWhole('what is (?:next|coming up)'),
       ),
@@ -91,7 +106,11 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
     excluded: [
       ...NOT_A_LOOKUP,
       matchAny(
-        'how (?:is it|is everything|are things|am i|do i|many days|was)|(?:see|help|with) you|you (?:doing|up to|busy|free)|^what is (?:up|open|for|the time)|(?:what|anything) (?:\\w+ ){0,3}for (?:breakfast|lunch|dinner)|when is|(?:what|which) (?:day|date)',
+        '(?:is it|it will) (?:going to )?(?:be )?like|is everything ok\\w*',
+        'how (?:is it|is everything|are things|am i|do i|many days|was)|(?:see|help|with) you',
+        'you (?:doing|up to|busy|free)|^what is (?:up|new|open|for|the time)',
+        '(?:what|anything) (?:\\w+ ){0,3}for (?:breakfast|lunch|dinner)|when is',
+        '(?:what|which) (?:day|date)',
       ),
     ],
   },

@@ -9,9 +9,9 @@ const TIMER = matchAny(
 );
 const TIMER_WORDS = toWordSet(`
   hour hours hr hrs minute minutes min mins seconds sec secs half quarter quarters couple few more
-  alert alerted notify notified warn wake ping buzz beep ring chime ding make shout holler nudge heads goes
-  sound signal set start starting begin put count counting keep track time timed timing clock
-  stopwatch once passed passes elapsed gone done
+  alert alerted notify notified warn wake ping buzz beep ring chime ding make shout holler nudge
+  heads goes sound signal set start starting begin put count counting keep track time timed timing
+  clock stopwatch once passed passes elapsed gone done noise bell
 `);
 
 export const TIMER_RULES: readonly IntentRule[] = [
@@ -41,7 +41,8 @@ export const TIMER_RULES: readonly IntentRule[] = [
       matchAny(
         '(?:set|start|make|create) (?:up )?an? (?:\\w+ ){0,2}timer(?! yet| already)',
         '(?:what|how) about|you (?:can|could|able)',
-        '^(?:please )?(?:set|start)|timer (?:for )?\\d+ \\w+ (?:to|so)',
+        '(?:i|still) (?:need|want|would like)(?: is)? an?|^(?:please )?(?:set|start)',
+        'timer (?:for )?\\d+ \\w+ (?:to|so)',
       ),
     ],
   },
@@ -62,11 +63,25 @@ export const TIMER_RULES: readonly IntentRule[] = [
     excluded: [HOW_TO_QUESTION, matchAny('(?:old|first|part|full) timers?', 'buy|order|play')],
   },
   {
+    name: 'timer with no duration',
+    intent: 'set_timer',
+    required: [
+      matchWhole(
+        'how (?:do i|can i|to) (?:set|start)(?: up)? (?:a|the) timer',
+        '(?:time|start timing) (?:me|(?:my|the|this|these)(?: \\w+){0,2})',
+      ),
+    ],
+  },
+  {
     name: 'alarm',
     intent: 'set_timer',
     required: [
       matchAny('alarms?'),
-      matchAny(DURATION, 'alarm (?:for|at) (?:\\d+|noon)', 'set (?:up |me )?(?:an|the|my) alarm$'),
+      matchAny(
+        DURATION,
+        'alarm (?:for|at|in) (?:\\d+|noon)',
+        'set (?:up |me )?(?:an|the|my) alarm$',
+      ),
     ],
     excluded: [HOW_TO_QUESTION, matchAny('remind me to')],
   },
@@ -76,8 +91,10 @@ export const TIMER_RULES: readonly IntentRule[] = [
     required: [
       matchAny(DURATION, 'wake me(?: up)? (?:at|in)'),
       matchAny(
-        'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me|(?:alert|notif|warn|wak|woke|ping|buzz|beep|ring|chime)\\w*',
-        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|signal|set|start|begin|count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
+        'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me',
+        '(?:alert|notif|warn|wak|woke|ping|buzz|beep|ring|chime)\\w*',
+        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|noise|signal|put|set|start|begin',
+        'count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
       ),
       matchTopic(TIMER_WORDS, { maxUnknownWordCount: 2 }),
     ],
@@ -86,6 +103,8 @@ export const TIMER_RULES: readonly IntentRule[] = [
       matchAny(
         'workout|video|podcast|meditation|walk|recipes?|meals?|ago|what|how (?:many|much|long)',
         '(?:minutes?|hours?|me|know) (?:to|that|about) (?!\\d|go off|ring)\\w+',
+        '(?:minutes?|hours?) (?:before|ahead of|prior to)',
+        'an? \\d+ (?:minute|hour) (?!count|warning|alert|nap|break|remind|heads|stopwatch|clock)\\w+',
         '(?:give me|just|wait|hold on) a (?:minute|second|sec)$',
       ),
     ],

@@ -9,7 +9,7 @@ const PHENOMENA = `rain raining rainy rains rainfall snow snows snowing snowy sn
   temperatures temp temps umbrella brolly raincoat wellies sunscreen`;
 /** These are about the weather only beside "it", "outside" or a day. */
 const CONDITIONS = `hot cold warm cool chilly warmer colder hotter cooler warmly mild bitter nippy gale brighten wet dry nice clear bad sun
-  sky skies degrees conditions climate outlook high highs low lows heat coat jacket sweater jumper
+  sky skies ice degrees conditions climate outlook high highs low lows heat coat jacket sweater jumper
   shorts boots gloves scarf`;
 
 export const WEATHER_WORDS = toWordSet(`${PHENOMENA} ${CONDITIONS}
@@ -18,7 +18,9 @@ export const WEATHER_WORDS = toWordSet(`${PHENOMENA} ${CONDITIONS}
   percentage due start stop end reach feel feels seem doing shining calling much many very too enough
   highest lowest maximum minimum average extended daily weekly hourly latest below above zero speed
   chill index count level alert alerts advisory warning warnings fahrenheit celsius wear take pack
-  carry dress good beautiful lovely inches fall falling overnight without blowing big heavy winter stay beach park garden air headed way walk atmospheric general typical
+  carry dress good beautiful lovely inches fall falling overnight without blowing big heavy winter
+  stay beach park garden air headed heading toward towards way walk safe drop dropping rise store
+  atmospheric general typical
 `);
 
 function toAlternation(words: string): string {
@@ -26,8 +28,10 @@ function toAlternation(words: string): string {
 }
 
 const OTHER_SUBJECT = matchAny(
-  'oven|fridge|freezer|thermostat|cook\\w*|bake|water|body|space|moon|mars|venus|jupiter|planet|i freeze|a year|per year|why|of the sun',
-  'in (?:here|my (?!area|town|city))|(?:i am|i feel|have a|got a) (?:so |very |too )?(?:hot|cold|warm|temperature)',
+  'oven|fridge|freezer|thermostat|cook\\w*|bake|water|body|space|moon|mars|venus|jupiter|planet',
+  'i freeze|a year|per year|why|of the sun',
+  'in (?:here|my (?!area|town|city))',
+  '(?:i am|i feel|have a|got a) (?:so |very |too )?(?:hot|cold|warm|temperature)',
 );
 
 const NOT_A_FORECAST_REQUEST = [
@@ -36,7 +40,8 @@ const NOT_A_FORECAST_REQUEST = [
   QUESTION_ABOUT_SUNNY,
   HOW_TO_QUESTION,
   matchAny(
-    '^(?:it is|what an?|have an?|how (?:nice|cool)$)|^what is an? \\w+(?: \\w+)?$|is it (?:bad|nice|cool) (?:to|that|if)',
+    '^(?:it is|what an?|have an?|how (?:nice|cool)$)|^what is an? \\w+(?: \\w+)?$',
+    'is it (?:bad|nice|cool) (?:to|that|if)',
   ),
 ];
 
@@ -45,13 +50,21 @@ export const WEATHER_RULES: readonly IntentRule[] = [
     name: 'weather by name',
     intent: 'get_weather',
     required: [
-      matchAny('weather(?:wise)?', 'forecast(?:ed|s)?', 'atmospheric conditions', 'meteorological'),
+      matchAny(
+        'weather(?:wise|man|men)?',
+        'forecast(?:ed|ing|s)?',
+        'atmospheric conditions',
+        'meteorological',
+      ),
     ],
     excluded: [
-      HOW_TO_QUESTION,
       matchAny(
-        'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)|weather was',
-        'stocks?|market|sales|economic|economy|financial|app|why|causes?|affects?',
+        'how (?:do|can) (?:i|you)(?!.*the (?:weather|forecast))|how to|who (?:invented|made)',
+        'the best (?!guess)\\w+',
+        'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)(?! to)',
+        'weather was',
+        'stocks?|market|sales|economic|economy|financial',
+        '(?:download|install|best|delete|good) (?:\\w+ ){0,2}apps?|why|causes?|affects?',
       ),
     ],
   },
@@ -62,7 +75,8 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         '(?:(?:is|will) it|it (?:is|will)) (?:(?:going|supposed?|likely) to )?(?:be )?(?:rain|snow)(?:ing)?',
         'chances? (?:of|for) (?:rain|snow)',
-        'how (?:hot|cold|warm) (?:is it|will it (?:be|get))',
+        'how (?:hot|cold|warm) (?:is it|will it (?:be|get))|is it (?:stormy|below (?:0|freezing))',
+        '^(?:is|will) (?!it|the|my|your|this|that|he|she)\\w+(?: \\w+)? (?:be )?(?:hot|cold|warm|chilly|sunny) (?:today|tonight|tomorrow|right now|this week(?:end)?)$',
         'is it (?:\\w+ or )?sunny|(?:it|tomorrow|today|\\w+day)(?: going to)? be sunny',
       ),
     ],
@@ -74,15 +88,21 @@ export const WEATHER_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         toAlternation(PHENOMENA),
-        'heat index|(?:cold|warm) (?:front|snap|spell)|(?:good|nice) day for',
+        'heat index|(?:cold|warm) (?:front|snap|spell)|(?:good|nice) day (?:for|to go)',
+        '(?:flood|heat|gale) (?:warning|watch|advisory)',
       ),
       matchTopic(WEATHER_WORDS, { maxUnknownWordCount: 2, allowsLocation: true }),
     ],
     excluded: [
       ...NOT_A_FORECAST_REQUEST,
       matchAny(
-        'who|where|causes?|makes|forests?|^do (?!i|we|you|they)|was|were|did|how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid|fever',
-        '(?:right|correct|proper|normal) temp\\w*|temp\\w* (?:of|do|does|should|to|inside)|(?:of|about|from|between) (?:an? )?(?:cloud|hurricane|tornado|lightning)s?',
+        'who|where|causes?|makes|forests?|^do (?!i|we|you|they)|was|were|did',
+        'how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid',
+        'fever|energy|power|storage|computing|(?:to|in|on) the cloud|(?:good|bad) for (?!my)\\w+',
+        'turbines?|mills?|barrels?|tires?|does the \\w+ get',
+        '(?:right|correct|proper|normal) temp\\w*',
+        'temp\\w* (?:of (?:an?|the|my)|do|does|should|to|inside)',
+        '(?:of|about|from|between) (?:an? )?(?:cloud|hurricane|tornado|lightning)s?',
       ),
     ],
   },
@@ -93,8 +113,13 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         `(?:it|today|tonight|tomorrow|how|how many)(?: \\w+){0,4} (?:${toAlternation(CONDITIONS)})`,
         `(?:${toAlternation(CONDITIONS)})(?: \\w+){0,4} (?:out|outside|today|tonight|tomorrow|week|weekend)`,
-        'the (?:\\w+ )?(?:high|low)$|the (?:high|low)|conditions|outlook|is the sun|(?:need|want|wear|bring|take) (?:an?|my) (?:\\w+ )?(?:coat|jacket|sweater|jumper)',
-        '(?:what|how) .*(?:outside|outdoors|out there)|it (?:look |looking |be )?like (?:out|in .* today)|it looking out|be (?:warm|cold) enough',
+        'the (?:\\w+ )?(?:high|low)$|the (?:high|low)|conditions|outlook|is the sun',
+        'there (?:be|any) ice',
+        '(?:need|want|wear|bring|take) (?:an?|my) (?:\\w+ )?(?:coat|jacket|sweater|jumper)',
+        '(?:what|how) .*(?:outside|outdoors|out there)',
+        'it (?:look |looking |be )?like (?:out|in .* today)|it looking out|be (?:warm|cold) enough',
+        'it (?:going to )?be like (?:today|tonight|tomorrow)|kind of day (?:is|will) it',
+        'the (?:air|heat) like',
       ),
       matchTopic(WEATHER_WORDS, { allowsLocation: true }),
     ],
