@@ -26,10 +26,14 @@ const REQUEST_SUFFIX =
 
 const LEADING_REQUEST_PREFIX = new RegExp(`^(?:${REQUEST_PREFIX}) `);
 
+/** Bounds the matching time of text that repeats a prefix, as a stuck recognizer produces. */
+const MAX_PREFIX_COUNT = 12;
+
 /** Returns `text`, then what is left as each leading "please" or "could you" is removed. */
-export function listRequestForms(text: string): string[] {
+export function listRequestForms(text: string, prefixCount = 0): string[] {
   const remainder = text.replace(LEADING_REQUEST_PREFIX, '');
-  return remainder === text ? [text] : [text, ...listRequestForms(remainder)];
+  if (remainder === text || prefixCount === MAX_PREFIX_COUNT) return [text];
+  return [text, ...listRequestForms(remainder, prefixCount + 1)];
 }
 
 /** Matches one of `phrases` anywhere. */
