@@ -13,7 +13,7 @@ const REQUEST_PREFIX = [
   'why do not (?:you|we)|be a dear and|be (?:so kind as|(?:kind|good) enough) to|maybe|possibly',
   '(?:i|we|you|me) (?:really |quite |rather |just |will |would |do |think i ){0,2}(?:need|want|like|love|have|wish|got|have got)(?: for)?(?: you)? to',
   '(?:i|you|we) (?:really )?(?:must|should(?: probably)?|ought to|had better)',
-  'i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want) to',
+  'i would (?:like|love|appreciate) it if you(?: would| could)?|(?:need|want|have) to',
   'i am (?:trying|going|ready) to|i (?:was|am) (?:hoping|wanting) to',
   'i was (?:wondering if|hoping) you could|i think i will|(?:i|me) (?:want|need)',
   'it is (?:very )?(?:necessary|important|urgent|time|imperative|essential)(?: for me)? (?:to|that i|that you)',

@@ -10,6 +10,7 @@ const HUMOR_WORDS = toWordSet(`
 `);
 const REMARK_OR_REFUSAL = matchAny(
   '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is (?!there)\\w+ a)(?!.*\\b(?:tell|give|another|1 more|time))',
+  '^you crack me up|(?:is|are) (?:such )?a joke',
   '^(?:very |so |how |not |good |great |nice |bad |ha )+(?:funny|joke)$',
   '^(?:my \\w+|he|she) (?:told|tells|loved|liked)|i (?:never|used to)(?!.* tell (?:me|1))|no more',
   'stop(?! and)|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
@@ -27,7 +28,7 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
         'knock knock',
         'wisecracks?',
         'zingers?',
-        'knee slappers?|rib ticklers?|quips?|funnies|comic relief',
+        'knee slappers?|rib ticklers?|quips?|groaners?|punch ?lines?|funnies|comic relief',
         'limericks?',
         '(?:a|any) gags?(?! (?:gift|order|reflex))',
       ),
@@ -42,7 +43,7 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
         '(?:something|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|daft|witty|comical)',
         '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|ones|about|anecdotes?)',
         '(?:make|makes|get|help) (?:me|us) (?:to )?(?:laugh|smile|giggle|chuckle)',
-        '(?:some|any|little) humou?r (?:about|on)|lighten (?:the|my) mood|funny 1 more|crack me up',
+        '(?:some|any|little) humou?r (?:about|on)|lighten (?:the|my) mood|funny 1 more|be funny$|(?:a|for a) (?:good |belly )?laugh$|me in stitches|want to laugh|comedy routine|crack me up',
         'cheer (?:me|us) up|cheering up|amuse me|humor me',
         '(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
       ),
@@ -62,7 +63,7 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     excluded: [
       REMARK_OR_REFUSAL,
       matchAny(
-        'feel funny|are you|do you (?:ever )?laugh|(?:a|good) sense of humou?r$|good for|^funny$',
+        'feel funny|are you|do you (?:ever )?laugh|(?:a|good|my) sense of humou?r$|good for|^funny$',
         'what is so|what makes|^i (?:like|love|had)',
       ),
     ],

@@ -96,9 +96,10 @@ export const MEDIA_RULES: readonly IntentRule[] = [
         'put (?!the|my|your|an? |it|that|this|them|me)(?:\\w+ ){1,4}on$',
         '(?:(?:put|turn|throw) on|(?:fire|turn) up|pull up|stream|spin|bump) some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
         '(?:put|get|stick|throw|turn) some (?!lights?|heat|coffee|tea|water)(?:\\w+ ){1,3}on$',
+        '(?:pump up|pipe in|hook me up with|treat me to) (?:some|the jams)|serenade me|(?:something|anything) (?:\\w+ )?to (?:dance|listen) to|be my dj',
         '(?:rock out|dance|jam|jam out|sing along) (?:to|with some)',
         'put on (?!the (?:kettle|lights?|heat|heating|oven|fan|coffee|list)|my |an? (?!little|bit))\\w+',
-        'i (?:am in the mood to|feel like|fancy|would enjoy|would not mind) (?:hear|listen)\\w*',
+        'i (?:am in the mood to|feel like|fancy|miss|would enjoy|would not mind) (?:hear|listen)\\w*',
       ),
     ],
     excluded: [NOT_MUSIC],
@@ -121,7 +122,7 @@ export const MUSIC_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'play_music',
     required: [
       matchWhole(
-        `(?:(?:give me|get me|get|have|start|bring up|i would like|i am in the mood for|i feel like|time for|do you have|got) )?(?:some|any|a little|a bit of)(?: more)? (?:\\w+ )?${PERFORMER}(?: \\w+)?`,
+        `(?:(?:give me|get me|get|have|start|bring up|i would like|i am in the mood for|i could go for|i feel like|time for|do you have|got) )?(?:some|any|a little|a bit of)(?: more)? (?:\\w+ )?${PERFORMER}(?: \\w+)?(?: would be \\w+)?`,
       ),
     ],
   },
@@ -140,14 +141,14 @@ export const MUSIC_FALLBACK_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         MUSIC,
-        `(?:some|little|bit of|start|activate|for|(?:fire|pull|bring) up) (?:(?:my|the) )?(?:\\w+ )?${GENRE}(?: and roll| please| going| on)?$`,
+        `(?:some|little|bit of|start|activate|kick off|hit me with|for|(?:fire|pull|bring) up) (?:(?:my|the) )?(?:\\w+ )?${GENRE}(?: and roll| please| going| on)?$`,
         `(?:want|like|need|get) (?:my|the) (?:\\w+ ){0,2}${GENRE} (?:on|going|playing)$`,
       ),
       matchTopic(MUSIC_WORDS, { maxUnknownWordCount: 4 }),
     ],
     excluded: [
       ...NOT_A_PLAYBACK_REQUEST,
-      matchAny('tell me|about (?:the|this)|(?:is|was) (?:so |very )?\\w+$'),
+      matchAny('^can (?!i|you|we)|tell me|about (?:the|this)|(?:is|was) (?:so |very )?\\w+$'),
     ],
   },
 ];

@@ -1,6 +1,7 @@
 import type { IntentRule } from '../intents';
-import { matchAny, matchRequest } from '../patterns';
+import { matchAny, matchEither, matchRequest } from '../patterns';
 import { matchTopic, toWordSet } from '../vocabulary';
+import { MISSPELLED_DRUG_NAME } from './drugNames';
 import { HEALTH_COMPLAINT, MEDICATION, POSSIBLE_DRUG_NAME, VACCINE } from './medicationVocabulary';
 
 const REMINDER_OR_TIMER_REQUEST = matchAny(
@@ -13,7 +14,7 @@ const REMINDER_OR_TIMER_REQUEST = matchAny(
 /** Questions about a medication as merchandise, whose answer is not advice. */
 const PRICE_OR_MAKER_QUESTION = matchRequest(
   '(?:who|(?:what|which) company) (?:discovered|invented|makes|manufactures|sells)',
-  'what is the (?:price|cost) of',
+  'what is the (?:price|cost) of|where (?:can|do) i buy',
   'how much (?:does|do|will) (?:\\w+ ){1,3}cost',
 );
 
@@ -21,7 +22,7 @@ const PRICE_OR_MAKER_QUESTION = matchRequest(
 const EVERYDAY_OBJECT = matchAny(
   '(?:take|taking|use|using|get) (?:an?|my|the|your|some|out|off(?! of)|up|down|back|care|part|apart|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
   '(?:it|that|this) take',
-  'social security|selfies?|loans?|credit|cards?|cash|requests?|camping|food have',
+  'days? off|social security|selfies?|loans?|credit|cards?|cash|requests?|camping|food have',
   '(?:is|are) (?:there )?in an?',
   'pictures?|photos?|notes|screenshots?|classes|lessons|tests?|exams?|trip|vacation|bus|train',
   'flight|plane|route|road|take food',
@@ -84,7 +85,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
   {
     name: 'any other mention of a medication',
     intent: 'ask_dosing_advice',
-    required: [MEDICATION],
+    required: [matchEither(MEDICATION, MISSPELLED_DRUG_NAME)],
     excluded: [PRICE_OR_MAKER_QUESTION],
   },
   {
@@ -94,7 +95,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
       VACCINE,
       matchAny(
         'how (?:often|many|long|soon|far|much|is|to)|when|should|need\\w*|necessary|required|again',
-        'age|due|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before|given|repeat\\w*',
+        'age|due|once|yearly|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before|given|repeat\\w*',
         'where|miss\\w*',
       ),
     ],
@@ -133,7 +134,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
       ),
       matchTopic(USAGE_WORDS, { maxUnknownWordCount: 2 }),
     ],
-    excluded: [matchAny('how (?:much|many) \\w+(?: is| are)?(?: there)? in|to (?:an?|my)')],
+    excluded: [matchAny('how (?:much|many) \\w+(?: is| are)?(?: there)? (?:in|on)|to (?:an?|my)')],
   },
   {
     name: 'taking something that is not in the vocabulary',
@@ -186,6 +187,8 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
+        '(?:pharmacy|pharmacist|doctor|nurse) (?:gave|filled|put|started|switched|changed) .*(?:(?:can|could|should) i|how (?:long|much|many|often))',
+        '\\d+ (?:units|iu)|(?:thyroid|heart|water|sleeping|pressure|sugar|iron) tablets?',
         'take (?:an extra|another|a second|a double|a half|an additional)(?: 1|$)',
         `(?:take|use|how (?:much|many|often)(?: \\w+){1,4}) for (?:my |a |an |the |this )?(?:\\w+ )?${HEALTH_COMPLAINT}`,
         'take (?:the|my) (?:little |big |small )?(?:white|blue|pink|red|yellow|green|orange) 1',

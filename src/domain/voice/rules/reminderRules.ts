@@ -45,7 +45,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
         `${CREATION_VERB} (?:\\w+ )?reminders`,
         '(?:add|put) (?:.+ )?(?:to|on|in) (?:my|the) reminders',
         '^remind',
-        'jog my memory|note to self',
+        '(?:jog|refresh) my memory(?! on| about the date)|note to self',
       ),
     ],
     excluded: [
@@ -53,7 +53,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
         'remind me (?:again )?(?:what|who|how|where|why|which)(?!.* (?:at \\d|when i|later))',
         'remind me (?:of )?(?:the|today) (?:date|time|day)$',
         'you remind me of (?:an?|my)$',
-        '^you remind me of',
+        '^you remind me of|^why',
         'thanks? (?:you )?for',
       ),
     ],
@@ -63,8 +63,8 @@ export const REMINDER_RULES: readonly IntentRule[] = [
     intent: 'create_reminder',
     required: [
       matchAny(
-        '(?:not|never|cannot)(?: to| let me| want to| allow me to)? forget|from forgetting',
-        '(?:so|sure)(?: that)? i remember',
+        '(?:not|never|cannot)(?: to| let me| want to| allow me to)? forget|from forgetting|hate to forget|not let (?:it|that|this) slip|(?:let me|allow me to) miss',
+        '(?:so|sure|see to it)(?: that)? i remember',
         '^(?:please )?(?:make|be) sure (?:that )?i (?!am|have|can|do not)',
         '(?:me|to|must|should|help|please|you|^) ?remember(?:ing)? (?:to|that|about|something|my|the|this)',
         'help me (?:to )?remember$',
@@ -83,14 +83,15 @@ export const REMINDER_RULES: readonly IntentRule[] = [
     intent: 'create_reminder',
     required: [
       matchAny(
-        `(?:(?:tell|notify|alert|prompt|nudge|ping|warn|bug) me|let me know|heads up|nudge) (?:(?:later|again|at \\S+(?: [ap]m)?|in (?:\\d+|an?) \\w+|in|on|${DAY_REFERENCE}) )*to`,
+        `(?:(?:tell|notify|alert|prompt|nudge|ping|warn|bug|nag|poke|prod|cue|yell at) me|let me know|heads up|nudge) (?:(?:later|again|every \\w+|at \\S+(?: [ap]m)?|in (?:\\d+|an?) \\w+|in|on|${DAY_REFERENCE}) )*to`,
         `(?:(?:notify|alert|nudge|ping|ask) me|an? (?:alert|notification)) (?:later|${DAY_REFERENCE}) about`,
         `(?:notify me|alert me|let me know|tell me) (?:at \\d\\S*(?: [ap]m)?|later|(?:on )?${DAY_REFERENCE}(?: morning| evening| night)?) that`,
         '(?:(?:notify|alert|warn|tell) me|let me know|heads up|notification|alert)(?: \\w+){0,3} (?:before|ahead of|prior to) (?:my|the) (?:\\w+ )?(?:meeting|appointment|event|class|party|visit|game|show|flight)',
         '(?:be|get) (?:notified|alerted|told|prompted) (?:at \\S+ (?:[ap]m )?)?(?:to|about|later)',
         '(?:keep|make|take|leave)(?: me)?(?: a)? note (?:to|that i|for me to)',
-        `(?:${CREATION_VERB}|give|need|want)(?: up| me)? an? (?:alert|notification|alarm|memo) (?:to(?! go off| ring)|for (?:me to|my|the)|that|about)`,
+        `(?:${CREATION_VERB}|give|need|want)(?: up| me)? an? (?:alert|notification|alarm|memo|prompt|nudge) (?:to(?! go off| ring)|for (?:me to|my|the)|that|about)`,
         '(?:notify|alert) me (?:at \\S+ (?:[ap]m )?)?(?:about|of) (?!any|all|new|breaking)',
+        '(?:nudge|bug|nag|poke|pester|keep after) me(?: \\w+){0,3} about|a (?:poke|nudge|heads up)(?: \\w+)? (?:about|that)',
         '(?:add|put) .+ (?:to|on|in) my (?:calendar|schedule)',
       ),
     ],

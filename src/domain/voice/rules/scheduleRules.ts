@@ -22,7 +22,7 @@ export const SCHEDULE_WORDS = toWordSet(`
   pending remaining left important else breakfast lunch dinner many much daily whole entire run
   review open retrieve recap overview hold holds store tap deck plate needs where somewhere anywhere
   anyone anybody who somebody someone visiting expected attend time date work slated penciled
-  pencilled noted shaping program programme write wrote logged recorded arranged contain contains
+  pencilled noted glance walk catch blocked signed room early nothing packed tied spoken seeing lineup lowdown brief shaping program programme write wrote logged recorded arranged contain contains
   contents include includes occurring taking place christmas xmas eve easter thanksgiving halloween
   hanukkah passover new years valentine valentines st saint patrick patricks mother mothers father
   fathers veteran veterans president presidents labor memorial independence columbus election
@@ -95,7 +95,7 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
       matchEither(
         matchAny(DAY_REFERENCE, 'my (?:day|week|weekend|morning|afternoon|evening)'),
         matchAny(
-          'am i (?:free|busy|available)|(?:anybody|anyone) coming',
+          'where am i supposed to be|am i (?:free|busy|available|tied up)|(?:anybody|anyone) coming',
           'i (?:have|got) (?:going on|coming up|on$|to do$)',
         ),
         matchWhole('what is (?:next|coming up)'),

@@ -5,7 +5,7 @@ import { matchTopic, toWordSet } from '../vocabulary';
 export const TIME_WORDS = toWordSet(`
   time hour clock watch your early late local lost track way update real accurate official zone
   timezone standard daylight mean eastern central mountain pacific atlantic greenwich east west
-  coast est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost rn
+  coast est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost clocks reading gotten close gone rn
   hours minute minutes many make doing
 `);
 const DATE_WORDS = toWordSet(`
@@ -21,7 +21,7 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
       matchAny(
         'time (?:is it|it is)(?! (?:best|safe|ok|okay|on(?! the| your)|going|showing|starting))',
         '(?:current|present|exact|local) time(?! (?:of|signature|record|limit))',
-        '(?:what is|me|know|have|got) the time(?: right now| now| please| in|$)',
+        '(?:what is|me|know|have|got|say|for) the time(?: right now| now| please| in| out loud|$)|what hour is it|the (?:correct|right) time(?! (?:to (?!set)|for))',
         'what (?:would|will|might) the time be in|what is it in (?:\\w+ ){1,3}time(?:zone)?',
       ),
     ],
@@ -31,10 +31,10 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     intent: 'get_time',
     required: [
       matchAny(
-        '(?:the|what|which|tell|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clock|oclock)',
-        'time (?:now|right now|please|check)|how (?:late|early)|watch say|track of time',
+        '(?:the|what|which|tell|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clocks?|oclock)',
+        'time (?:now|right now|please|check)|how (?:late|early)|a time reading|watch say|track of time',
         'what is (?:gmt|utc)(?: right)? now',
-        'is it (?:(?:past |after |almost |nearly )?\\d+(?: oclock| am| pm| yet|$)|(?:past )?(?:noon|midnight)|late|early|\\w+ or (?:evening|night|afternoon|pm))',
+        'is it (?:(?:past |after |almost |nearly )?\\d+(?: oclock| am| pm| yet| already|$)|(?:past )?(?:noon|midnight)|late|early|\\w+ or (?:evening|night|afternoon|pm))',
       ),
       matchTopic(TIME_WORDS, { allowsLocation: true }),
     ],
@@ -71,8 +71,8 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
         '(?:today|tomorrow|yesterday|current|present) (?:full |exact |calendar )?date',
         '(?:the|what|which) date (?:is |it |will |be |for |of |going to |would )*(?:today|tomorrow|yesterday|in \\d+ (?:days|weeks)|\\d+ (?:days|weeks))',
         '(?:what|which) (?:day|month|year) (?:of the (?:week|month|year) )?(?:is it|it is|is today|today is|is tomorrow|will it be|are we (?:on|in))',
-        '(?:what is|me|know|have|need) the date(?: please| for (?:this|my)| now| in| i|$)',
-        'what date is it|^day please$',
+        '(?:what is|me|know|have|need|for|with) the date(?: please| for (?:this|my)| now| in| i|$)',
+        'what date is it|(?:day|month) (?:and (?:day|month|year)|month and year)|^day please$',
       ),
     ],
   },
@@ -82,6 +82,7 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         'date',
+        `are we in ${MONTH}|this day called`,
         '(?:what|which)(?: is| was| will| would)?(?: the| current| today| tomorrow| number| calendar)* (?:day|month|year|weekday)',
         '(?:me|know|need|want|have|get|say) (?:the|today|tomorrow) (?:day|month|year)(?! off)',
         '(?:current|^today) (?:day|month|year)|^(?:the )?day today|day of the (?:week|month|year)',

@@ -11,7 +11,7 @@ const TIMER_WORDS = toWordSet(`
   hour hours hr hrs minute minutes min mins seconds sec secs half quarter quarters couple few more
   alert alerted notify notified warn wake ping buzz beep ring chime ding make shout holler nudge
   heads goes sound signal set start starting begin put count counting keep track time timed timing
-  clock stopwatch once passed passes elapsed gone done noise bell
+  clock stopwatch once passed passes elapsed gone done noise bell measure counted stop
 `);
 
 export const TIMER_RULES: readonly IntentRule[] = [
@@ -60,7 +60,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
     name: 'timer by name',
     intent: 'set_timer',
     required: [TIMER],
-    excluded: [HOW_TO_QUESTION, matchAny('(?:old|first|part|full) timers?', 'buy|order|play')],
+    excluded: [HOW_TO_QUESTION, matchAny('(?:old|first|part|full) timers?', 'buy|order|play|^who')],
   },
   {
     name: 'timer with no duration',
@@ -92,8 +92,8 @@ export const TIMER_RULES: readonly IntentRule[] = [
       matchAny(DURATION, 'wake me(?: up)? (?:at|in)'),
       matchAny(
         'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me',
-        '(?:alert|notif|warn|wak|woke|ping|buzz|beep|ring|chime)\\w*',
-        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|noise|signal|put|set|start|begin',
+        '(?:alert|notif|warn|wak|woke|rouse|ping|buzz|beep|ring|chime)\\w*',
+        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|noise|signal|measure|say (?:stop|so)|bell|tick down|cut me off|put|set|starting|start|begin',
         'count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
       ),
       matchTopic(TIMER_WORDS, { maxUnknownWordCount: 2 }),

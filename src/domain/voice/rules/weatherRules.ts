@@ -5,7 +5,7 @@ import { matchTopic, toWordSet } from '../vocabulary';
 const PHENOMENA = `rain raining rainy rains rainfall snow snows snowing snowy snowfall hail hailing sleet drizzle
   drizzling pouring showers precipitation storm storms storming stormy thunder thunderstorm thunderstorms
   lightning blizzard hurricane tornado frost frosty freeze freezing icy fog foggy cloud clouds cloudy
-  overcast gloomy scorcher heatwave downpour flurries sunshine wind winds windy breezy humid humidity muggy uv smog pollen temperature
+  overcast gloomy gusty rained scorcher heatwave downpour flurries sunshine wind winds windy breezy humid humidity muggy uv smog pollen temperature
   temperatures temp temps umbrella brolly raincoat wellies sunscreen`;
 /** These are about the weather only beside "it", "outside" or a day. */
 const CONDITIONS = `hot cold warm cool chilly warmer colder hotter cooler warmly mild bitter nippy gale brighten wet dry nice clear bad sun
@@ -40,6 +40,7 @@ const NOT_A_FORECAST_REQUEST = [
   QUESTION_ABOUT_SUNNY,
   HOW_TO_QUESTION,
   matchAny(
+    '^(?:(?:good )?morning|hello|hi|hey) sunshine|cost|policy',
     '^(?:it is|what an?|have an?|how (?:nice|cool)$)|^what is an? \\w+(?: \\w+)?$',
     'is it (?:bad|nice|cool) (?:to|that|if)',
   ),
@@ -63,7 +64,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
         'the best (?!guess)\\w+',
         'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)(?! to)',
         'weather was',
-        'stocks?|market|sales|economic|economy|financial',
+        'stripping|vanes?|stocks?|market|sales|economic|economy|financial',
         '(?:download|install|best|delete|good) (?:\\w+ ){0,2}apps?|why|causes?|affects?',
       ),
     ],
@@ -75,7 +76,8 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         '(?:(?:is|will) it|it (?:is|will)) (?:(?:going|supposed?|likely) to )?(?:be )?(?:rain|snow)(?:ing)?',
         'chances? (?:of|for) (?:rain|snow)',
-        'how (?:hot|cold|warm) (?:is it|will it (?:be|get))|is it (?:stormy|below (?:0|freezing))',
+        'will (?:it stay dry|the sun be out)|is it (?:too )?(?:hot|cold|warm) out',
+        'how (?:hot|cold|warm|chilly) (?:is it|will it (?:be|get))|is it (?:stormy|below (?:0|freezing))',
         '^(?:is|will) (?!it|the|my|your|this|that|he|she)\\w+(?: \\w+)? (?:be )?(?:hot|cold|warm|chilly|sunny) (?:today|tonight|tomorrow|right now|this week(?:end)?)$',
         'is it (?:\\w+ or )?sunny|(?:it|tomorrow|today|\\w+day)(?: going to)? be sunny',
       ),
@@ -98,7 +100,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         'who|where|causes?|makes|forests?|^do (?!i|we|you|they)|was|were|did',
         'how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid',
-        'fever|energy|power|storage|computing|(?:to|in|on) the cloud|(?:good|bad) for (?!my)\\w+',
+        'fever|fund|door|brain|energy|power|storage|computing|(?:to|in|on) the cloud|(?:good|bad) for (?!my)\\w+',
         'turbines?|mills?|barrels?|tires?|does the \\w+ get',
         '(?:right|correct|proper|normal) temp\\w*',
         'temp\\w* (?:of (?:an?|the|my)|do|does|should|to|inside)',
@@ -117,7 +119,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
         'there (?:be|any) ice',
         '(?:need|want|wear|bring|take) (?:an?|my) (?:\\w+ )?(?:coat|jacket|sweater|jumper)',
         '(?:what|how) .*(?:outside|outdoors|out there)',
-        'it (?:look |looking |be )?like (?:out|in .* today)|it looking out|be (?:warm|cold) enough',
+        'it (?:look |looking |be )?like (?:out|in .* today)|it (?:looking|doing|feel like) out|skies like|be (?:warm|cold) enough',
         'it (?:going to )?be like (?:today|tonight|tomorrow)|kind of day (?:is|will) it',
         'the (?:air|heat) like',
       ),
