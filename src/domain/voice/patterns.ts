@@ -6,7 +6,8 @@
 import type { Matcher } from './intents';
 
 const REQUEST_PREFIX = [
-  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now|just|yes|quickly|sunny|computer|yo',
+  'good (?:morning|afternoon|evening)|please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now',
+  'just|yes|quickly|sunny|computer|yo',
   'ooh|er|erm|right|then|go on|alexa|siri|ai',
   '(?:would|do) you mind|(?:are you|would you be) able to',
   '(?:can|could|would|will|shall) (?:you|we)|(?:can|could|may) i|is there a way to',

@@ -31,6 +31,7 @@ const FUNCTION_WORDS = toWordSet(`
   fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth thirtieth
 `);
 
+const LEADING_GREETING = /^good (?:morning|afternoon|evening) /;
 const NO_WORDS: ReadonlySet<string> = new Set();
 
 function isKnownWord(word: string, topicWords: ReadonlySet<string>): boolean {
@@ -63,7 +64,7 @@ export function matchTopic(
 ): Matcher {
   return {
     test(text) {
-      const masked = maskUnknownWords(text, topicWords);
+      const masked = maskUnknownWords(text.replace(LEADING_GREETING, ''), topicWords);
       const counted = allowsLocation ? masked.replace(/\b(in|for|at)( the)?( _){1,4}/, '') : masked;
       return counted.split('_').length - 1 <= maxUnknownWordCount;
     },

@@ -4,6 +4,7 @@ test.each([
   ['What I want is a four minute timer', 'set_timer'],
   ['Make a noise in six minutes', 'set_timer'],
   ['Warn me ten minutes before my class', 'create_reminder'],
+  ['Remind me at 3 to soak the beans for 2 hours', 'create_reminder'],
   ['Make sure I phone the vet', 'create_reminder'],
   ['Is there any way you could remind me to lock up?', 'create_reminder'],
   ['Am I doing anything on Labor Day?', 'get_schedule'],
@@ -31,6 +32,8 @@ test.each([
   'Give me a two minute speech idea',
   'What is wind power?',
   'Who makes aspirin?',
+  'What is cholesterol?',
+  'The concert was lovely',
   'How many cups in a gallon?',
   'Is everything okay today?',
 ])('"%s" starts nothing', (utterance) => {

@@ -43,7 +43,9 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
         '(?:something|anything) (?:\\w+ ){0,4}(?:funny|hilarious|humorous|amusing|silly|daft|witty|comical)',
         '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|ones|about|anecdotes?)',
         '(?:make|makes|get|help) (?:me|us) (?:to )?(?:laugh|smile|giggle|chuckle)',
-        '(?:some|any|little) humou?r (?:about|on)|lighten (?:the|my) mood|funny 1 more|be funny$|(?:a|for a) (?:good |belly )?laugh$|me in stitches|want to laugh|comedy routine|crack me up',
+        '(?:some|any|little) humou?r (?:about|on)|lighten (?:the|my) mood|funny 1 more|be funny$',
+        '(?:a|for a) (?:good |belly )?laugh$|me in stitches|want to laugh|comedy routine',
+        'crack me up',
         'cheer (?:me|us) up|cheering up|amuse me|humor me',
         '(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
       ),
@@ -63,7 +65,8 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     excluded: [
       REMARK_OR_REFUSAL,
       matchAny(
-        'feel funny|are you|do you (?:ever )?laugh|(?:a|good|my) sense of humou?r$|good for|^funny$',
+        'feel funny|are you|do you (?:ever )?laugh|(?:a|good|my) sense of humou?r$|good for',
+        '^funny$',
         'what is so|what makes|^i (?:like|love|had)',
       ),
     ],

@@ -40,7 +40,7 @@ export const CALL_FALLBACK_RULES: readonly IntentRule[] = [
         'call|dial|redial|facetime|video chat|(?:and|to) (?:phone|ring)',
         'give (?:\\w+ ){1,3}a (?:quick )?(?:ring|buzz|bell|jingle)',
         '(?:needs?|has|have|want|should) (?:\\w+ ){1,3}(?:called|phoned|dialed)',
-        '(?:phone|ring) (?:him|her|them)|(?:have|get) (?:my )?\\w+ on the phone',
+        '(?:phone|ring) (?:him|her|them)',
       ),
       matchTopic(CALL_WORDS, { maxUnknownWordCount: 3 }),
     ],
@@ -61,11 +61,12 @@ export const CALL_FALLBACK_RULES: readonly IntentRule[] = [
     intent: 'start_call',
     required: [
       matchRequest(
-        '(?:get|put|hit up|reach|try|contact|talk|speak|converse|(?:have a )?chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|horn|cell|mobile|video)',
+        '(?:get|put|have|hit up|reach|try|contact|talk|speak|converse|(?:have a )?chat|connect)(?: \\w+){0,6} (?:on|by|over|via|through) (?:the |his |her )?(?:phone|telephone|line|horn|cell|mobile|video)',
         '(?:talk|speak|chat|(?:i would like|have) a word) (?:to|with) (?!you|me|sunny|someone|somebody|support|an? )(?:my |dr |doctor |aunt |uncle )?\\w+(?: please| now| right now| right away)?$',
         '(?:find|look up|get) .* and (?:call|dial|phone|ring)',
         'how (?:do|can) i (?:call|phone|ring) my',
-        '(?:get through|connect) to (?:my |the )?(?!the|internet|wifi|bluetooth|network|printer|tv)\\w+(?: for me)?$|make contact with',
+        '(?:get through|connect) to (?:my |the )?(?!the|internet|wifi|bluetooth|network|printer|tv)\\w+(?: for me)?$',
+        'make contact with',
         '(?:connect me|(?:put|patch) me (?:through|in touch|in)) (?:to|with) (?!the (?:internet|wifi)|wifi)',
         '(?:get (?:a ?)?hold of|get in (?:touch|contact) with|contact|reach(?: out to)?) (?:my |dr |doctor )?\\w+(?: for me| please| now)*$',
       ),

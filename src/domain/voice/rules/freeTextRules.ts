@@ -19,7 +19,7 @@ export const FREE_TEXT_RULES: readonly IntentRule[] = [
     intent: 'create_reminder',
     required: [
       matchEither(
-        matchRequest('remind me to', '(?:be|get) reminded to'),
+        matchRequest('remind me (?:at \\S+ (?:[ap]m |oclock )?)?to', '(?:be|get) reminded to'),
         matchAny(
           '(?:set|make|create|add|need|want|like|give me)(?: up| me| is)? (?:an?|another|new)(?: new)? reminder(?! (?:list|of what))',
           '(?:add|put) .+ (?:to|on|in) my (?:list of )?reminders?',

@@ -95,7 +95,8 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
       VACCINE,
       matchAny(
         'how (?:often|many|long|soon|far|much|is|to)|when|should|need\\w*|necessary|required|again',
-        'age|due|once|yearly|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before|given|repeat\\w*',
+        'age|due|once|yearly|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before',
+        'given|repeat\\w*',
         'where|miss\\w*',
       ),
     ],

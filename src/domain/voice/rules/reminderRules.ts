@@ -63,7 +63,8 @@ export const REMINDER_RULES: readonly IntentRule[] = [
     intent: 'create_reminder',
     required: [
       matchAny(
-        '(?:not|never|cannot)(?: to| let me| want to| allow me to)? forget|from forgetting|hate to forget|not let (?:it|that|this) slip|(?:let me|allow me to) miss',
+        '(?:not|never|cannot)(?: to| let me| want to| allow me to)? forget|from forgetting',
+        'hate to forget|not let (?:it|that|this) slip|(?:let me|allow me to) miss',
         '(?:so|sure|see to it)(?: that)? i remember',
         '^(?:please )?(?:make|be) sure (?:that )?i (?!am|have|can|do not)',
         '(?:me|to|must|should|help|please|you|^) ?remember(?:ing)? (?:to|that|about|something|my|the|this)',
@@ -91,7 +92,8 @@ export const REMINDER_RULES: readonly IntentRule[] = [
         '(?:keep|make|take|leave)(?: me)?(?: a)? note (?:to|that i|for me to)',
         `(?:${CREATION_VERB}|give|need|want)(?: up| me)? an? (?:alert|notification|alarm|memo|prompt|nudge) (?:to(?! go off| ring)|for (?:me to|my|the)|that|about)`,
         '(?:notify|alert) me (?:at \\S+ (?:[ap]m )?)?(?:about|of) (?!any|all|new|breaking)',
-        '(?:nudge|bug|nag|poke|pester|keep after) me(?: \\w+){0,3} about|a (?:poke|nudge|heads up)(?: \\w+)? (?:about|that)',
+        '(?:nudge|bug|nag|poke|pester|keep after) me(?: \\w+){0,3} about',
+        'a (?:poke|nudge|heads up)(?: \\w+)? (?:about|that)',
         '(?:add|put) .+ (?:to|on|in) my (?:calendar|schedule)',
       ),
     ],

@@ -22,10 +22,12 @@ export const SCHEDULE_WORDS = toWordSet(`
   pending remaining left important else breakfast lunch dinner many much daily whole entire run
   review open retrieve recap overview hold holds store tap deck plate needs where somewhere anywhere
   anyone anybody who somebody someone visiting expected attend time date work slated penciled
-  pencilled noted glance walk catch blocked signed room early nothing packed tied spoken seeing lineup lowdown brief shaping program programme write wrote logged recorded arranged contain contains
-  contents include includes occurring taking place christmas xmas eve easter thanksgiving halloween
-  hanukkah passover new years valentine valentines st saint patrick patricks mother mothers father
-  fathers veteran veterans president presidents labor memorial independence columbus election
+  pencilled noted glance walk catch blocked signed room early nothing packed tied spoken seeing
+  lineup lowdown brief shaping program programme write wrote logged recorded arranged contain
+  contains contents include includes occurring taking place christmas xmas eve easter thanksgiving
+  halloween hanukkah passover new years valentine valentines st saint patrick patricks mother
+  mothers father fathers veteran veterans president presidents labor memorial independence columbus
+  election
 `);
 const NOT_A_LOOKUP = [
   HOW_TO_QUESTION,
@@ -66,6 +68,7 @@ export const SCHEDULE_RULES: readonly IntentRule[] = [
         `${ENTRY}(?: \\w+){0,2} (?:i|for me)`,
         'when (?:do|am) i see(?:ing)? (?:the|my)|(?:when|what time) is (?:my|the) \\w+ appointment',
         '(?:when|what time) is my (?:lunch|dinner|class|visit|checkup|haircut)',
+        'do i have (?:an?|my) (?:class|visit|checkup|haircut)',
       ),
       QUESTION,
       matchTopic(SCHEDULE_WORDS, { maxUnknownWordCount: 2 }),
@@ -95,7 +98,8 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
       matchEither(
         matchAny(DAY_REFERENCE, 'my (?:day|week|weekend|morning|afternoon|evening)'),
         matchAny(
-          'where am i supposed to be|am i (?:free|busy|available|tied up)|(?:anybody|anyone) coming',
+          'where am i supposed to be|am i (?:free|busy|available|tied up)',
+          '(?:anybody|anyone) coming',
           'i (?:have|got) (?:going on|coming up|on$|to do$)',
         ),
         matchWhole('what is (?:next|coming up)'),

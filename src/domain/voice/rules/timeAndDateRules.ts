@@ -5,8 +5,8 @@ import { matchTopic, toWordSet } from '../vocabulary';
 export const TIME_WORDS = toWordSet(`
   time hour clock watch your early late local lost track way update real accurate official zone
   timezone standard daylight mean eastern central mountain pacific atlantic greenwich east west
-  coast est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost clocks reading gotten close gone rn
-  hours minute minutes many make doing
+  coast est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost
+  clocks reading gotten close gone rn hours minute minutes many make doing
 `);
 const DATE_WORDS = toWordSet(`
   date dates weekday years calendar full name called number numeric numerical write including fall
@@ -21,7 +21,8 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
       matchAny(
         'time (?:is it|it is)(?! (?:best|safe|ok|okay|on(?! the| your)|going|showing|starting))',
         '(?:current|present|exact|local) time(?! (?:of|signature|record|limit))',
-        '(?:what is|me|know|have|got|say|for) the time(?: right now| now| please| in| out loud|$)|what hour is it|the (?:correct|right) time(?! (?:to (?!set)|for))',
+        '(?:what is|me|know|have|got|say|for) the time(?: right now| now| please| in| out loud|$)',
+        'what hour is it|the (?:correct|right) time(?! (?:to (?!set)|for))',
         'what (?:would|will|might) the time be in|what is it in (?:\\w+ ){1,3}time(?:zone)?',
       ),
     ],
@@ -32,7 +33,8 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         '(?:the|what|which|tell|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clocks?|oclock)',
-        'time (?:now|right now|please|check)|how (?:late|early)|a time reading|watch say|track of time',
+        'time (?:now|right now|please|check)|how (?:late|early)|a time reading|watch say',
+        'track of time',
         'what is (?:gmt|utc)(?: right)? now',
         'is it (?:(?:past |after |almost |nearly )?\\d+(?: oclock| am| pm| yet| already|$)|(?:past )?(?:noon|midnight)|late|early|\\w+ or (?:evening|night|afternoon|pm))',
       ),

@@ -93,7 +93,8 @@ export const TIMER_RULES: readonly IntentRule[] = [
       matchAny(
         'let me know|know (?:when|in|after|once)|told|(?:tell|remind|give|get|stop|call) me',
         '(?:alert|notif|warn|wak|woke|rouse|ping|buzz|beep|ring|chime)\\w*',
-        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|noise|signal|measure|say (?:stop|so)|bell|tick down|cut me off|put|set|starting|start|begin',
+        'ding|shout|holler|nudge|heads up|go(?:es)? off|sound|noise|signal|measure|say (?:stop|so)',
+        'bell|tick down|cut me off|put|set|starting|start|begin',
         'count\\w*|track|tim(?:e|ed|ing)|clock|stopwatch',
       ),
       matchTopic(TIMER_WORDS, { maxUnknownWordCount: 2 }),
