@@ -1,7 +1,7 @@
 import type { Occurrence } from '../../reminders/occurrences';
 import { formatTime, getLocalDate, HOUR_MS } from '../../time';
 import { normalizeUtterance } from '../normalizeUtterance';
-import { DRUG_NAME } from '../rules/medicationVocabulary';
+import { DRUG_NAME } from '../rules/drugNames';
 import { formatSpokenDate, resolveAskedDate } from '../spokenTime';
 import { capitalizeFirstLetter, containsPhrase } from './phrases';
 import type { DialogContext, Reply } from './types';
