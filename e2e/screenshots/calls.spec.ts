@@ -7,6 +7,7 @@ import {
   createMorningReminder,
   test,
 } from '../support/callFixtures';
+import { CHECK_IN_TIME, scheduleCheckIn } from '../support/care';
 import { getTabletScreen, pressButton } from '../support/device';
 import { expect } from '../support/fixtures';
 import { captureScreen } from './capture';
@@ -67,6 +68,31 @@ test('a ring under a reminder banner', async ({ family, phone, tablet, setTime }
   await expect(tablet.getByText('Dana is calling')).toBeVisible();
   await setTime('2027-03-01T09:00:00-05:00');
   await captureText(tablet, 'Blood pressure pill', 'incoming-reminder');
+});
+
+test('a check-in banner, and a call that reconnects', async ({
+  family,
+  phone,
+  tablet,
+  setTime,
+}) => {
+  await family.owner.request('PATCH', '/account', { display_name: LONGEST_NAME });
+  await scheduleCheckIn(family);
+  await connectCall(phone, tablet);
+  await pressButton(phone, 'Mute');
+  await pressButton(phone, 'Turn camera off');
+  await setTime(CHECK_IN_TIME);
+  await captureText(tablet, 'When you have finished talking', 'check-in-banner');
+  await suspendLongTimers(tablet);
+  await phone.close();
+  await captureText(tablet, 'Reconnecting…', 'reconnecting');
+});
+
+test('a call from an offline tablet', async ({ tablet }) => {
+  await suspendLongTimers(tablet);
+  await tablet.context().setOffline(true);
+  await callFromTablet(tablet, 'Dana');
+  await captureText(tablet, "I can't reach Dana", 'unreachable');
 });
 
 test('Call family', async ({ family, tablet, createAccount, openMemberPhone }) => {

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/fixtures';
 import { enlargeText, findTargetViolations, findTextViolations } from './layoutChecks';
+import { findClippedTexts, findOverlaps } from './tabletLayoutChecks';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 
@@ -65,19 +66,48 @@ async function captureLargeText(page: Page, name: string): Promise<void> {
   await styleTag.evaluate((element: Element) => element.remove());
 }
 
+async function capturePhone(page: Page, name: string): Promise<void> {
+  await captureLargeText(page, name);
+  for (const viewport of PHONE.viewports) {
+    const fileName = `phone-${name}-${viewport.width}x${viewport.height}`;
+    await page.setViewportSize(viewport);
+    await saveScreenshot(page, fileName);
+    expect.soft(await findTargetViolations(page, PHONE.minTargetSize, true), fileName).toEqual([]);
+  }
+}
+
+async function captureTabletLayout(page: Page, fileName: string): Promise<void> {
+  await saveScreenshot(page, fileName);
+  const violations = await Promise.all([
+    findTargetViolations(page, TABLET.minTargetSize, false),
+    findTextViolations(page),
+    findClippedTexts(page),
+    findOverlaps(page),
+  ]);
+  expect.soft(violations.flat(), fileName).toEqual([]);
+}
+
+/** `Date.now` is constant meanwhile, so that a countdown or confirmation outlasts the capture. */
+async function captureTablet(page: Page, name: string): Promise<void> {
+  const getSystemTime = await page.evaluateHandle(() => Date.now);
+  await page.evaluate('Date.now = ((time) => () => time)(Date.now())');
+  for (const viewport of TABLET.viewports) {
+    const fileName = `tablet-${name}-${viewport.width}x${viewport.height}`;
+    await page.setViewportSize(viewport);
+    await page.evaluate(`window.kinlight.display.setFontScale(${LARGE_FONT_SCALE})`);
+    await captureTabletLayout(page, `${fileName}-large-text`);
+    await page.evaluate('window.kinlight.display.setFontScale(1)');
+    await captureTabletLayout(page, fileName);
+  }
+  await getSystemTime.evaluate((now) => void Object.assign(Date, { now }));
+}
+
 /**
- * Saves the page at each size of its kind of device, and checks labels, contrast and targets.
- * A phone is also saved and checked with large text.
+ * Saves the page at each size of its kind of device and with large text, and checks its layout,
+ * labels, contrast and targets.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const isPhone = page.viewportSize()?.width === PHONE_VIEWPORT.width;
-  const { viewports, minTargetSize } = isPhone ? PHONE : TABLET;
-  if (isPhone) await captureLargeText(page, name);
-  for (const viewport of viewports) {
-    const fileName = `${isPhone ? 'phone' : 'tablet'}-${name}-${viewport.width}x${viewport.height}`;
-    await page.setViewportSize(viewport);
-    await saveScreenshot(page, fileName);
-    expect.soft(await findTargetViolations(page, minTargetSize, isPhone), fileName).toEqual([]);
-  }
+  await (isPhone ? capturePhone : captureTablet)(page, name);
   expect.soft(await findAxeViolations(page), name).toEqual([]);
 }

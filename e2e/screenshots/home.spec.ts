@@ -71,6 +71,9 @@ test('Home with everything at once', async ({ api, createFamily, openTablet, set
   await expect(tablet.getByText('No internet')).toBeVisible();
   await captureScreen(tablet, 'home-crowded');
 
+  await tablet.getByTestId('reminder-summary').click();
+  await captureScreen(tablet, 'home-reminders');
+  await pressButton(tablet, 'Home');
   await tablet.getByRole('button', { name: /^From Dana/ }).click();
   await captureScreen(tablet, 'home-message');
 
@@ -80,6 +83,9 @@ test('Home with everything at once', async ({ api, createFamily, openTablet, set
   await advanceDeviceClock(tablet, 61);
   await expect(getTabletScreen(tablet, 'home')).toBeVisible();
   await captureScreen(tablet, 'home-with-help-banner');
+  await tablet.setViewportSize({ width: 960, height: 600 });
+  await expect(tablet.getByTestId('home-message')).toBeVisible();
+  await expect(tablet.getByRole('button', { name: 'Finish setup' })).toBeVisible();
 });
 
 test('Home on a new free tablet', async ({ createFamily, openTablet }) => {

@@ -2,6 +2,7 @@ import { getButton, getTabletScreen } from '../support/device';
 import { expect } from '../support/fixtures';
 import { DUE_TIME, getReminderRow, test } from '../support/reminders';
 import { captureScreen } from './capture';
+import { showHelpBanner } from './tabletSteps';
 
 const LONGEST_TITLE =
   'Hydrochlorothiazide and metoprolol, one of each, from the blue Monday organizer!';
@@ -10,7 +11,7 @@ const LONGEST_SPEAK_TEXT =
   'The organizer is on the shelf beside the kettle, where Marcus left it on Sunday. If you feel ' +
   'dizzy afterwards, stay in your chair and press the Help button, and one of us will call you soon.';
 
-test('reminders on the tablet', async ({ addReminder, openSyncedTablet, setTime }) => {
+test('reminders on the tablet', async ({ addReminder, openSyncedTablet, setTime, advanceTime }) => {
   await addReminder({ speak_text: 'The small white one, with a glass of water.' });
   await addReminder({ kind: 'routine', title: LONGEST_TITLE, speak_text: LONGEST_SPEAK_TEXT });
   const tablet = await openSyncedTablet();
@@ -22,6 +23,8 @@ test('reminders on the tablet', async ({ addReminder, openSyncedTablet, setTime 
   await expect(getTabletScreen(tablet, 'reminder')).toContainText('2 of 2');
   await expect(getButton(tablet, 'Done')).toBeEnabled();
   await captureScreen(tablet, 'reminder-longest');
+  await showHelpBanner(tablet, advanceTime);
+  await captureScreen(tablet, 'help-banner-reminder-longest');
 });
 
 test('reminders on the phone', async ({

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createMorningReminder, test } from '../support/callFixtures';
 import { advanceDeviceClock, getTabletScreen, pressButton } from '../support/device';
 import { expect } from '../support/fixtures';
@@ -8,21 +6,10 @@ import { scheduleMeeting } from '../support/meetings';
 import { changeSettings, postMessage } from '../support/messages';
 import { sayToTablet } from '../support/voice';
 import { captureScreen } from './capture';
+import { captureWithButton, showHelpBanner } from './tabletSteps';
 
 const LONGEST_NAME = 'Wilhelmina Featherstonehaugh-Montgomery de la Cruz Rodriguez';
 const DUE_TIME = '2027-03-01T09:00:00-05:00';
-
-async function showHelpBanner(tablet: Page, advanceTime: (durationS: number) => Promise<void>) {
-  await pressButton(tablet, 'Help');
-  await expect(tablet.getByText('Trying to reach your family')).toBeVisible();
-  await advanceTime(61);
-  await expect(tablet.getByTestId('help-banner')).toBeVisible();
-}
-
-async function captureWithButton(tablet: Page, buttonName: string, name: string) {
-  await expect(tablet.getByRole('button', { name: buttonName, exact: true })).toBeEnabled();
-  await captureScreen(tablet, name);
-}
 
 test('the Help banner above each tile', async ({ api, family, tablet, advanceTime }) => {
   await changeSettings(family, { idle_delay_s: 600, slide_interval_s: 60, shuffle: false });
