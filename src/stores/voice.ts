@@ -3,6 +3,7 @@ import { atom } from 'jotai';
 import { SECOND_MS } from '@/domain/time';
 import type { VoiceMode } from '@/domain/voice/voiceMode';
 
+import { idleStateAtom } from './activity';
 import { audioOwnerAtom } from './audio';
 import { isCallActiveAtom } from './call';
 import { getCurrentTime, nowAtom } from './clock';
@@ -73,6 +74,8 @@ export const isVoiceInputAllowedAtom = atom((get) => {
 export const isHandsFreeAtom = atom(
   (get) => get(isVoiceInputAllowedAtom) && get(voiceModeAtom) === 'wake_phrase',
 );
+
+export const isAnswerWindowOpenAtom = atom((get) => get(idleStateAtom).idleMs < ANSWER_WINDOW_MS);
 
 export const isCommandWindowOpenAtom = atom((get) => {
   const openedAt = get(commandWindowOpenedAtAtom);

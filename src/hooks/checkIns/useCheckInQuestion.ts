@@ -8,15 +8,16 @@ import {
 } from '@/domain/checkIn/questions';
 import { recordAnswer, type CheckInProgress } from '@/domain/checkIn/session';
 import { parseSpokenAnswer } from '@/domain/checkIn/spokenAnswers';
-import { canSnooze } from '@/domain/reminders/occurrences';
+import { canSnooze, type Occurrence } from '@/domain/reminders/occurrences';
 import { MINUTE_MS } from '@/domain/time';
 import { checkInSessionsAtom } from '@/stores/checkIn';
 import { nowAtom } from '@/stores/clock';
 import { dueCheckInAtom } from '@/stores/reminderAtoms';
 import { recipientNameAtom } from '@/stores/tablet';
+import { isAnswerWindowOpenAtom } from '@/stores/voice';
 
 import { useOccurrenceActions } from '../reminders/useOccurrenceActions';
-import { useAnnouncement } from '../useAnnouncer';
+import { useAnnouncement, useAnnouncer } from '../useAnnouncer';
 import { useGetCurrentTime } from '../useClock';
 import { useVoiceAnswer } from '../voice/useVoiceAnswer';
 
@@ -26,6 +27,7 @@ interface CheckInQuestionControls {
   saveAnswer(answer: CheckInAnswers): Promise<void>;
   /** Present only before the first answer, and while a snooze is left. */
   snoozeCheckIn?: () => Promise<void>;
+  /** Whether a spoken answer would count now. */
   isVoiceAvailable: boolean;
 }
 
@@ -37,6 +39,7 @@ export function useCheckInQuestion(
   const updateSessions = useSetAtom(checkInSessionsAtom);
   const getCurrentTime = useGetCurrentTime();
   const { completeOccurrence, snoozeOccurrence } = useOccurrenceActions();
+  const { announce } = useAnnouncer();
   const recipientName = useAtomValue(recipientNameAtom);
   const dueCheckIn = useAtomValue(dueCheckInAtom);
   const unstartedOccurrence = progress.startedAt === undefined ? dueCheckIn : null;
@@ -65,16 +68,22 @@ export function useCheckInQuestion(
     if (unstartedOccurrence) await completeOccurrence(unstartedOccurrence);
   }
 
-  const isVoiceAvailable = useVoiceAnswer((transcript, isPrompted) => {
+  const isAnswerWindowOpen = useAtomValue(isAnswerWindowOpenAtom);
+  const isHandsFree = useVoiceAnswer((transcript, isPrompted) => {
     const answer = isPrompted ? parseSpokenAnswer(question, transcript) : undefined;
     if (answer) void saveAnswer(answer);
     return answer !== undefined;
   });
 
+  async function snoozeAndAnnounce(occurrence: Occurrence): Promise<void> {
+    await snoozeOccurrence(occurrence);
+    void announce({ text: "I'll ask you again in ten minutes." });
+  }
+
   const snoozeCheckIn =
     unstartedOccurrence && canSnooze(unstartedOccurrence)
-      ? () => snoozeOccurrence(unstartedOccurrence)
+      ? () => snoozeAndAnnounce(unstartedOccurrence)
       : undefined;
 
-  return { saveAnswer, snoozeCheckIn, isVoiceAvailable };
+  return { saveAnswer, snoozeCheckIn, isVoiceAvailable: isHandsFree && isAnswerWindowOpen };
 }

@@ -5,7 +5,7 @@ import { listFamilyAnswersOptions } from '@/apis/generated/@tanstack/react-query
 import { classifyUtterance, precompileIntentRules } from '@/domain/voice/classifyUtterance';
 import { extractWakeCommand, mentionsWakeName } from '@/domain/voice/wakePhrase';
 import { activeScreenAtom } from '@/stores/activeScreen';
-import { chooseScreenAtom, idleStateAtom, recordTouchAtom } from '@/stores/activity';
+import { chooseScreenAtom, recordTouchAtom } from '@/stores/activity';
 import {
   endConversationAtom,
   isCompanionOpenAtom,
@@ -17,7 +17,7 @@ import { familyAnswersAtom } from '@/stores/dialogContext';
 import { isMusicPlayingAtom } from '@/stores/music';
 import { pairedTabletIdAtom } from '@/stores/session';
 import {
-  ANSWER_WINDOW_MS,
+  isAnswerWindowOpenAtom,
   isCommandWindowOpenAtom,
   isVoiceInputAllowedAtom,
   voiceAnswerHandlersAtom,
@@ -63,7 +63,7 @@ function useTranscriptListeners(): TranscriptListeners {
       if (command !== null) store.set(recordTouchAtom);
       if (command === '') return showListening('');
 
-      const isPrompted = store.get(idleStateAtom).idleMs < ANSWER_WINDOW_MS;
+      const isPrompted = store.get(isAnswerWindowOpenAtom);
       if (handleAnswer?.(utterance, isPrompted)) return;
       if (isAddressed) void submitUtterance(utterance);
     },

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useAtomValue } from 'jotai';
 
 import type { Occurrence } from '@/domain/reminders/occurrences';
@@ -66,3 +66,12 @@ test.each([[['Done', 'Done']], [['Hey Sunny, done']]])(
     expect(tablet.isDone()).toBe(true);
   },
 );
+
+test('a check-in offers a spoken answer only while one would count', async () => {
+  const tablet = await renderDueOccurrence(CHECK_IN);
+  expect(screen.getByText('Tap your answer, or say it')).toBeOnTheScreen();
+
+  await tablet.closeAnswerWindow();
+
+  expect(screen.getByText('Tap your answer')).toBeOnTheScreen();
+});

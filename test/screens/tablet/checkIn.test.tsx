@@ -86,6 +86,16 @@ describe('a check-in on the tablet', () => {
     expect(app.store.get(isCheckInActiveAtom)).toBe(false);
   });
 
+  it('says after Later that it will ask again', async () => {
+    const { services } = await showCheckIn();
+
+    await pressButton('Later');
+
+    expect(services.speechSynthesis.speak).toHaveBeenLastCalledWith(
+      "I'll ask you again in ten minutes.",
+    );
+  });
+
   it('resumes and reports an unsent answer after a restart', async () => {
     const failedReports = mockRoute('put', PATH, buildErrorResponse(429, 'rate_limited'));
     const { services } = await showCheckIn();
