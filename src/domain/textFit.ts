@@ -8,6 +8,13 @@ interface TextFitRequest {
   lineHeightRatio: number;
 }
 
+interface TextBox {
+  width: number;
+  height: number;
+  fontSize: number;
+  lineHeightRatio: number;
+}
+
 interface TextFit {
   fontSize: number;
   /** The number of lines that the box holds at `fontSize`. */
@@ -67,4 +74,25 @@ export function computeTextFit(request: TextFitRequest): TextFit {
       return { fontSize, lineCount: Math.max(1, availableLineCount) };
     }
   }
+}
+
+/** Splits `text` between words into pages that each fit `box`. A page has at least one word. */
+export function splitIntoPages(text: string, box: TextBox): string[] {
+  const maxLineCount = Math.floor(box.height / (box.fontSize * box.lineHeightRatio));
+  const lineWidth = box.width / box.fontSize;
+  const pages: string[][] = [];
+  let wordWidths: number[] = [];
+  for (const word of text.split(' ')) {
+    const page = pages.at(-1);
+    // A word that is wider than the line takes the whole line.
+    const wordWidth = Math.min(estimateWidth(word), lineWidth);
+    wordWidths.push(wordWidth);
+    if (page && countWrappedLines(wordWidths, lineWidth) <= maxLineCount) {
+      page.push(word);
+    } else {
+      pages.push([word]);
+      wordWidths = [wordWidth];
+    }
+  }
+  return pages.map((words) => words.join(' '));
 }

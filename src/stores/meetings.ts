@@ -32,6 +32,15 @@ export const activeMeetingAtom = atom((get) =>
     : null,
 );
 
+/** The soonest meeting that the tablet will join by itself. */
+export const nextMeetingAtom = atom((get) =>
+  get(enabledFeaturesAtom).includes('meetings')
+    ? get(meetingScheduleAtom).meetings.find(
+        ({ join_url, starts_at }) => join_url !== null && Date.parse(starts_at) > get(nowAtom),
+      )
+    : undefined,
+);
+
 /** Also drops the attempts of meetings that are no longer listed. */
 export const updateMeetingAttemptAtom = atom(
   null,

@@ -1,4 +1,4 @@
-import { computeTextFit } from '@/domain/textFit';
+import { computeTextFit, splitIntoPages } from '@/domain/textFit';
 
 const BOX = {
   width: 600,
@@ -26,4 +26,17 @@ test('line breaks count toward the height', () => {
 test('text that cannot fit is limited to the lines that the box holds', () => {
   const text = 'word '.repeat(200);
   expect(computeTextFit({ ...BOX, text })).toEqual({ fontSize: 26, lineCount: 6 });
+});
+
+describe('splitIntoPages', () => {
+  const PAGE_BOX = { width: 600, height: 200, fontSize: 26, lineHeightRatio: 1.2 };
+
+  test('text that fits is one page', () => {
+    expect(splitIntoPages('See you at noon', PAGE_BOX)).toEqual(['See you at noon']);
+  });
+
+  test('each page is filled before the next, and no word is lost', () => {
+    const pages = splitIntoPages('word '.repeat(100).trim(), PAGE_BOX);
+    expect(pages.map((page) => page.split(' ').length)).toEqual([48, 48, 4]);
+  });
 });

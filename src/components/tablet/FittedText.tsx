@@ -5,6 +5,7 @@ import { TABLET_FONT_SIZES } from '@/config/tokens';
 import { computeTextFit } from '@/domain/textFit';
 
 import { mergeClassNames } from '../mergeClassNames';
+import { StrongText } from '../StrongText';
 import { LINE_HEIGHT_RATIO, TabletText, type TabletTextProps } from './TabletText';
 import { useTabletScale } from './useTabletScale';
 
@@ -19,6 +20,21 @@ interface FittedTextProps extends Omit<TabletTextProps, 'children' | 'style' | '
   /** Takes the parent's remaining height and fits the text to it. */
   isFilling?: boolean;
   isCentered?: boolean;
+  /** Adds lines instead of truncating, when the text does not fit at the minimum font size. */
+  canGrow?: boolean;
+  /** A part of the text that is set in bold. */
+  strongText?: string;
+}
+
+function renderWithStrongText(text: string, strongText: string): ReactElement {
+  const index = text.indexOf(strongText);
+  return (
+    <>
+      {text.slice(0, index)}
+      <StrongText>{strongText}</StrongText>
+      {text.slice(index + strongText.length)}
+    </>
+  );
 }
 
 /** Text that shrinks to fit its box, and is truncated only at the minimum font size. */
@@ -28,6 +44,8 @@ export function FittedText({
   size = TABLET_FONT_SIZES[variant],
   isFilling = false,
   isCentered = false,
+  canGrow = false,
+  strongText,
   maxHeight,
   maxLines = isFilling || maxHeight ? UNBOUNDED_LINE_COUNT : 2,
   className,
@@ -60,14 +78,14 @@ export function FittedText({
     >
       <TabletText
         variant={variant}
-        numberOfLines={lineCount}
+        numberOfLines={canGrow ? undefined : lineCount}
         style={[
           { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO },
           isCentered && { textAlign: 'center' },
         ]}
         {...textProps}
       >
-        {text}
+        {strongText ? renderWithStrongText(text, strongText) : text}
       </TabletText>
     </View>
   );

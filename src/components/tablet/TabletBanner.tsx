@@ -51,12 +51,8 @@ export function TabletBanner({
     >
       <IconBox icon={icon} color={iconColor} size={scale(80)} />
       <View className="flex-1">
-        {caption ? (
-          <TabletText variant="caption" numberOfLines={1}>
-            {caption}
-          </TabletText>
-        ) : null}
-        <FittedText variant="tile" maxHeight={scale(isPortrait ? 140 : 96)}>
+        {caption ? <TabletText variant="caption">{caption}</TabletText> : null}
+        <FittedText variant="tile" maxHeight={scale(isPortrait ? 140 : 96)} canGrow>
           {text}
         </FittedText>
       </View>

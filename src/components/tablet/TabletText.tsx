@@ -6,6 +6,7 @@ import { COLORS, FONT_FAMILIES, TABLET_FONT_SIZES, type ColorName } from '@/conf
 import { useTabletScale } from './useTabletScale';
 
 export const LINE_HEIGHT_RATIO = 1.22;
+export const CLOCK_LINE_HEIGHT_RATIO = 1.05;
 
 export interface TabletTextProps extends TextProps {
   variant?: keyof typeof TABLET_FONT_SIZES;
@@ -37,7 +38,8 @@ export function TabletText({
           color: COLORS[color],
           fontFamily: isBold ? FONT_FAMILIES.bold : FONT_FAMILIES.medium,
           fontSize,
-          lineHeight: fontSize * (variant === 'clock' ? 1.05 : LINE_HEIGHT_RATIO),
+          lineHeight:
+            fontSize * (variant === 'clock' ? CLOCK_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO),
         },
         hasTabularFigures && { fontVariant: ['tabular-nums'] },
         style,

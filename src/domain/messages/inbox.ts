@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { MessageRead } from '@/apis/generated';
 
+import { addDays, formatLocalDate } from '../time';
+
 /**
  * What the tablet knows before the server does, by message ID. `presented` timed out on screen with
  * no touch, so the sender is not told that it was seen. `seen` becomes `reported` once the server
@@ -41,8 +43,19 @@ const KIND_PHRASES: Record<MessageRead['kind'], string> = {
   video: 'A video',
 };
 
-export function buildAnnouncement({ kind, sender_name, body }: MessageRead): string {
-  return `${KIND_PHRASES[kind]} from ${sender_name}. ${replaceLinks(body ?? '')}`.trim();
+/** Names an earlier `sentDate`, so that an old "I'm on my way" is not taken for today's. */
+export function describeSentDate(sentDate: string, today: string): string {
+  if (sentDate >= today) return '';
+  if (sentDate === addDays(today, -1)) return ', sent yesterday';
+  return `, sent on ${formatLocalDate(sentDate, 'dddd, MMMM D')}`;
+}
+
+export function buildAnnouncement(
+  { kind, sender_name, body }: MessageRead,
+  sentDateClause = '',
+): string {
+  const heading = `${KIND_PHRASES[kind]} from ${sender_name}${sentDateClause}`;
+  return `${heading}. ${replaceLinks(body ?? '')}`.trim();
 }
 
 /** The tablet does not scroll, so line breaks could push the end of a text off its screen. */

@@ -35,6 +35,7 @@ export function RecipientPage({
               role="heading"
               variant="tile"
               isCentered
+              canGrow
               maxHeight={scaleTarget(96)}
               className="flex-1"
             >

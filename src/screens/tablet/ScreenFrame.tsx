@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,8 @@ import { BannerHeightContext } from '@/components/tablet/useTabletScale';
 import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import type { TabletScreen } from '@/domain/tablet/selectActiveScreen';
 import { useServices } from '@/hooks/useServices';
+import { isCallActiveAtom } from '@/stores/call';
+import { activeMeetingAtom } from '@/stores/meetings';
 
 import { HelpBanner } from './help/HelpBanner';
 import { NoticePage } from './NoticePage';
@@ -53,13 +56,18 @@ interface ScreenFrameProps {
 export function ScreenFrame({ screen, children }: ScreenFrameProps): ReactElement {
   const { crashReporter } = useServices();
   const [bannerHeight, setBannerHeight] = useState(0);
+  const isCallActive = useAtomValue(isCallActiveAtom);
+  const isMeetingActive = useAtomValue(activeMeetingAtom) !== null;
+  const isConversationShown = screen === 'call' || screen === 'meeting';
   useScreenReaderAnnouncement(SCREEN_NAMES[screen]);
 
   return (
     <>
       <View testID="banners" onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}>
         <HelpBanner />
-        {(screen === 'call' || screen === 'meeting') && <ReminderBanner />}
+        {(isConversationShown || isCallActive || isMeetingActive) && (
+          <ReminderBanner isHidden={!isConversationShown} />
+        )}
       </View>
       <BannerHeightContext value={bannerHeight}>
         <ErrorBoundary key={screen} onError={crashReporter.reportError} fallback={ERROR_PAGE}>

@@ -129,3 +129,26 @@ test.each([
   act(() => app.store.set(batteryAtom, battery));
   expect(screen.queryByText('Please plug me in') !== null).toBe(isExpected);
 });
+
+describe('the reminder summary', () => {
+  async function openSummary() {
+    const app = await showHome();
+    const occurrence = buildOccurrence({ localDate: '2027-01-12', dueAt: DUE_AT + 86_400_000 });
+    await act(() => app.store.set(reminderScheduleAtom, buildSchedule([occurrence])));
+    await pressButton(/^Next: /);
+    return app;
+  }
+
+  test('a tap reads it aloud', async () => {
+    const { services } = await openSummary();
+    expect(services.speechSynthesis.speak).toHaveBeenCalledWith(
+      'Next: Blood pressure pill, tomorrow at 9:00 AM.',
+    );
+  });
+
+  test('its page closes by itself', async () => {
+    const app = await openSummary();
+    await app.setTime('2027-01-11T14:43:00Z');
+    expect(screen.getByText('Monday morning')).toBeOnTheScreen();
+  });
+});

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { JOINED_MESSAGE } from '@/domain/meetings/pageScripts';
 import { ClassesScreen } from '@/screens/tablet/classes/ClassesScreen';
+import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
 import { MeetingScreen } from '@/screens/tablet/meeting/MeetingScreen';
 import { audioOwnerAtom } from '@/stores/audio';
 import { activeMeetingAtom, meetingScheduleAtom } from '@/stores/meetings';
@@ -29,6 +30,15 @@ test('a free tablet opens no meeting', async () => {
   const app = await createTabletWithSchedule({ device: { features: FREE_FEATURES } });
 
   expect(app.store.get(activeMeetingAtom)).toBeNull();
+});
+
+test('Home names a meeting before it opens', async () => {
+  const app = await createTabletWithSchedule();
+  await app.setTime('2027-01-11T14:00:00Z');
+
+  app.render(<RecipientHomeScreen />);
+
+  expect(screen.getByRole('button', { name: 'Next: Catch-up, at 9:42 AM.' })).toBeOnTheScreen();
 });
 
 test('a joined meeting does not time out', async () => {
@@ -67,7 +77,7 @@ test('a class page that fails gives a calm notice', async () => {
 
   await firePageEvent('error');
 
-  expect(screen.getByText("Classes aren't available right now")).toBeOnTheScreen();
+  expect(screen.getByText("Classes aren't available")).toBeOnTheScreen();
 });
 
 test('a playing class owns the audio, which keeps it open', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { useAtomValue } from 'jotai';
 
 import type { MessageRead } from '@/apis/generated';
@@ -7,7 +8,12 @@ import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
 import { NewMessageScreen } from '@/screens/tablet/messages/NewMessageScreen';
 import { RecentMessagesScreen } from '@/screens/tablet/messages/RecentMessagesScreen';
 import { activeScreenAtom } from '@/stores/activeScreen';
-import { hasNewMessageAtom, inboxAtom, playVideoMessagesAtom } from '@/stores/tabletMessages';
+import {
+  hasNewMessageAtom,
+  hasUnseenMessagesAtom,
+  inboxAtom,
+  playVideoMessagesAtom,
+} from '@/stores/tabletMessages';
 
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildMessage } from '../../builders/messages';
@@ -131,4 +137,67 @@ test('playing videos goes from one to the next and skips text', async () => {
   const player = await screen.findByTestId('video-player');
   await act(async () => fireEvent(player, 'end'));
   expect(await screen.findByText('Birthday')).toBeOnTheScreen();
+});
+
+describe('a message opened from Home', () => {
+  async function openUnseenMessage(fields: Partial<MessageRead>, ...newerMessages: MessageRead[]) {
+    mockRoute('put', SEEN_PATH);
+    const app = await receiveMessages(...newerMessages, buildMessage(fields));
+    await screen.findByRole('button', { name: 'Close' });
+    await app.setTime('2027-01-11T14:44:00Z');
+    await pressButton('Messages, New');
+    return app;
+  }
+
+  test.each([
+    ['error', true],
+    ['load', false],
+  ])('after the %s event of its photo, being unseen is %s', async (eventName, isExpected) => {
+    const { store } = await openUnseenMessage({ kind: 'photo', media_key: 'photo-key' });
+    await act(async () => fireEvent(screen.UNSAFE_getByType(Image), eventName));
+    expect(store.get(hasUnseenMessagesAtom)).toBe(isExpected);
+  });
+
+  test.each([
+    ['error', true],
+    ['end', false],
+  ])('after the %s event of its video, being unseen is %s', async (eventName, isExpected) => {
+    const { store } = await openUnseenMessage(VIDEO);
+    const player = await screen.findByTestId('video-player');
+    await act(async () => fireEvent(player, eventName));
+    expect(store.get(hasUnseenMessagesAtom)).toBe(isExpected);
+  });
+
+  test('it comes before newer messages that have been seen', async () => {
+    await openUnseenMessage({ body: 'Unseen' }, buildMessage({ ...SEEN, body: 'Newer' }));
+    expect(screen.getByText('Unseen')).toBeOnTheScreen();
+  });
+
+  test('the last one has Close where the others have Next', async () => {
+    await openUnseenMessage({});
+    await pressButton('Close');
+    expect(screen.getByText('Monday morning')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['2027-01-11T14:40:00Z', 'A message from Dana.'],
+  ['2027-01-11T03:00:00Z', 'A message from Dana, sent yesterday.'],
+  ['2027-01-06T15:00:00Z', 'A message from Dana, sent on Wednesday, January 6.'],
+])('a message created at %s is announced as "%s"', async (created_at, expectedHeading) => {
+  const { services } = await receiveMessages(buildMessage({ created_at }));
+  await waitFor(() =>
+    expect(services.speechSynthesis.speak).toHaveBeenCalledWith(
+      `${expectedHeading} See you at noon`,
+    ),
+  );
+});
+
+test('a text too long for its card continues after More', async () => {
+  await receiveMessages(buildMessage({ body: `${'word '.repeat(30)}ending` }));
+  const layout = { width: 700, height: 120 };
+  fireEvent(await screen.findByTestId('message-text'), 'layout', { nativeEvent: { layout } });
+  expect(screen.queryByText(/ending/)).toBeNull();
+  await pressButton('More');
+  expect(screen.getByText(/ending/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
 import { http, HttpResponse } from 'msw';
 
 import type { ReminderScheduleRead } from '@/apis/generated';
@@ -51,7 +52,7 @@ async function renderTablet({
   schedule = buildSchedule([dose]) as ReminderScheduleRead,
   time = DUE_AT,
   services = createTestServices(),
-  Screen = ReminderOverlay,
+  Screen = ReminderOverlay as ComponentType,
 } = {}) {
   mockRoute('get', `${TABLET_PATH}/reminder-schedule`, schedule);
   const reportBodies = mockRoute('post', REPORTS_PATH);

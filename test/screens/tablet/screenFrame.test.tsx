@@ -1,14 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions, Text } from 'react-native';
 
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
+import { RESPONSE_TIMEOUT_MS } from '@/domain/reminders/occurrences';
+import type { TabletScreen } from '@/domain/tablet/selectActiveScreen';
+import { useCallRuntime } from '@/hooks/calls/useCallRuntime';
 import { ScreenFrame } from '@/screens/tablet/ScreenFrame';
 
 import { createTestTablet } from '../../support/createTestTablet';
 import { RecipientHomeScreen } from '@/screens/tablet/home/RecipientHomeScreen';
 import { TapBlocker } from '@/screens/tablet/TapBlocker';
 import { reminderScheduleAtom } from '@/stores/reminderAtoms';
+import { emitRing, mockCallRequests } from '../../api/calls';
 import { buildOccurrence, buildSchedule, DUE_AT } from '../../builders/reminders';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
@@ -52,6 +56,37 @@ test('a screen reader hears the reminder banner, which the tablet does not speak
   expect(announce).toHaveBeenCalledWith(`Reminder for 9:00 AM. ${occurrence.title}`);
 });
 
+describe('an overdue reminder in a call', () => {
+  function FrameWithCalls({ screenName }: { screenName: TabletScreen }) {
+    useCallRuntime();
+    return <ScreenFrame screen={screenName}>{null}</ScreenFrame>;
+  }
+
+  async function renderOverdueReminder() {
+    const app = await createTestTablet();
+    await app.store.set(reminderScheduleAtom, buildSchedule([buildOccurrence()]));
+    await app.setTime(DUE_AT);
+    mockCallRequests(app);
+    const { rerender } = render(<FrameWithCalls screenName="call" />, { wrapper: app.Providers });
+    await emitRing(app, 'Dana');
+    await app.setTime(DUE_AT + RESPONSE_TIMEOUT_MS);
+    return (name: TabletScreen) => act(async () => rerender(<FrameWithCalls screenName={name} />));
+  }
+
+  test('it is hidden during the Help countdown', async () => {
+    const showScreen = await renderOverdueReminder();
+    await showScreen('helpCountdown');
+    expect(screen.queryByTestId('reminder-banner')).toBeNull();
+  });
+
+  test('it returns after the Help countdown', async () => {
+    const showScreen = await renderOverdueReminder();
+    await showScreen('helpCountdown');
+    await showScreen('call');
+    expect(screen.getByTestId('reminder-banner')).toBeOnTheScreen();
+  });
+});
+
 test('a screen that fails to render keeps Help', async () => {
   function BrokenScreen(): never {
     throw new Error('render failed');
@@ -90,4 +125,16 @@ test.each([
   const app = await createTestTablet();
   app.render(<TabletText size={40}>Lunch</TabletText>);
   expect(screen.getByText('Lunch')).toHaveStyle({ fontSize: expectedSize });
+});
+
+test('text is not enlarged on a screen that a banner has scaled far down', async () => {
+  setWindow(2);
+  const app = await createTestTablet();
+  app.render(
+    <ScreenFrame screen="home">
+      <TabletText size={100}>Lunch</TabletText>
+    </ScreenFrame>,
+  );
+  fireEvent(screen.getByTestId('banners'), 'layout', { nativeEvent: { layout: { height: 320 } } });
+  expect(screen.getByText('Lunch')).toHaveStyle({ fontSize: 60 });
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { PhotoRead, SettingsRead } from '@/apis/generated';
 import { PhotoViewerScreen } from '@/screens/tablet/photos/PhotoViewerScreen';
 import { SlideshowScreen } from '@/screens/tablet/slideshow/SlideshowScreen';
+import { batteryAtom } from '@/stores/device';
 import { recentPhotosAtom } from '@/stores/photos';
 
 import { buildPhotos } from '../../api/media';
@@ -30,6 +31,22 @@ async function renderPhotos(
 }
 
 describe('slideshow', () => {
+  test('it asks to be plugged in when the battery is low', async () => {
+    const { store } = await renderPhotos(<SlideshowScreen />, buildPhotos('lake'));
+
+    act(() => store.set(batteryAtom, { percent: 9, isCharging: false }));
+
+    expect(screen.getByText('Please plug me in')).toBeOnTheScreen();
+  });
+
+  test('its clock names the day after midnight as Home does', async () => {
+    const { setTime } = await renderPhotos(<SlideshowScreen />, buildPhotos('lake'));
+
+    await setTime('2027-01-12T02:00:00-05:00');
+
+    expect(screen.getByText('Tuesday, before dawn')).toBeOnTheScreen();
+  });
+
   test('the next photo replaces the current one after the interval', async () => {
     await renderPhotos(<SlideshowScreen />, buildPhotos('lake', 'farm', 'cabin'));
 

@@ -20,6 +20,8 @@ import { NoticePage } from '../NoticePage';
 import { splitIntoGroups } from '@/domain/splitIntoGroups';
 
 const TILE_COUNT = 6;
+/** A longer name takes part of its avatar's height. */
+const LONG_NAME_LENGTH = 30;
 
 /** In reference units. A fixed `nameHeight` aligns the avatars of names that differ in length. */
 const TILE_SIZES = {
@@ -61,9 +63,21 @@ export function CallFamilyScreen(): ReactElement {
         chooseScreen(null);
       }}
     >
-      <Avatar name={contact.display_name} color="surface" size={scale(avatarSize)} />
-      <View className="self-stretch" style={{ height: scale(nameHeight) }}>
-        <FittedText variant="title" size={fontSize} isFilling isCentered>
+      <Avatar
+        name={contact.display_name}
+        color="surface"
+        size={scale(
+          contact.display_name.length > LONG_NAME_LENGTH ? avatarSize * 0.55 : avatarSize,
+        )}
+      />
+      <View className="justify-center self-stretch" style={{ minHeight: scale(nameHeight) }}>
+        <FittedText
+          variant="title"
+          size={fontSize}
+          maxHeight={scale(nameHeight)}
+          canGrow
+          isCentered
+        >
           {contact.display_name}
         </FittedText>
       </View>

@@ -53,7 +53,7 @@ export function ClassesScreen(): ReactNode {
           <PageNotice
             icon={CloudOff}
             iconColor="orange"
-            title="Classes aren't available right now"
+            title="Classes aren't available"
             message="I'll keep trying. Your reminders still work."
           />
         ) : (

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { TabletButton, type TabletButtonProps } from '@/components/tablet/TabletButton';
+import type { TabletButtonProps } from '@/components/tablet/TabletButton';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
+
+import { GuardedButton } from '../GuardedButton';
 
 const FONT_SIZE = 30;
 
@@ -12,5 +14,5 @@ export function useChipWidth(): number {
 
 /** A compact button, icon over label, that shares its row or column equally with its siblings. */
 export function ChipButton(props: TabletButtonProps): ReactElement {
-  return <TabletButton isStacked fontSize={FONT_SIZE} className="flex-1" {...props} />;
+  return <GuardedButton isStacked fontSize={FONT_SIZE} className="flex-1" {...props} />;
 }

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FittedText } from '@/components/tablet/FittedText';
-import { TabletButton } from '@/components/tablet/TabletButton';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 
+import { GuardedButton } from '../GuardedButton';
 import { RecipientPage } from '../RecipientPage';
 
 interface PromptPageProps {
@@ -20,7 +20,7 @@ export function PromptPage({ prompt, onBack, children }: PromptPageProps): React
   return (
     <RecipientPage
       color="purpleTint"
-      header={<TabletButton label="Back" icon={ArrowLeft} onPress={onBack} />}
+      header={<GuardedButton label="Back" icon={ArrowLeft} onPress={onBack} />}
       title={isPortrait ? undefined : prompt}
     >
       {isPortrait && (

@@ -1,65 +1,88 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { StrongText } from '@/components/StrongText';
 import { FittedText } from '@/components/tablet/FittedText';
-import { TabletText } from '@/components/tablet/TabletText';
+import {
+  CLOCK_LINE_HEIGHT_RATIO,
+  LINE_HEIGHT_RATIO,
+  TabletText,
+} from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { TABLET_FONT_SIZES } from '@/config/tokens';
+import { MIN_TARGET_SIZES, TABLET_FONT_SIZES } from '@/config/tokens';
+import { formatDayName } from '@/domain/home/dayName';
 import { getDayPeriod, SECOND_MS, toZonedTime } from '@/domain/time';
 import { useChooseScreen } from '@/hooks/useChooseScreen';
 import { currentMinuteAtom } from '@/stores/clock';
 import { recipientNameAtom, timezoneAtom } from '@/stores/tablet';
 
-import { CurrentWeather } from './CurrentWeather';
-
-const DATE_FONT_SIZE = 30;
+const DAY_FONT_SIZE = 46;
+/** The characters that one line holds in the narrowest column, at the minimum font size. */
+const GREETING_LINE_LENGTH = 26;
+/** The greeting is left out before the digits shrink below this fraction of their full height. */
+const MIN_DIGIT_FRACTION_WITH_GREETING = 0.65;
 const SETUP_PRESS_DURATION_MS = 5 * SECOND_MS;
 
+/** The greeting, time and day. It shrinks when the cards under it need the height. */
 export function DayClock(): ReactElement {
-  const { scale } = useTabletScale();
+  const { scale, scaleFont } = useTabletScale();
   const chooseScreen = useChooseScreen();
   const now = useAtomValue(currentMinuteAtom);
   const timezone = useAtomValue(timezoneAtom);
   const recipientName = useAtomValue(recipientNameAtom);
+  const [height, setHeight] = useState(Infinity);
   const time = toZonedTime(now, timezone);
   const period = getDayPeriod(now, timezone);
-  // At 2 AM "Tuesday night" would name the wrong night.
-  const isBeforeDawn = period === 'night' && time.hour() < 12;
-  // Text no longer shrinks with the window below the minimum size, so the month is abbreviated.
-  const isNarrow = scale(DATE_FONT_SIZE) < TABLET_FONT_SIZES.caption;
+  const greeting = `${period === 'night' ? 'Hello' : `Good ${period}`}, ${recipientName}`;
+
+  const greetingLineCount = Math.ceil(greeting.length / GREETING_LINE_LENGTH);
+  const greetingHeight =
+    greetingLineCount * Math.ceil(scaleFont(TABLET_FONT_SIZES.body) * LINE_HEIGHT_RATIO);
+  const dayHeight = scaleFont(DAY_FONT_SIZE) * LINE_HEIGHT_RATIO;
+  const fullDigitHeight = scale(TABLET_FONT_SIZES.clock) * CLOCK_LINE_HEIGHT_RATIO;
+  const hasGreeting =
+    height - greetingHeight - dayHeight >= fullDigitHeight * MIN_DIGIT_FRACTION_WITH_GREETING;
+  const digitHeight = height - dayHeight - (hasGreeting ? greetingHeight : 0);
+  const digitFraction = Math.min(1, digitHeight / fullDigitHeight);
 
   return (
-    <View>
-      <TabletText role="heading" numberOfLines={1}>
-        {period === 'night' ? 'Hello' : `Good ${period}`}, <StrongText>{recipientName}</StrongText>
-      </TabletText>
+    <View
+      className="shrink justify-end"
+      style={{
+        height: greetingHeight + fullDigitHeight + dayHeight,
+        minHeight: MIN_TARGET_SIZES.tablet,
+      }}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {hasGreeting && (
+        <FittedText role="heading" strongText={recipientName} maxHeight={greetingHeight}>
+          {greeting}
+        </FittedText>
+      )}
       <Pressable
         role="button"
-        accessibilityLabel={time.format('h:mm A')}
+        accessibilityLabel={`${time.format('h:mm A')}, ${formatDayName(now, timezone)}`}
         accessibilityHint="Caregivers: hold for five seconds to open tablet setup"
         delayLongPress={SETUP_PRESS_DURATION_MS}
         onLongPress={() => chooseScreen('setupChecklist')}
-        className="flex-row items-baseline self-start"
-        style={{ gap: scale(14) }}
+        style={{ minHeight: MIN_TARGET_SIZES.tablet }}
       >
-        <TabletText variant="clock" style={{ letterSpacing: scale(-5) }}>
-          {time.format('h:mm')}
-        </TabletText>
-        <TabletText variant="title" size={46}>
-          {time.format('A')}
-        </TabletText>
+        <View className="flex-row items-baseline" style={{ gap: scale(14) }}>
+          <TabletText
+            variant="clock"
+            size={TABLET_FONT_SIZES.clock * digitFraction}
+            style={{ letterSpacing: scale(-5 * digitFraction) }}
+          >
+            {time.format('h:mm')}
+          </TabletText>
+          <TabletText variant="title" size={DAY_FONT_SIZE}>
+            {time.format('A')}
+          </TabletText>
+        </View>
+        <FittedText variant="title" size={DAY_FONT_SIZE} maxLines={1}>
+          {formatDayName(now, timezone)}
+        </FittedText>
       </Pressable>
-      <FittedText variant="title" size={46} maxLines={1}>
-        {time.format(isBeforeDawn ? 'dddd[, before dawn]' : `dddd [${period}]`)}
-      </FittedText>
-      <View className="flex-row flex-wrap items-center" style={{ columnGap: scale(22) }}>
-        <TabletText size={DATE_FONT_SIZE}>
-          {time.format(isNarrow ? 'MMM D, YYYY' : 'MMMM D, YYYY')}
-        </TabletText>
-        <CurrentWeather fontSize={DATE_FONT_SIZE} />
-      </View>
     </View>
   );
 }

@@ -37,9 +37,11 @@ export function HomeTile({
   badge,
   ...cardProps
 }: HomeTileProps): ReactElement {
-  const { scale } = useTabletScale();
+  const { scale, isCompact, isPortrait } = useTabletScale();
+  // A short tile in portrait is wide enough for its label to go beside the icon.
+  const isInline = isPortrait && !isWide && height < scale(150);
   const padding = Math.min(scale(24), height * 0.09);
-  const iconSize = Math.min(scale(96), height * (isWide ? 0.58 : 0.36));
+  const iconSize = Math.min(scale(96), height * (isWide || isInline ? 0.52 : 0.36));
   const textColor = cardProps.outlineColor;
   const badgePill = badge ? <TabletPill label={badge} /> : null;
   const picture = (
@@ -49,31 +51,60 @@ export function HomeTile({
     </>
   );
 
+  const fittedLabel = (
+    <FittedText
+      variant="tile"
+      size={isCompact || isInline ? 37 : undefined}
+      color={textColor}
+      maxLines={1}
+      maxHeight={height * 0.36}
+      className={isInline ? 'flex-1' : undefined}
+    >
+      {label}
+    </FittedText>
+  );
+
   return (
     <TabletPressableCard
       accessibilityLabel={badge ? `${label}, ${badge}` : label}
-      className={isWide ? 'flex-1 flex-row items-center justify-center' : 'flex-1 justify-between'}
-      style={{ paddingVertical: padding, paddingHorizontal: scale(22), columnGap: scale(22) }}
+      className={
+        isWide || isInline
+          ? 'flex-1 flex-row items-center justify-center'
+          : 'flex-1 justify-between'
+      }
+      style={{
+        paddingVertical: padding,
+        paddingHorizontal: scale(22),
+        columnGap: scale(isWide ? 22 : 14),
+      }}
       {...cardProps}
     >
-      {isWide ? (
+      {isWide && (
         <>
           {picture}
-          <TabletText variant={height > scale(160) ? 'title' : 'tile'} color={textColor}>
+          <TabletText
+            variant={height > scale(160) && !isCompact ? 'title' : 'tile'}
+            color={textColor}
+          >
             {label}
           </TabletText>
           {badgePill}
         </>
-      ) : (
+      )}
+      {isInline && (
+        <>
+          {badgePill ?? picture}
+          {fittedLabel}
+        </>
+      )}
+      {!isWide && !isInline && (
         <>
           <View className="flex-row items-start" style={{ height: iconSize }}>
             {picture}
             {/* In the row's flow, Yoga would clip the badge's text to the height of the icon. */}
             <View className="absolute right-0 top-0">{badgePill}</View>
           </View>
-          <FittedText variant="tile" color={textColor} maxLines={1} maxHeight={height * 0.36}>
-            {label}
-          </FittedText>
+          {fittedLabel}
         </>
       )}
     </TabletPressableCard>

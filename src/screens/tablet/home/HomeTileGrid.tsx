@@ -33,7 +33,7 @@ const TILES: Record<HomeTileName, TileAppearance> = {
 };
 
 export function HomeTileGrid(): ReactElement {
-  const { scale, scaleTarget, isPortrait } = useTabletScale();
+  const { scale, scaleTarget, isPortrait, isCompact } = useTabletScale();
   const chooseScreen = useChooseScreen();
   const startHelp = useStartHelp();
   const recordDismissal = useSetAtom(recordDismissalAtom);
@@ -59,7 +59,7 @@ export function HomeTileGrid(): ReactElement {
 
   return (
     <View
-      style={{ flex: isPortrait ? 0.85 : 1.06, gap }}
+      style={{ flex: isPortrait || isCompact ? 0.85 : 1.06, gap }}
       onLayout={(event) => setGridHeight(event.nativeEvent.layout.height)}
     >
       {rows.map((row) => {

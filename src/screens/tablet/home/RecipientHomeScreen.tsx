@@ -6,32 +6,29 @@ import { TabletPage } from '@/components/tablet/TabletPage';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { homeMessageAtom } from '@/stores/home';
 
-import { DayClock } from './DayClock';
-import { HomeMessageCard } from './HomeMessageCard';
 import { HomeMessagePage } from './HomeMessagePage';
-import { HomeNotices } from './HomeNotices';
+import { HomeOverview, type HomePageName } from './HomeOverview';
 import { HomeTileGrid } from './HomeTileGrid';
-import { ReminderSummaryCard } from './ReminderSummaryCard';
+import { ReminderSummaryPage } from './ReminderSummaryPage';
+import { useReminderSummary } from './useReminderSummary';
 
 export function RecipientHomeScreen(): ReactElement {
   const { scale, isPortrait } = useTabletScale();
   const homeMessage = useAtomValue(homeMessageAtom);
-  const [isMessageOpen, setIsMessageOpen] = useState(false);
+  const summaryRows = useReminderSummary();
+  const [openPage, setOpenPage] = useState<HomePageName | null>(null);
+  const closePage = (): void => setOpenPage(null);
 
-  if (homeMessage && isMessageOpen) {
-    return <HomeMessagePage message={homeMessage} onClose={() => setIsMessageOpen(false)} />;
+  if (openPage === 'message' && homeMessage) {
+    return <HomeMessagePage message={homeMessage} onClose={closePage} />;
+  }
+  if (openPage === 'reminders' && summaryRows.length > 0) {
+    return <ReminderSummaryPage rows={summaryRows} onClose={closePage} />;
   }
   return (
     <TabletPage>
-      <HomeNotices />
       <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row'} style={{ gap: scale(34) }}>
-        <View className="flex-1 justify-center" style={{ gap: homeMessage ? 0 : scale(28) }}>
-          <DayClock />
-          {homeMessage && (
-            <HomeMessageCard message={homeMessage} onPress={() => setIsMessageOpen(true)} />
-          )}
-          <ReminderSummaryCard />
-        </View>
+        <HomeOverview message={homeMessage} summaryRows={summaryRows} onOpen={setOpenPage} />
         <HomeTileGrid />
       </View>
     </TabletPage>

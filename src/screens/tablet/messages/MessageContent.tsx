@@ -1,38 +1,29 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MessageRead } from '@/apis/generated';
 import { MediaImage } from '@/components/media/MediaImage';
-import { FittedText } from '@/components/tablet/FittedText';
 import { TabletCard } from '@/components/tablet/TabletCard';
+import { TabletNotice } from '@/components/tablet/TabletNotice';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { flattenLines, replaceLinks } from '@/domain/messages/inbox';
 
+import { LONG_TEXT_LENGTH, MessageText } from './MessageText';
 import { MessageVideo } from './MessageVideo';
-
-const LONG_TEXT_LENGTH = 160;
 
 interface MessageContentProps {
   message: MessageRead;
   isVideoReady: boolean;
+  onPhotoLoad?: () => void;
   onVideoEnd?: () => void;
   onMediaError?: () => void;
-}
-
-function TextCard({ text, flex }: { text: string; flex: number }): ReactElement {
-  const isShort = text.length <= LONG_TEXT_LENGTH;
-  return (
-    <TabletCard style={{ flex, paddingVertical: 6 }}>
-      <FittedText variant="headline" isFilling isBold={isShort} isCentered={isShort}>
-        {text}
-      </FittedText>
-    </TabletCard>
-  );
 }
 
 export function MessageContent({
   message,
   isVideoReady,
+  onPhotoLoad,
   onVideoEnd,
   onMediaError,
 }: MessageContentProps): ReactElement {
@@ -49,7 +40,14 @@ export function MessageContent({
   return (
     <View className={isPortrait ? 'flex-1' : 'flex-1 flex-row'} style={{ gap: scale(20) }}>
       {mediaKey && hasFailed ? (
-        <TextCard flex={1} text={`This ${kind} isn't ready yet. It will be in Messages.`} />
+        <TabletCard className="flex-1" style={{ padding: scale(8) }}>
+          <TabletNotice
+            icon={Hourglass}
+            iconColor="blue"
+            title={`This ${kind} isn't ready yet`}
+            message="It will be in Messages later."
+          />
+        </TabletCard>
       ) : null}
       {mediaKey && !hasFailed ? (
         <TabletCard color="ink" className="flex-1 overflow-hidden" style={{ padding: 0 }}>
@@ -66,13 +64,14 @@ export function MessageContent({
               variant="full"
               contentFit="contain"
               accessibilityLabel={`Photo from ${senderName}`}
+              onLoad={onPhotoLoad}
               onError={handleMediaError}
             />
           )}
         </TabletCard>
       ) : null}
       {text ? (
-        <TextCard text={text} flex={!mediaKey || text.length > LONG_TEXT_LENGTH ? 2 : 0.55} />
+        <MessageText text={text} flex={!mediaKey || text.length > LONG_TEXT_LENGTH ? 2 : 0.55} />
       ) : null}
     </View>
   );

@@ -13,7 +13,7 @@ export type FooterAction = Pick<TabletButtonProps, 'label' | 'icon' | 'color' | 
 
 interface MessageFooterProps {
   messageId: string;
-  action?: FooterAction;
+  action: FooterAction;
   onReply: (kind: QuickReply) => void;
 }
 
@@ -24,7 +24,7 @@ export function MessageFooter({ messageId, action, onReply }: MessageFooterProps
     { label: 'Send love', icon: Heart, color: 'orange', onPress: () => onReply('heart') },
     { label: 'Thank you', icon: ThumbsUp, color: 'yellow', onPress: () => onReply('thank_you') },
     { label: 'Call me', icon: Phone, color: 'green', onPress: () => onReply('call_me') },
-    ...(action ? [action] : []),
+    action,
   ];
 
   return (

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { MessageRead, QuickReply } from '@/apis/generated';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { buildAnnouncement } from '@/domain/messages/inbox';
+import { buildAnnouncement, describeSentDate } from '@/domain/messages/inbox';
 import { formatRelativeDate, formatTime, getLocalDate } from '@/domain/time';
 import { useAnnouncer } from '@/hooks/useAnnouncer';
 import { currentMinuteAtom } from '@/stores/clock';
@@ -22,9 +22,10 @@ interface MessagePageProps {
   hasChime?: boolean;
   headerStart?: ReactNode;
   /** Shown after the reply buttons. */
-  action?: FooterAction;
+  action: FooterAction;
   /** Called after the confirmation of a reply has been shown. */
   onReplied: () => void;
+  onPhotoLoad?: () => void;
   onVideoEnd?: () => void;
   onMediaError?: () => void;
 }
@@ -36,6 +37,7 @@ export function MessagePage({
   headerStart,
   action,
   onReplied,
+  onPhotoLoad,
   onVideoEnd,
   onMediaError,
 }: MessagePageProps): ReactElement {
@@ -47,9 +49,9 @@ export function MessagePage({
   const enqueueMessage = useSetAtom(enqueueMessageAtom);
   const [isAnnounced, setIsAnnounced] = useState(false);
   const [hasReplied, setHasReplied] = useState(false);
-  const text = buildAnnouncement(message);
   const senderName = message.sender_name;
-  const sentDay = formatRelativeDate(getLocalDate(message.created_at, timezone), today);
+  const sentDate = getLocalDate(message.created_at, timezone);
+  const text = buildAnnouncement(message, describeSentDate(sentDate, today));
 
   useEffect(() => {
     const announcement = { text, hasChime };
@@ -72,7 +74,7 @@ export function MessagePage({
           <SenderHeading
             hasAvatar={!(headerStart && isPortrait)}
             name={senderName}
-            detail={`${sentDay}, ${formatTime(message.created_at, timezone)}`}
+            detail={`${formatRelativeDate(sentDate, today)}, ${formatTime(message.created_at, timezone)}`}
           />
         </>
       }
@@ -80,6 +82,7 @@ export function MessagePage({
       <MessageContent
         message={message}
         isVideoReady={isAnnounced}
+        onPhotoLoad={onPhotoLoad}
         onVideoEnd={onVideoEnd}
         onMediaError={onMediaError}
       />

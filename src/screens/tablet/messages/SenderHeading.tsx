@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { StrongText } from '@/components/StrongText';
+import { FittedText } from '@/components/tablet/FittedText';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
+
+/** A longer name needs the avatar's width. */
+const MAX_NAME_LENGTH_WITH_AVATAR = 24;
 
 interface SenderHeadingProps {
   name: string;
@@ -20,16 +23,14 @@ export function SenderHeading({
   const { scale } = useTabletScale();
   return (
     <>
-      {hasAvatar && <Avatar name={name} size={scale(80)} />}
+      {hasAvatar && name.length <= MAX_NAME_LENGTH_WITH_AVATAR && (
+        <Avatar name={name} size={scale(80)} />
+      )}
       <View className="flex-1">
-        <TabletText role="heading" size={38} numberOfLines={1}>
-          From <StrongText>{name}</StrongText>
-        </TabletText>
-        {detail ? (
-          <TabletText variant="caption" numberOfLines={1}>
-            {detail}
-          </TabletText>
-        ) : null}
+        <FittedText role="heading" size={38} strongText={name} maxHeight={scale(64)} canGrow>
+          {`From ${name}`}
+        </FittedText>
+        {detail ? <TabletText variant="caption">{detail}</TabletText> : null}
       </View>
     </>
   );

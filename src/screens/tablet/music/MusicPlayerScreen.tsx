@@ -7,7 +7,6 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TabletButton } from '@/components/tablet/TabletButton';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import {
   currentTrackAtom,
@@ -17,6 +16,7 @@ import {
   tracksAtom,
 } from '@/stores/music';
 
+import { GuardedButton } from '../GuardedButton';
 import { HomeButton } from '../HomeButton';
 import { NowPlayingCard } from './NowPlayingCard';
 import { RecipientPage } from '../RecipientPage';
@@ -33,9 +33,9 @@ function PlaybackButtons(): ReactElement {
   return (
     <View className="flex-row" style={{ gap: scale(24) }}>
       {canSkip && (
-        <TabletButton label="Back" icon={SkipBack} onPress={() => skipTrack(-1)} {...skipProps} />
+        <GuardedButton label="Back" icon={SkipBack} onPress={() => skipTrack(-1)} {...skipProps} />
       )}
-      <TabletButton
+      <GuardedButton
         label={isPlaying ? 'Pause' : 'Play'}
         icon={isPlaying ? Pause : Play}
         color="green"
@@ -45,7 +45,12 @@ function PlaybackButtons(): ReactElement {
         onPress={togglePlayback}
       />
       {canSkip && (
-        <TabletButton label="Next" icon={SkipForward} onPress={() => skipTrack(1)} {...skipProps} />
+        <GuardedButton
+          label="Next"
+          icon={SkipForward}
+          onPress={() => skipTrack(1)}
+          {...skipProps}
+        />
       )}
     </View>
   );

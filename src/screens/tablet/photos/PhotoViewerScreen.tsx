@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FittedText } from '@/components/tablet/FittedText';
-import { TabletButton, type TabletButtonProps } from '@/components/tablet/TabletButton';
+import type { TabletButtonProps } from '@/components/tablet/TabletButton';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { type PhotoBrowser, usePhotoBrowser } from '@/hooks/photos/usePhotoBrowser';
 
+import { GuardedButton } from '../GuardedButton';
 import { HomeButton } from '../HomeButton';
 import { PhotoCrossfade } from './PhotoCrossfade';
 import { RecipientPage } from '../RecipientPage';
@@ -20,7 +21,7 @@ const FADE_DURATION_MS = 300;
 function StepButton(props: TabletButtonProps): ReactElement {
   const { scale, isPortrait } = useTabletScale();
   return (
-    <TabletButton
+    <GuardedButton
       size="huge"
       fontSize={isPortrait ? 52 : 40}
       isStacked={!isPortrait}

@@ -32,10 +32,8 @@ function CheckInBanner(): ReactNode {
   );
 }
 
-/** A reminder during a call or meeting: one chime and only Done, which outlasts its deadline. */
-export function ReminderBanner(): ReactNode {
+function QueuedReminderBanner({ queuedKeys }: { queuedKeys: string[] }): ReactNode {
   const timezone = useAtomValue(timezoneAtom);
-  const queuedKeys = useQueuedKeys();
   const dueReminders = useAtomValue(dueRemindersAtom);
   const overdueReminders = useAtomValue(occurrencesAtom).filter(
     (item) =>
@@ -68,4 +66,13 @@ export function ReminderBanner(): ReactNode {
       />
     </TabletBanner>
   );
+}
+
+/**
+ * A reminder during a call or meeting: one chime and only Done, which outlasts its deadline. Keep
+ * it mounted with `isHidden` while Help covers the call, because unmounting clears its queue.
+ */
+export function ReminderBanner({ isHidden = false }: { isHidden?: boolean }): ReactNode {
+  const queuedKeys = useQueuedKeys();
+  return isHidden ? null : <QueuedReminderBanner queuedKeys={queuedKeys} />;
 }

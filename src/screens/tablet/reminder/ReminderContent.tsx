@@ -17,12 +17,15 @@ interface ReminderContentProps {
   occurrence: Occurrence;
   queueLabel: string | null;
   hasVoiceHint: boolean;
+  /** Sets the title and the instructions as one paragraph, with no icon. */
+  isTextOnly: boolean;
 }
 
 export function ReminderContent({
   occurrence: { kind, title, speakText },
   queueLabel,
   hasVoiceHint,
+  isTextOnly,
 }: ReminderContentProps): ReactNode {
   const { scale, isPortrait } = useTabletScale();
   const [columnHeight, setColumnHeight] = useState(Infinity);
@@ -31,6 +34,16 @@ export function ReminderContent({
   const hintHeight = hasVoiceHint && !isLong ? scale(72) : 0;
   const textHeight = columnHeight - hintHeight;
   const titleShare = isLong ? 0.3 : 0.58;
+
+  if (isTextOnly) {
+    return (
+      <TabletCard className="flex-1" style={{ paddingVertical: 2, paddingHorizontal: scale(20) }}>
+        <FittedText role="heading" size={40} strongText={title} isFilling>
+          {`${queueLabel ? `${queueLabel}: ` : ''}${title} – ${speakText}`}
+        </FittedText>
+      </TabletCard>
+    );
+  }
 
   return (
     <TabletCard

@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { StrongText } from '@/components/StrongText';
+import { FittedText } from '@/components/tablet/FittedText';
 import { TabletButton } from '@/components/tablet/TabletButton';
-import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { canSnooze, type Occurrence } from '@/domain/reminders/occurrences';
 import { getDayPeriod, toZonedTime } from '@/domain/time';
@@ -17,6 +16,9 @@ import { recipientNameAtom, timezoneAtom } from '@/stores/tablet';
 
 import { ReminderContent } from './ReminderContent';
 import { RecipientPage } from '../RecipientPage';
+
+/** On a compact screen, more characters than this need the room of the icon and the tall buttons. */
+const MAX_COMPACT_TEXT_LENGTH = 200;
 
 interface ReminderPromptProps {
   occurrence: Occurrence;
@@ -36,7 +38,7 @@ export function ReminderPrompt({
   position,
   queueLength,
 }: ReminderPromptProps): ReactNode {
-  const { scale, isPortrait } = useTabletScale();
+  const { scale, isPortrait, isCompact } = useTabletScale();
   const recipientName = useAtomValue(recipientNameAtom);
   const timezone = useAtomValue(timezoneAtom);
   const isTapAllowed = useTapGuard(occurrence.key);
@@ -45,16 +47,20 @@ export function ReminderPrompt({
     isLast: position === queueLength,
   });
 
+  const isTextOnly =
+    isCompact && occurrence.title.length + occurrence.speakText.length > MAX_COMPACT_TEXT_LENGTH;
+  const buttonSize = isTextOnly ? 'large' : 'huge';
+  const dueTime = formatDueTime(occurrence.dueAt, timezone);
   const header = (
     <>
       {!isPortrait && <Avatar name={recipientName} color="purple" size={scale(80)} />}
-      <View className="shrink">
-        <TabletText isBold numberOfLines={1}>
-          {recipientName}, your reminder
-        </TabletText>
-        <TabletText numberOfLines={1}>
-          for <StrongText>{formatDueTime(occurrence.dueAt, timezone)}</StrongText>
-        </TabletText>
+      <View className="flex-1">
+        <FittedText isBold maxLines={1} canGrow>
+          {`${recipientName}, your reminder`}
+        </FittedText>
+        <FittedText strongText={dueTime} maxLines={1}>
+          {`for ${dueTime}`}
+        </FittedText>
       </View>
     </>
   );
@@ -65,13 +71,14 @@ export function ReminderPrompt({
         occurrence={occurrence}
         queueLabel={queueLength > 1 ? `${position} of ${queueLength}` : null}
         hasVoiceHint={isVoiceAvailable}
+        isTextOnly={isTextOnly}
       />
       <View className="flex-row" style={{ gap: scale(24) }}>
         <TabletButton
           label="Done"
           icon={Check}
           color="green"
-          size="huge"
+          size={buttonSize}
           style={{ flex: 3 }}
           isDisabled={!isTapAllowed}
           onPress={answerDone}
@@ -80,8 +87,8 @@ export function ReminderPrompt({
           <TabletButton
             label="Later"
             icon={Clock}
-            size="huge"
-            fontSize={50}
+            size={buttonSize}
+            fontSize={isTextOnly ? undefined : 50}
             style={{ flex: isPortrait ? 2.2 : 1.5 }}
             isDisabled={!isTapAllowed}
             onPress={answerLater}

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { TabletCard } from '@/components/tablet/TabletCard';
 import { TabletText } from '@/components/tablet/TabletText';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
-import { getDayPeriod, toZonedTime } from '@/domain/time';
+import { formatDayName } from '@/domain/home/dayName';
+import { toZonedTime } from '@/domain/time';
 import { currentMinuteAtom } from '@/stores/clock';
 import { timezoneAtom } from '@/stores/tablet';
 
@@ -24,7 +25,7 @@ export function SlideshowClock(): ReactElement {
         <TabletText isBold>{localTime.format('A')}</TabletText>
       </View>
       <TabletText isBold size={32}>
-        {`${localTime.format('dddd')} ${getDayPeriod(now, timezone)}`}
+        {formatDayName(now, timezone)}
       </TabletText>
     </TabletCard>
   );

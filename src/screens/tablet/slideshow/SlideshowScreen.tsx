@@ -13,13 +13,15 @@ import { recordDismissalAtom } from '@/stores/activity';
 import { takeNextSlideAtom } from '@/stores/photos';
 import { tabletSettingsAtom } from '@/stores/tablet';
 
-import { OfflineBanner } from '../home/OfflineBanner';
+import { DeviceNotice } from '../home/DeviceNotice';
 import { PhotoCrossfade } from '../photos/PhotoCrossfade';
 import { SlideshowClock } from './SlideshowClock';
 
 const FADE_DURATION_MS = 1200;
 /** Leaves room for the clock beside the caption, in reference units. */
-const CLOCK_COLUMN_WIDTH = 480;
+const CLOCK_COLUMN_WIDTH = 560;
+/** In window units, because the notice's text is at the minimum font size on every tablet. */
+const NOTICE_WIDTH = 620;
 
 export function SlideshowScreen(): ReactElement {
   const { scale, isPortrait } = useTabletScale();
@@ -44,7 +46,7 @@ export function SlideshowScreen(): ReactElement {
         }}
       >
         <TabletCard color="yellow" className="max-w-full" style={{ paddingVertical: scale(16) }}>
-          <TabletText isBold size={38} numberOfLines={4}>
+          <TabletText isBold size={38}>
             {caption}
           </TabletText>
         </TabletCard>
@@ -71,8 +73,8 @@ export function SlideshowScreen(): ReactElement {
         className={`flex-1 items-start ${isPortrait ? '' : 'justify-between'}`}
         style={{ padding: margin, gap: scale(16) }}
       >
-        <View className="max-w-full">
-          <OfflineBanner isBrief />
+        <View style={{ width: NOTICE_WIDTH }}>
+          <DeviceNotice />
         </View>
         {hasClock && <SlideshowClock />}
       </View>
