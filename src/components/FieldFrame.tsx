@@ -1,14 +1,17 @@
-import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useScrollIntoView } from './FieldScrollView';
 import { mergeClassNames } from './mergeClassNames';
+import { useScreenReaderAnnouncement } from './useScreenReaderAnnouncement';
 
 export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Each new nonzero value scrolls the field into view. */
+  revealKey?: number;
   className?: string;
   testID?: string;
 }
@@ -31,14 +34,38 @@ export function FieldFrame({
   label,
   hint,
   error,
+  revealKey = 0,
   className,
   testID,
   labelAccessory,
   children,
 }: FieldFrameProps): ReactElement {
+  const frameRef = useRef<View>(null);
+  const [hasFocus, setHasFocus] = useState(false);
+  const scrollIntoView = useScrollIntoView();
   useScreenReaderAnnouncement(error);
+
+  useEffect(() => {
+    if (revealKey > 0) scrollIntoView(frameRef.current);
+  }, [revealKey, scrollIntoView]);
+
+  // The keyboard shrinks the scroll view, which can leave the focused field below its edge.
+  useEffect(() => {
+    if (!hasFocus) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollIntoView(frameRef.current),
+    );
+    return () => subscription.remove();
+  }, [hasFocus, scrollIntoView]);
+
   return (
-    <View testID={testID} className={mergeClassNames('gap-1.5', className)}>
+    <View
+      ref={frameRef}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+      testID={testID}
+      className={mergeClassNames('gap-1.5', className)}
+    >
       <View className="flex-row items-end gap-2">
         <AppText variant="label" className="flex-1">
           {label}

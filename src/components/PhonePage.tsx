@@ -1,7 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FieldScrollView } from './FieldScrollView';
 
 /** The page margins, for the `contentContainerStyle` of a list on a page that does not scroll. */
 export const LIST_CONTENT_STYLE = {
@@ -18,7 +20,6 @@ export interface PhonePageProps {
   footer?: ReactNode;
   /** Pass false when a child scrolls (FlashList); the child then applies the margins. */
   isScrollable?: boolean;
-
   testID?: string;
 }
 
@@ -28,7 +29,6 @@ export function PhonePage({
   header,
   footer,
   isScrollable = true,
-
   testID,
 }: PhonePageProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -54,12 +54,9 @@ export function PhonePage({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[LIST_CONTENT_STYLE, { flexGrow: 1, gap: 14 }]}
-          >
+          <FieldScrollView contentStyle={[LIST_CONTENT_STYLE, { flexGrow: 1, gap: 14 }]}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

@@ -1,16 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/config/tokens';
 
 import { AppText, MAX_TITLE_FONT_SCALE } from './AppText';
+import { FieldScrollView } from './FieldScrollView';
 import { IconBox } from './IconBox';
 import { IconButton } from './IconButton';
 import { SlideIn } from './SlideIn';
 import { ToastHost } from './ToastHost';
+
+const CONTENT_STYLE = { gap: 14, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 8 };
 
 export interface SheetFrameProps {
   title: string;
@@ -35,7 +38,11 @@ export function SheetPanel({
 }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="absolute inset-0 bg-scrim">
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      className="absolute inset-0 bg-scrim"
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -63,12 +70,7 @@ export function SheetPanel({
             </AppText>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3.5 px-5 pb-2 pt-1"
-          >
-            {children}
-          </ScrollView>
+          <FieldScrollView contentStyle={CONTENT_STYLE}>{children}</FieldScrollView>
           {footer ? <View className="gap-3 px-5 pb-2 pt-3">{footer}</View> : null}
         </View>
       </SlideIn>

@@ -17,6 +17,7 @@ export function TextField({
   label,
   hint,
   error,
+  revealKey,
   className,
   characterLimit,
   ...inputProps
@@ -37,6 +38,7 @@ export function TextField({
       labelAccessory={counter}
       hint={hint}
       error={error}
+      revealKey={revealKey}
       className={className}
     >
       <TextInput

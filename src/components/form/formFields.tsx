@@ -1,5 +1,5 @@
-import { useFocusOnError } from './useFocusOnError';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ChipGroup, MultiChipGroup, type ChipGroupProps } from '../ChipGroup';
 import {
@@ -13,12 +13,16 @@ import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
 import { useFieldBinding } from './useFieldBinding';
 
-type Unbound<TProps> = Omit<TProps, 'value' | 'onChange' | 'error'>;
+type Unbound<TProps> = Omit<TProps, 'value' | 'onChange' | 'error' | 'revealKey'>;
 type ChipValue = string | number;
 
 function FormText(props: Unbound<TextFieldProps>): ReactElement {
   const { onChange, ...binding } = useFieldBinding<string>();
-  return <TextField ref={useFocusOnError()} {...props} {...binding} onChangeText={onChange} />;
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (binding.revealKey > 0) inputRef.current?.focus();
+  }, [binding.revealKey]);
+  return <TextField ref={inputRef} {...props} {...binding} onChangeText={onChange} />;
 }
 
 function FormChips(props: Unbound<ChipGroupProps<ChipValue>>): ReactElement {

@@ -61,16 +61,19 @@ function TimezoneSheet({ selectedTimezone, onSelect, onClose }: TimezoneSheetPro
 }
 
 export function TimezoneField(): ReactElement {
-  const { value, onChange, error } = useFieldBinding<string>();
+  const { value, onChange, ...frameProps } = useFieldBinding<string>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const timezoneName = formatTimezoneName(value);
 
   return (
-    <FieldFrame label="Time zone" hint="Where the tablet is. Reminders follow it." error={error}>
+    <FieldFrame label="Time zone" hint="Where the tablet is. Reminders follow it." {...frameProps}>
       <Touchable
         accessibilityLabel={`Time zone, ${timezoneName}`}
         onPress={() => setIsSheetOpen(true)}
-        className={mergeClassNames(getInputBoxClasses(error), 'flex-row items-center gap-2')}
+        className={mergeClassNames(
+          getInputBoxClasses(frameProps.error),
+          'flex-row items-center gap-2',
+        )}
       >
         <AppText className="flex-1">{timezoneName}</AppText>
         <AppIcon icon={ChevronDown} />
