@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import type { MessagePage } from '@/apis/generated';
 
 import { getTabletScreen, pressButton, readSpokenTexts } from './support/device';
-import { expect, test as base, type TestFamily } from './support/fixtures';
+import { expect, PHONE_VIEWPORT, test as base, type TestFamily } from './support/fixtures';
 import { chooseFiles, createPictureFile } from './support/media';
-import { createVideoFile, openTabletPage, sendText } from './support/messages';
+import { createVideoFile, openTabletPage, postMessage, sendText } from './support/messages';
 
 const test = base.extend<{ tier: 'free' | 'plus'; family: TestFamily; phone: Page; tablet: Page }>({
   tier: ['plus', { option: true }],
@@ -79,4 +79,17 @@ test('messages whose replies were lost are stored once and in order after a rest
   const readBodies = async () =>
     (await family.owner.request<MessagePage>('GET', path)).items.map(({ body }) => body);
   await expect.poll(readBodies).toEqual(['Second', 'First']);
+});
+
+test('the newest message stays in view when the keyboard shrinks the thread', async ({
+  family,
+  phone,
+}) => {
+  for (let index = 1; index <= 15; index += 1) await postMessage(family, { body: `Note ${index}` });
+  const newestMessage = phone.getByText('Note 15');
+  await expect(newestMessage).toBeInViewport({ ratio: 1 });
+
+  await phone.setViewportSize({ ...PHONE_VIEWPORT, height: PHONE_VIEWPORT.height - 340 });
+
+  await expect(newestMessage).toBeInViewport({ ratio: 1 });
 });

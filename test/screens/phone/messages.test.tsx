@@ -5,6 +5,7 @@ import { createCallState } from '@/domain/calls/callState';
 import { callStateAtom } from '@/stores/call';
 import { outboxAtom } from '@/stores/outbox';
 
+import { mockAccountRoutes } from '../../api/accounts';
 import { mockOwnedTablet } from '../../api/phoneTablet';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { buildMessage, buildOutboxEntry } from '../../builders/messages';
@@ -102,4 +103,15 @@ test('a call stops an open video', async () => {
   });
   act(() => store.set(callStateAtom, call));
   expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
+});
+
+test('Back closes the attachment menu before it leaves the thread', async () => {
+  mockAccountRoutes();
+  await renderPhoneScreen('TabletHome', { tabletId: TABLET_ID });
+  mockRoute('get', MESSAGES_PATH, { items: [], next_cursor: null });
+  await pressButton('Messages');
+  await pressButton('Add a photo or video');
+  await pressButton('Back');
+  expect(screen.queryByText('Take a photo')).toBeNull();
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -7,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 
 import type { TabletRead } from '@/apis/generated';
-import { AppText } from '@/components/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { SettingsCard, SettingsRow } from '@/components/SettingsCard';
 import { useUpgradePrompt } from '@/components/UpgradePrompt';
@@ -32,6 +33,9 @@ export function MessageComposer({ tabletId, tablet }: MessageComposerProps): Rea
   const isMediaLocked = tablet?.features.includes('media_messages') === false;
   const { fontScale } = useWindowDimensions();
   const { remainingLength } = draft;
+
+  // Back, and Android's back button, close the menu before they leave the screen.
+  usePreventRemove(isMenuOpen, () => setIsMenuOpen(false));
 
   function attachMedia(source: 'camera' | 'gallery', ...kinds: ('image' | 'video')[]): void {
     setIsMenuOpen(false);
@@ -91,10 +95,12 @@ export function MessageComposer({ tabletId, tablet }: MessageComposerProps): Rea
         <TextInput
           accessibilityLabel="Message"
           placeholder={draft.attachment ? 'Add a caption' : 'Message'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={() => setIsMenuOpen(false)}
           cursorColor={COLORS.ink}
           multiline
           // A multiline input does not always shrink by itself once it is cleared.
-          style={draft.body ? undefined : { height: 26 + 22 * fontScale }}
+          style={draft.body ? undefined : { height: 26 + 22 * Math.min(fontScale, MAX_FONT_SCALE) }}
           value={draft.body}
           onChangeText={draft.setBody}
           className="max-h-32 min-h-12 flex-1 rounded-control border-2 border-ink bg-surface px-3.5 py-[11px] font-medium text-[16px] text-ink placeholder:text-muted"

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type LayoutChangeEvent } from 'react-native';
 
 import type { MessageRead } from '@/apis/generated';
 import { LIST_CONTENT_STYLE } from '@/components/PhonePage';
@@ -16,7 +16,12 @@ import { MessageSheet } from './MessageSheet';
 import { PendingMessageRow } from './PendingMessageRow';
 import { StoredMessageRow } from './StoredMessageRow';
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  // A message that arrives during the animation finds the list away from its end, and stops it.
+  animateAutoScrollToBottom: false,
+};
 
 interface ThreadListProps {
   tabletId: string;
@@ -34,6 +39,7 @@ export function ThreadList({
   onStartReached,
 }: ThreadListProps): ReactElement {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const heightRef = useRef(0);
   const accountId = useAccount().data?.id;
   const now = useAtomValue(currentMinuteAtom);
   const [openMessage, setOpenMessage] = useState<MessageRead | null>(null);
@@ -46,6 +52,16 @@ export function ThreadList({
   useEffect(() => {
     if (lastPendingKey) listRef.current?.scrollToEnd();
   }, [lastPendingKey]);
+
+  /** The keyboard or a growing composer shrinks the list, which would cover its lowest rows. */
+  function keepBottomRowVisible({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const lostHeight = heightRef.current - layout.height;
+    heightRef.current = layout.height;
+    if (lostHeight <= 0 || !listRef.current) return;
+    const offset = listRef.current.getAbsoluteLastScrollOffset() + lostHeight;
+    // Until the new size is mounted, the scroll view would clamp the offset to the old one.
+    requestAnimationFrame(() => listRef.current?.scrollToOffset({ offset, animated: false }));
+  }
 
   const renderRow = useCallback<ListRenderItem<ThreadRow>>(
     ({ item: row }) => {
@@ -70,7 +86,7 @@ export function ThreadList({
   );
 
   return (
-    <>
+    <View className="flex-1" onLayout={keepBottomRowVisible}>
       <FlashList
         ref={listRef}
         testID="message-thread"
@@ -97,6 +113,6 @@ export function ThreadList({
           onClose={() => setOpenMessage(null)}
         />
       )}
-    </>
+    </View>
   );
 }
