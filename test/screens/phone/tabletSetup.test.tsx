@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { PhoneRoot } from '@/navigation/PhoneRoot';
+
 import { buildListedTablet, mockAccountRoutes } from '../../api/accounts';
 import { buildErrorResponse, mockRoute } from '../../api/server';
 import { fillField, pressButton } from '../../support/interactions';
@@ -8,7 +10,8 @@ import { renderPhoneScreen } from '../../support/renderPhoneScreen';
 
 async function openSetup() {
   mockAccountRoutes();
-  const app = await renderPhoneScreen('TabletList', undefined);
+  const app = await createTestApp(ACCOUNT_SESSION);
+  app.render(<PhoneRoot />);
   await pressButton('Add a tablet');
   return app;
 }

@@ -5,11 +5,10 @@ import { TabletSetupScreen } from './setup/TabletSetupScreen';
 import { TabletListScreen } from './TabletListScreen';
 
 export const tabletRoutes = {
-  tabbed: {
-    TabletList: TabletListScreen,
-    TabletHome: TabletHomeScreen,
+  tabbed: { TabletList: TabletListScreen, TabletHome: TabletHomeScreen },
+  fullScreen: {
     TabletSetup: TabletSetupScreen,
     PairTablet: PairTabletScreen,
+    TabletDetails: TabletDetailsScreen,
   },
-  fullScreen: { TabletDetails: TabletDetailsScreen },
 };

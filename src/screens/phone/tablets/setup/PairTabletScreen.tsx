@@ -33,8 +33,8 @@ export function PairTabletScreen({ route }: PairTabletProps): ReactElement {
     onSubmit: async ({ code }) => {
       const tabletId = await pairTablet({ ...details, code, tablet_id: replacedTabletId });
       showToast({ tone: 'success', message: `${details.recipient_name}'s tablet is connected.` });
-      navigation.dispatch(StackActions.popToTop());
-      navigation.navigate('TabletHome', { tabletId });
+      const tabletHome = { screen: 'TabletHome', params: { tabletId }, pop: true };
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tablets', params: tabletHome }));
     },
   });
 
@@ -49,7 +49,7 @@ export function PairTabletScreen({ route }: PairTabletProps): ReactElement {
   }
 
   return (
-    <DetailPage title="Scan the code">
+    <DetailPage title="Scan the code" footer={<SubmitButton form={form} label="Connect" />}>
       <AppText>
         {`Open Kinlight on ${details.recipient_name}'s tablet and tap `}
         <StrongText>Set up this tablet</StrongText>.
@@ -71,7 +71,6 @@ export function PairTabletScreen({ route }: PairTabletProps): ReactElement {
           />
         )}
       </form.AppField>
-      <SubmitButton form={form} label="Connect" />
     </DetailPage>
   );
 }

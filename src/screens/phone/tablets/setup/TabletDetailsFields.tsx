@@ -12,7 +12,7 @@ export function TabletDetailsFields({ form }: { form: AppForm<TabletDetails> }):
         {(field) => (
           <field.Text
             label="Their name"
-            hint="The tablet greets them by this name."
+            placeholder="What the tablet calls them"
             autoCapitalize="words"
             autoComplete="off"
           />
@@ -22,8 +22,8 @@ export function TabletDetailsFields({ form }: { form: AppForm<TabletDetails> }):
       <form.AppField name="weather_city">
         {(field) => (
           <field.Text
-            label="City for the weather"
-            hint="Optional. For example: Portland, Maine."
+            label="City for the weather (optional)"
+            placeholder="For example, Portland, Maine"
             autoCapitalize="words"
           />
         )}
