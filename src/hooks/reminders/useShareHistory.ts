@@ -12,7 +12,8 @@ export function useShareHistory(tabletId?: string): (dayCount: number) => Promis
   const getCurrentTime = useGetCurrentTime();
 
   return async (dayCount) => {
-    const options = { query: { day_count: dayCount }, timeout: MINUTE_MS };
+    // The generated `responseType: 'text'` would leave a refusal's JSON body unparsed.
+    const options = { query: { day_count: dayCount }, timeout: MINUTE_MS, responseType: undefined };
     const { data } = await (tabletId
       ? exportTabletHistory({ ...options, path: { tablet_id: tabletId } })
       : exportAccountHistory(options));
