@@ -7,13 +7,20 @@ import { invalidateResource } from '@/apis/queryClient';
 import { useSocketEvent } from './useSocketEvent';
 
 export const BURST_WINDOW_MS = 500;
+const MAX_BURST_WINDOW_MS = 4000;
 
 const resourceChangeSchema = z.object({ resource: z.string(), tablet_id: z.string().nullish() });
 
 interface Burst {
   tabletId: string | null | undefined;
   startedAt: number;
+  windowMs: number;
   timeoutId?: ReturnType<typeof setTimeout>;
+}
+
+/** Doubles the window while a burst lasts, except for `alerts`, which carries Help. */
+function getNextWindowMs(resource: string, windowMs: number): number {
+  return resource === 'alerts' ? windowMs : Math.min(2 * windowMs, MAX_BURST_WINDOW_MS);
 }
 
 /**
@@ -24,20 +31,24 @@ export function useResourceChanges(): void {
   const queryClient = useQueryClient();
   const burstsRef = useRef(new Map<string, Burst>());
 
+  function refetchResource(resource: string, tabletId: Burst['tabletId'], windowMs: number): void {
+    burstsRef.current.set(resource, { tabletId, startedAt: performance.now(), windowMs });
+    void invalidateResource(queryClient, resource, tabletId);
+  }
+
   function handleChange({ resource, tablet_id }: z.infer<typeof resourceChangeSchema>): void {
     const burst = burstsRef.current.get(resource);
     if (burst?.timeoutId !== undefined) return;
 
     const elapsedMs = burst ? performance.now() - burst.startedAt : Infinity;
-    if (burst && elapsedMs < BURST_WINDOW_MS && burst.tabletId !== tablet_id) {
-      burst.timeoutId = setTimeout(() => {
-        burstsRef.current.delete(resource);
-        handleChange({ resource, tablet_id: null });
-      }, BURST_WINDOW_MS - elapsedMs);
+    if (burst && elapsedMs < burst.windowMs && burst.tabletId !== tablet_id) {
+      burst.timeoutId = setTimeout(
+        () => refetchResource(resource, null, getNextWindowMs(resource, burst.windowMs)),
+        burst.windowMs - elapsedMs,
+      );
       return;
     }
-    burstsRef.current.set(resource, { tabletId: tablet_id, startedAt: performance.now() });
-    void invalidateResource(queryClient, resource, tablet_id);
+    refetchResource(resource, tablet_id, BURST_WINDOW_MS);
   }
 
   useSocketEvent('resource:changed', resourceChangeSchema, handleChange);

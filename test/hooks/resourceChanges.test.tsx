@@ -8,13 +8,14 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Returns the spy that counts refetches. */
-async function emitChanges(tabletIds: string[]) {
+async function emitChanges(tabletIds: string[], resource = 'alerts', intervalMs = 0) {
   const { Providers, queryClient, services } = await createTestApp(ACCOUNT_SESSION);
   const invalidateQueries = jest.spyOn(queryClient, 'invalidateQueries');
   renderHook(useResourceChanges, { wrapper: Providers });
   await act(async () => {
     for (const tablet_id of tabletIds) {
-      services.socket.emit('resource:changed', { resource: 'alerts', tablet_id });
+      services.socket.emit('resource:changed', { resource, tablet_id });
+      if (intervalMs > 0) await jest.advanceTimersByTimeAsync(intervalMs);
     }
   });
   return invalidateQueries;
@@ -30,3 +31,14 @@ test('changes to 40 tablets cause one refetch at once and one after the window',
   await act(() => jest.advanceTimersByTimeAsync(4 * BURST_WINDOW_MS));
   expect(invalidateQueries).toHaveBeenCalledTimes(2);
 });
+
+test.each([
+  ['reminders', 8],
+  ['alerts', 41],
+])(
+  'changes to the %s of 400 tablets over 20 seconds cause %i refetches',
+  async (resource, expectedCount) => {
+    const tabletIds = Array.from({ length: 400 }, (_, index) => `${index}`);
+    expect(await emitChanges(tabletIds, resource, 50)).toHaveBeenCalledTimes(expectedCount);
+  },
+);
