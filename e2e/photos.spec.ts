@@ -1,3 +1,4 @@
+import { getButton, pressButton } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   addPhotos,
@@ -59,6 +60,23 @@ test('a moved photo takes the spot that was tapped', async ({ api, createFamily,
 
   await expect(phone.getByRole('button', { name: 'Photo 1, The farm' })).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Photo 3, Cape Cod' })).toBeVisible();
+});
+
+test('a photo moves to either end with one tap', async ({ api, createFamily, openPhone }) => {
+  const family = await createFamily('free');
+  await addPhotos(api, family, ['The lake', 'Cape Cod', 'The farm']);
+  const phone = await openPhone(family.owner);
+  await openLibrary(phone, 'Photos');
+  await pressButton(phone, 'Arrange');
+
+  await pressButton(phone, 'Photo 1, The lake');
+  await pressButton(phone, 'To end');
+  await expect(phone.getByText('Tap a photo to move it.')).toBeVisible();
+  await pressButton(phone, 'Photo 2, The farm');
+  await pressButton(phone, 'To start');
+
+  await expect(getButton(phone, 'Photo 1, The farm')).toBeVisible();
+  await expect(getButton(phone, 'Photo 3, The lake')).toBeVisible();
 });
 
 test("deleted photos leave the tablet's disk", async ({

@@ -32,7 +32,11 @@ test('phone photos', async ({ api, createFamily, openPhone }) => {
   await captureScreen(phone, 'photo-sheet');
   await phone.getByRole('button', { name: 'Move' }).click();
   await captureScreen(phone, 'photos-move');
-  await phone.getByRole('button', { name: 'Cancel' }).click();
+  await phone.getByRole('button', { name: 'Turn off shuffle' }).click();
+  await phone.getByRole('button', { name: 'To start' }).click();
+  await expect(phone.getByText('Tap a photo to move it.')).toBeVisible();
+  await captureScreen(phone, 'photos-arrange');
+  await phone.getByRole('button', { name: 'Done' }).click();
 
   await phone.getByRole('button', { name: 'Select' }).click();
   await phone.getByRole('checkbox', { name: /Cape Cod/ }).click();

@@ -5,11 +5,13 @@ import { MediaError } from '@/domain/media/errors';
 import { useUploadQueueRuntime } from '@/hooks/media/useUploadQueueRuntime';
 import { isSocketConnectedAtom } from '@/stores/connection';
 
+import { mockAccountRoutes, TABLET_PATH } from '../../api/accounts';
 import { buildPhotos, mockPhotoList, PHOTOS_PATH } from '../../api/media';
 import { buildErrorResponse, mockRoute } from '../../api/server';
+import { buildSettings } from '../../support/createTestTablet';
+import { pressButton } from '../../support/interactions';
 import { ACCOUNT_SESSION, createTestApp, TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
-import { pressButton } from '../../support/interactions';
 
 async function renderLibrary(photos: PhotoRead[] = [], pickedNames = ['lake.heic']) {
   mockPhotoList(photos);
@@ -118,5 +120,65 @@ describe('editing photos', () => {
 
     await waitFor(() => expect(deletions).toEqual([{ photo_ids: [photos[1]?.id] }]));
     await screen.findByRole('button', { name: 'Select' });
+  });
+});
+
+describe('arranging photos', () => {
+  async function startArranging(shuffle = false) {
+    mockAccountRoutes();
+    mockRoute('get', `${TABLET_PATH}/settings`, buildSettings({ shuffle }));
+    const photos = buildPhotos('lake', 'farm', 'cabin');
+    mockPhotoList(photos);
+    const updates = mockRoute('patch', `${PHOTOS_PATH}/:photoId`, photos[0]);
+    await renderPhoneScreen('TabletHome', { tabletId: TABLET_ID });
+    await pressButton('Photos');
+    await pressButton('Arrange');
+    return updates;
+  }
+
+  test('one move follows another without leaving the mode', async () => {
+    const updates = await startArranging();
+
+    for (const [source, target] of [
+      [/cabin/, /lake/],
+      [/lake/, /farm/],
+    ] as const) {
+      await pressButton(source);
+      await pressButton(target);
+      await screen.findByText('Tap a photo to move it.');
+    }
+
+    expect(updates).toEqual([{ position: 0 }, { position: 1 }]);
+  });
+
+  test('a second tap on the picked photo cancels its move', async () => {
+    const updates = await startArranging();
+
+    await pressButton(/farm/);
+    await pressButton(/farm/);
+
+    expect(screen.getByText('Tap a photo to move it.')).toBeOnTheScreen();
+    expect(updates).toEqual([]);
+  });
+
+  test('shuffle, which ignores the order, can be turned off there', async () => {
+    const updates = mockRoute(
+      'patch',
+      `${TABLET_PATH}/settings`,
+      buildSettings({ shuffle: false }),
+    );
+    await startArranging(true);
+
+    await pressButton('Turn off shuffle');
+
+    await waitFor(() => expect(updates).toEqual([{ shuffle: false }]));
+  });
+
+  test('Back leaves the mode before it leaves the screen', async () => {
+    await startArranging();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Arrange' })).toBeOnTheScreen();
   });
 });

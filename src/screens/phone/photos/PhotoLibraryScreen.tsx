@@ -1,7 +1,8 @@
-import { StaleDataNotice } from '@/components/StaleDataNotice';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
+import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,13 +15,16 @@ import { ErrorState } from '@/components/ErrorState';
 import { StorageUsage } from '@/components/media/StorageUsage';
 import { UploadStatus } from '@/components/media/UploadStatus';
 import { QueryState } from '@/components/QueryState';
+import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useMediaPicker } from '@/hooks/media/useMediaPicker';
 import { useUploadQueue } from '@/hooks/media/useUploadQueue';
 import { usePhotoList } from '@/hooks/photos/usePhotos';
 
-import { GridModeFooter } from './GridModeFooter';
+import { ArrangeFooter } from './ArrangeFooter';
 import { PhotoGrid, PhotoGridSkeleton } from './PhotoGrid';
 import { PhotoSheet } from './PhotoSheet';
+import { SelectionFooter } from './SelectionFooter';
+import { ShuffleNotice } from './ShuffleNotice';
 import { useGridMode } from './useGridMode';
 
 const MAX_PICK_COUNT = 100;
@@ -34,7 +38,6 @@ export function PhotoLibraryScreen({
   const controller = useGridMode(tabletId);
   const { pickMedia } = useMediaPicker();
   const { mode } = controller;
-  const hasFooter = mode.name === 'move' || mode.name === 'select';
 
   async function addPhotos(): Promise<void> {
     const files = await pickMedia({
@@ -60,21 +63,43 @@ export function PhotoLibraryScreen({
       );
     }
     return (
-      <View className="min-h-12 flex-row items-center gap-3">
-        <View className="flex-1">
+      <>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <AppText variant="cardTitle">{formatCount(totalCount, 'photo')}</AppText>
           <StorageUsage tabletId={tabletId} />
         </View>
-        {!hasFooter && (
-          <ActionButton
-            isCompact
-            label="Select"
-            variant="secondary"
-            onPress={() => controller.setMode({ name: 'select', photoIds: [] })}
-          />
+        {mode.name === 'arrange' && <ShuffleNotice tabletId={tabletId} />}
+        {mode.name !== 'arrange' && (
+          <View className="flex-row flex-wrap gap-2">
+            <ActionButton
+              isCompact
+              label="Arrange"
+              icon={Move}
+              variant="secondary"
+              className="grow"
+              isDisabled={totalCount < 2}
+              onPress={() => controller.setMode({ name: 'arrange', movedPhoto: null })}
+            />
+            <ActionButton
+              isCompact
+              label="Select"
+              icon={SquareCheck}
+              variant="secondary"
+              className="grow"
+              isDisabled={mode.name === 'select'}
+              onPress={() => controller.setMode({ name: 'select', photoIds: [] })}
+            />
+          </View>
         )}
-      </View>
+      </>
     );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (mode.name === 'select')
+      return <SelectionFooter photoIds={mode.photoIds} controller={controller} />;
+    if (mode.name !== 'arrange') return null;
+    return <ArrangeFooter hasMovedPhoto={mode.movedPhoto !== null} controller={controller} />;
   }
 
   function loadNextPage(): void {
@@ -84,9 +109,10 @@ export function PhotoLibraryScreen({
   return (
     <DetailPage
       title="Photos"
+      tabletId={tabletId}
       action={addAction}
       isScrollable={false}
-      footer={hasFooter && <GridModeFooter controller={controller} />}
+      footer={renderFooter()}
     >
       {!queue.isEmpty && (
         <View className="gap-3 px-5 pb-2.5 pt-1">

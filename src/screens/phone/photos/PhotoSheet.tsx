@@ -72,7 +72,9 @@ export function PhotoSheet({ tabletId, photo, controller }: PhotoSheetProps): Re
           icon={Move}
           variant="secondary"
           className="flex-1"
-          onPress={() => confirmDiscard(() => controller.setMode({ name: 'move', photo }))}
+          onPress={() =>
+            confirmDiscard(() => controller.setMode({ name: 'arrange', movedPhoto: photo }))
+          }
         />
         <ActionButton
           isCompact

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { PhotoRead } from '@/apis/generated';
@@ -10,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 export type GridMode =
   | { name: 'browse' }
   | { name: 'edit'; photo: PhotoRead }
-  | { name: 'move'; photo: PhotoRead }
+  | { name: 'arrange'; movedPhoto: PhotoRead | null }
   | { name: 'select'; photoIds: string[] };
 
 export interface GridController {
@@ -19,6 +20,8 @@ export interface GridController {
   setMode(mode: GridMode): void;
   resetMode(): void;
   handlePhotoPress(photo: PhotoRead): void;
+  /** Moves the photo picked in `arrange` mode, and stays in that mode for the next one. */
+  movePhoto(position: number): void;
   confirmDeletion(photoIds: string[]): Promise<void>;
 }
 
@@ -27,12 +30,24 @@ export function useGridMode(tabletId: string): GridController {
   const { savePhoto, removePhotos } = usePhotoActions(tabletId);
   const requestConfirmation = useConfirmation();
   const resetMode = (): void => setMode({ name: 'browse' });
-  const change = useAction((applyChange: () => Promise<void>) => applyChange().then(resetMode));
+  const change = useAction((applyChange: () => Promise<void>) => applyChange());
+  const clearMovedPhoto = (): void =>
+    setMode((current) => (current.name === 'arrange' ? { ...current, movedPhoto: null } : current));
+
+  // Back, and Android's back button, leave the mode before they leave the screen.
+  usePreventRemove(mode.name === 'arrange' || mode.name === 'select', resetMode);
+
+  function movePhoto(position: number): void {
+    const photoId = mode.name === 'arrange' && mode.movedPhoto?.id;
+    if (photoId) change.run(() => savePhoto(photoId, { position }).then(clearMovedPhoto));
+  }
 
   function handlePhotoPress(photo: PhotoRead): void {
     if (change.isPending) return;
-    if (mode.name === 'move') {
-      change.run(() => savePhoto(mode.photo.id, { position: photo.position }));
+    if (mode.name === 'arrange') {
+      if (!mode.movedPhoto) setMode({ name: 'arrange', movedPhoto: photo });
+      else if (mode.movedPhoto.id === photo.id) clearMovedPhoto();
+      else movePhoto(photo.position);
     } else if (mode.name === 'select') {
       const otherIds = mode.photoIds.filter((id) => id !== photo.id);
       const wasSelected = otherIds.length < mode.photoIds.length;
@@ -49,7 +64,7 @@ export function useGridMode(tabletId: string): GridController {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) change.run(() => removePhotos(photoIds));
+    if (isConfirmed) change.run(() => removePhotos(photoIds).then(resetMode));
   }
 
   return {
@@ -58,6 +73,7 @@ export function useGridMode(tabletId: string): GridController {
     setMode,
     resetMode,
     handlePhotoPress,
+    movePhoto,
     confirmDeletion,
   };
 }
