@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 
 const TAB_ICONS: Record<string, LucideIcon> = { Tablets: Tablet, Alerts: Bell, Account: User };
 
+const MAX_BADGE_COUNT = 99;
+
 interface TabProps {
   name: string;
   badge: string | number | undefined;
@@ -29,15 +31,15 @@ function Tab({ name, badge, isSelected, onPress }: TabProps): ReactElement {
       onPress={onPress}
       className="min-h-14 flex-1 items-center justify-center gap-0.5"
     >
-      <View>
+      <View className="items-center self-stretch">
         <AppIcon icon={TAB_ICONS[name] ?? Tablet} size={24} color={color} />
         {badge ? (
           <View
             aria-hidden
-            className="absolute -top-2 left-3.5 min-w-6 items-center rounded-full border-2 border-ink bg-orange px-1"
+            className="absolute -top-2 left-1/2 min-w-6 items-center rounded-full border-2 border-ink bg-orange px-1"
           >
-            <AppText variant="label" allowFontScaling={false}>
-              {badge}
+            <AppText variant="label" allowFontScaling={false} numberOfLines={1}>
+              {Number(badge) > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge}
             </AppText>
           </View>
         ) : null}

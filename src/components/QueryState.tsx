@@ -1,14 +1,17 @@
-import type { CachedQuery } from './StaleDataNotice';
+import { useAtomValue } from 'jotai';
+import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getErrorCode } from '@/common/errors';
+import { getErrorCode, getErrorMessage } from '@/common/errors';
+import { hasNetworkAtom } from '@/stores/connection';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { LIST_CONTENT_STYLE } from './PhonePage';
 import { SkeletonList } from './Skeleton';
+import type { CachedQuery } from './StaleDataNotice';
 
 const REVOCATION_CODES = ['not_found', 'forbidden'];
 
@@ -27,26 +30,31 @@ export function QueryState<TData>({
   skeleton = <SkeletonList />,
   isInset = false,
 }: QueryStateProps<TData>): ReactElement {
+  const hasNetwork = useAtomValue(hasNetworkAtom);
   // Cached data outlives a failed refetch, unless the API says that access to it has ended.
   const isRevoked = REVOCATION_CODES.includes(getErrorCode(query.error) ?? '');
   if (query.data !== undefined && !isRevoked) return <>{children(query.data)}</>;
 
   let placeholder = skeleton;
-  if (query.error) {
+  if (isRevoked) {
     placeholder = (
-      <ErrorState
-        error={query.error}
-        onRetry={() => void query.refetch()}
-        isRetrying={query.fetchStatus === 'fetching'}
-      />
+      <EmptyState icon={Lock} iconColor="orange" message={getErrorMessage(query.error)} />
     );
-  } else if (query.fetchStatus === 'paused') {
+  } else if (query.error && !hasNetwork) {
     placeholder = (
       <EmptyState
         icon={WifiOff}
         iconColor="orange"
         title="You're offline"
         message="This will load when your phone is back online."
+      />
+    );
+  } else if (query.error) {
+    placeholder = (
+      <ErrorState
+        error={query.error}
+        onRetry={() => void query.refetch()}
+        isRetrying={query.fetchStatus === 'fetching'}
       />
     );
   }

@@ -1,9 +1,11 @@
+/** Marks the start of each number, so that "39" matches "Room 391" but not "Room 239". */
 function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/['\u2018\u2019.]/g, '')
     .replace(/[-,]/g, ' ')
+    .replace(/\d+/g, '#$&')
     .toLowerCase();
 }
 

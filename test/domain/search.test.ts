@@ -32,3 +32,11 @@ test.each([
   const matches = searchTablets(tablets, searchText);
   expect(matches.map((tablet) => tablet.recipient_name)).toEqual(expectedNames);
 });
+
+test.each([
+  ['Room 39', true],
+  ['Room 391', true],
+  ['Room 239', false],
+])('a number matches only at the start of one: "39" in "%s" is %s', (text, isExpected) => {
+  expect(matchesSearch(text, '39')).toBe(isExpected);
+});

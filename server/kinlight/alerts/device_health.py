@@ -89,7 +89,7 @@ async def resolve_recovered_alerts(
     )
     resolutions = {
         alert: f"{alert.tablet.recipient_name}'s tablet was {outcome} by "
-        f"{format_local_time(alert.tablet.last_seen_at, alert.tablet.timezone)}."
+        f"{format_local_datetime(alert.tablet.last_seen_at, alert.tablet.timezone)}."
         for alert in alerts
     }
     await resolve_alerts(transaction, resolutions)

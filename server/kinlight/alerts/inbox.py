@@ -30,11 +30,17 @@ def select_visible_alerts(account: Account) -> Select[Alert]:
 
 
 async def list_alerts(
-    transaction: Transaction, account: Account, is_open: bool | None, page: PageRequest
+    transaction: Transaction,
+    account: Account,
+    is_open: bool | None,
+    tablet_id: UUID | None,
+    page: PageRequest,
 ) -> AlertPage:
     statement = select_visible_alerts(account)
     if is_open is not None:
         statement = statement.where(IS_OPEN if is_open else ~IS_OPEN)
+    if tablet_id is not None:
+        statement = statement.where(Alert.tablet_id == tablet_id)
     alerts, next_cursor = await fetch_page(
         transaction.session, statement, page, Alert.raised_at, Alert.id
     )

@@ -26,9 +26,10 @@ async def list_alerts(
     account: CurrentAccount,
     page: PageQuery,
     is_open: bool | None = None,
+    tablet_id: UUID | None = None,
 ) -> AlertPage:
     """An alert is open until it is acknowledged or resolved."""
-    return await inbox.list_alerts(transaction, account, is_open, page)
+    return await inbox.list_alerts(transaction, account, is_open, tablet_id, page)
 
 
 @router.get("/alerts/summary")

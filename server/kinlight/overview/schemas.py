@@ -10,6 +10,7 @@ from kinlight.tablets.schemas import TabletRead
 class TopAlertRead(ApiModel):
     kind: AlertKind
     title: str
+    raised_at: datetime
 
 
 class LastCheckInRead(ApiModel):

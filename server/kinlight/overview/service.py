@@ -1,3 +1,6 @@
+import re
+import unicodedata
+
 from sqlalchemy import func, select
 
 from kinlight.access.rules import Action, Feature, Role, has_feature
@@ -16,12 +19,22 @@ from kinlight.tablets.views import build_tablet_read
 from kinlight.transaction import Transaction
 
 ALERT_KINDS_BY_URGENCY = list(AlertKind)
+SORTED_DIGIT_COUNT = 10
+
+
+def get_name_key(name: str) -> str:
+    """Ignore case and accents, and order numbers by value: "Room 2" precedes "Room 10"."""
+    decomposed = unicodedata.normalize("NFKD", name.casefold())
+    unaccented = "".join(
+        character for character in decomposed if not unicodedata.combining(character)
+    )
+    return re.sub(r"\d+", lambda number: number[0].zfill(SORTED_DIGIT_COUNT), unaccented)
 
 
 def get_attention_key(item: TabletListItemRead) -> tuple[int, bool, str, str]:
     top_alert = item.summary.top_alert if item.summary else None
     urgency = ALERT_KINDS_BY_URGENCY.index(top_alert.kind) if top_alert else len(AlertKind)
-    return urgency, item.is_online, item.recipient_name.casefold(), str(item.id)
+    return urgency, item.is_online, get_name_key(item.recipient_name), str(item.id)
 
 
 async def list_tablets(

@@ -34,13 +34,13 @@ async def add_alerts(transaction: Transaction, summaries: Summaries, account: Ac
     open_count = func.count().over(partition_by=Alert.tablet_id)
     rows = await transaction.session.execute(
         select_visible_alerts(account)
-        .with_only_columns(Alert.tablet_id, Alert.kind, Alert.title, open_count)
+        .with_only_columns(Alert.tablet_id, Alert.kind, Alert.title, Alert.raised_at, open_count)
         .where(IS_OPEN, match_ids(Alert.tablet_id, summaries))
         .ext(distinct_on(Alert.tablet_id))
         .order_by(Alert.tablet_id, URGENCY_RANK, Alert.raised_at.desc())
     )
-    for tablet_id, kind, title, count in rows:
-        summaries[tablet_id].top_alert = TopAlertRead(kind=kind, title=title)
+    for tablet_id, kind, title, raised_at, count in rows:
+        summaries[tablet_id].top_alert = TopAlertRead(kind=kind, title=title, raised_at=raised_at)
         summaries[tablet_id].open_alert_count = count
 
 

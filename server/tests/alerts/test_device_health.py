@@ -50,6 +50,14 @@ async def test_silence_of_15_minutes_raises_an_alert(run_server, list_alert_stat
     assert await list_alert_states() == [("tablet_offline", "raised")]
 
 
+async def test_resolution_names_the_day_of_the_return(builder, run_server, record_heartbeat):
+    await run_server(minutes=15)
+    await record_heartbeat()
+
+    [alert] = await builder.list_rows(Alert)
+    assert alert.resolution.startswith("Ruth's tablet was back online by Jan 11 at ")
+
+
 async def test_each_outage_raises_one_alert(run_server, record_heartbeat, list_alert_states):
     await run_server(minutes=35)
     await record_heartbeat()

@@ -31,6 +31,21 @@ async def test_demoted_caregiver_no_longer_sees_alerts(runtime, client, builder,
     assert await fetch_alerts(client, family.caregiver) == []
 
 
+async def test_tablet_id_restricts_the_list_to_one_tablet(runtime, client, builder, family):
+    await store_alerts(runtime, family.tablet, await builder.create_tablet(family.owner))
+
+    alerts = await fetch_alerts(client, family.owner, tablet_id=str(family.tablet.id))
+
+    assert [alert["tablet_id"] for alert in alerts] == [str(family.tablet.id)]
+
+
+async def test_tablet_id_of_another_family_lists_nothing(runtime, client, builder, family):
+    stranger = (await builder.create_family()).owner
+    await store_alerts(runtime, family.tablet)
+
+    assert await fetch_alerts(client, stranger, tablet_id=str(family.tablet.id)) == []
+
+
 async def test_other_family_cannot_acknowledge(runtime, client, builder, family):
     stranger = (await builder.create_family()).owner
     await store_alerts(runtime, family.tablet)

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -53,6 +53,15 @@ async def test_tablets_are_sorted_by_who_needs_attention(
     assert names == ["Zoe", "Tom", "Sam", "alma", "Ruth"]
 
 
+async def test_names_are_sorted_by_number_and_without_accents(builder, family, list_tablets):
+    for name in ("Room 10", "Zoe", "Room 2", "Émile"):
+        await builder.create_tablet(family.owner, recipient_name=name)
+
+    names = [tablet["recipient_name"] for tablet in await list_tablets()]
+
+    assert names == ["Émile", "Room 2", "Room 10", "Ruth", "Zoe"]
+
+
 @pytest.mark.parametrize(("search", "expected_count"), [(" rU ", 1), ("%", 0), ("Sam", 0)])
 async def test_search_matches_part_of_a_name(list_tablets, search, expected_count):
     assert len(await list_tablets(search=search)) == expected_count
@@ -66,6 +75,14 @@ async def test_summary_shows_the_most_urgent_alert(family, create_alert, list_ta
 
     assert tablet["summary"]["top_alert"]["kind"] == "reminder_missed"
     assert tablet["summary"]["open_alert_count"] == 2
+
+
+async def test_summary_says_when_its_alert_was_raised(clock, family, create_alert, list_tablets):
+    await create_alert(family.tablet, AlertKind.REMINDER_MISSED)
+
+    [tablet] = await list_tablets()
+
+    assert datetime.fromisoformat(tablet["summary"]["top_alert"]["raised_at"]) == clock.now()
 
 
 async def test_summary_counts_the_reminders_of_the_tablets_day(client, clock, family, list_tablets):

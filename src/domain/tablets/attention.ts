@@ -9,6 +9,13 @@ const SECTION_TITLES = ['Needs attention', 'No alerts', 'Family and friends'] as
 
 type SectionTitle = (typeof SECTION_TITLES)[number];
 
+export interface SectionHeading {
+  title: SectionTitle;
+  tabletCount: number;
+}
+
+export type TabletListRow = SectionHeading | TabletListItemRead;
+
 export function searchTablets<TTablet extends TabletRead>(
   tablets: TTablet[],
   searchText: string,
@@ -30,12 +37,12 @@ function getSectionTitle(tablet: TabletListItemRead): SectionTitle {
   return needsAttention(tablet) ? 'Needs attention' : 'No alerts';
 }
 
-/** Returns each non-empty section's title followed by its tablets, in the server's urgency order. */
-export function buildTabletListRows(
-  tablets: TabletListItemRead[],
-): (SectionTitle | TabletListItemRead)[] {
+/** Returns each non-empty section's heading followed by its tablets, in the server's urgency order. */
+export function buildTabletListRows(tablets: TabletListItemRead[]): TabletListRow[] {
   return SECTION_TITLES.flatMap((title) => {
     const sectionTablets = tablets.filter((tablet) => getSectionTitle(tablet) === title);
-    return sectionTablets.length > 0 ? [title, ...sectionTablets] : [];
+    return sectionTablets.length > 0
+      ? [{ title, tabletCount: sectionTablets.length }, ...sectionTablets]
+      : [];
   });
 }

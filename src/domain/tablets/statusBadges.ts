@@ -1,5 +1,6 @@
 import type { AlertKind, TabletListItemRead } from '@/apis/generated';
 
+import { formatTopAlertTitle } from '../alerts';
 import { getPlanState } from './plan';
 import { formatPastInstant } from './status';
 
@@ -19,7 +20,7 @@ export function listStatusBadges(tablet: TabletListItemRead, now: number): Statu
 
   if (top_alert) {
     const tone = URGENT_ALERT_KINDS.includes(top_alert.kind) ? 'missed' : 'unknown';
-    badges.push({ label: top_alert.title, tone });
+    badges.push({ label: formatTopAlertTitle(top_alert, tablet.timezone, now), tone });
   }
   if (open_alert_count > 1)
     badges.push({ label: `+${open_alert_count - 1} more`, tone: 'unknown' });
@@ -32,7 +33,10 @@ export function listStatusBadges(tablet: TabletListItemRead, now: number): Statu
     const answeredText = formatPastInstant(last_check_in.answered_at, tablet.timezone, now);
     badges.push({ label: `Checked in ${answeredText}`, tone: 'upcoming' });
   }
-  if (getPlanState(tablet, now).status === 'expiring' && top_alert?.kind !== 'plus_ending') {
+  const plan = getPlanState(tablet, now);
+  if (plan.status === 'expired' && plan.isRecent)
+    badges.push({ label: 'Plus ended', tone: 'unknown' });
+  if (plan.status === 'expiring' && top_alert?.kind !== 'plus_ending') {
     badges.push({ label: 'Plus ends soon', tone: 'unknown' });
   }
   return badges;

@@ -17,9 +17,13 @@ function selectAlerts({ pages }: InfiniteData<AlertPage>): AlertRead[] {
   return pages.flatMap((page) => page.items);
 }
 
-export function useAlerts(isOpen: boolean): UseInfiniteQueryResult<AlertRead[], unknown> {
+/** Without `tabletId`, the alerts of every tablet. */
+export function useAlerts(
+  isOpen: boolean,
+  tabletId?: string,
+): UseInfiniteQueryResult<AlertRead[], unknown> {
   return useInfiniteQuery({
-    ...listAlertsInfiniteOptions({ query: { is_open: isOpen } }),
+    ...listAlertsInfiniteOptions({ query: { is_open: isOpen, tablet_id: tabletId } }),
     initialPageParam: {},
     getNextPageParam: (page) => page.next_cursor,
     select: selectAlerts,

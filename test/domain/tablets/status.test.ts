@@ -10,13 +10,21 @@ const NOW = Date.parse('2027-01-11T14:41:00Z');
 test('an offline tablet needs attention although it has no alert', () => {
   const online = buildListedTablet();
   const offline = buildListedTablet({ is_online: false });
-  const expectedRows = ['Needs attention', offline, 'No alerts', online];
+  const expectedRows = [
+    { title: 'Needs attention', tabletCount: 1 },
+    offline,
+    { title: 'No alerts', tabletCount: 1 },
+    online,
+  ];
   expect(buildTabletListRows([online, offline])).toEqual(expectedRows);
 });
 
 test('a caller is never told that a tablet has no alerts', () => {
   const tablet = buildListedTablet({ role: 'caller', summary: null });
-  expect(buildTabletListRows([tablet])).toEqual(['Family and friends', tablet]);
+  expect(buildTabletListRows([tablet])).toEqual([
+    { title: 'Family and friends', tabletCount: 1 },
+    tablet,
+  ]);
 });
 
 test.each([
@@ -40,3 +48,11 @@ test.each(['acde3467', ' ACDE-3467 ', 'acde 3467', 'ACDE–3467'])(
   'the pairing code %j is normalized',
   (code) => expect(pairingCodeSchema.parse(code)).toBe('ACDE3467'),
 );
+
+test.each([
+  ['2027-01-05T12:00:00Z', ['Plus ended']],
+  ['2027-01-04T12:00:00Z', []],
+])('a Plus that ended at %s has the badges %j', (plus_expires_at, expectedLabels) => {
+  const badges = listStatusBadges(buildListedTablet({ tier: 'free', plus_expires_at }), NOW);
+  expect(badges.map(({ label }) => label)).toEqual(expectedLabels);
+});

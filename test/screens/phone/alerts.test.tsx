@@ -1,18 +1,21 @@
-import { mockOwnedTablet } from '../../api/phoneTablet';
-import { AccessibilityInfo } from 'react-native';
-import { hasNetworkAtom } from '@/stores/connection';
+import { randomUUID } from 'node:crypto';
+
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { delay, http, HttpResponse } from 'msw';
+import { AccessibilityInfo } from 'react-native';
 
 import type { AlertRead } from '@/apis/generated';
 import { invalidateResource } from '@/apis/queryClient';
 import { HelpAlertOverlay } from '@/screens/phone/alerts/HelpAlertOverlay';
+import { hasNetworkAtom } from '@/stores/connection';
 
+import { buildListedTablet, buildSummary, mockAccountRoutes } from '../../api/accounts';
+import { mockOwnedTablet } from '../../api/phoneTablet';
 import { apiServer, buildApiUrl, buildErrorResponse, mockRoute } from '../../api/server';
 import { buildAlert } from '../../builders/alerts';
 import { pressButton } from '../../support/interactions';
-import { ACCOUNT_SESSION, createTestApp } from '../../support/render';
+import { ACCOUNT_SESSION, createTestApp, TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
 
 const ACKNOWLEDGEMENT_PATH = '/alerts/:alertId/acknowledgement';
@@ -24,7 +27,10 @@ function mockAlerts(openAlerts: AlertRead[], earlierAlerts: AlertRead[] = []) {
   mockRoute('get', '/alerts/summary', { open_count: openAlerts.length, top_alerts: openAlerts });
   apiServer.use(
     http.get(buildApiUrl('/alerts'), ({ request }) => {
-      const items = request.url.includes('is_open=true') ? openAlerts : earlierAlerts;
+      const query = new URL(request.url).searchParams;
+      const items = (query.get('is_open') === 'true' ? openAlerts : earlierAlerts).filter(
+        ({ tablet_id }) => !query.has('tablet_id') || query.get('tablet_id') === tablet_id,
+      );
       return HttpResponse.json({ items, next_cursor: null });
     }),
   );
@@ -46,6 +52,29 @@ describe('the Alerts tab', () => {
 
     await waitFor(() => expect(screen.getAllByTestId(/^alert-/)).toHaveLength(2));
     expect(screen.getAllByTestId(/^alert-/)[0]).toHaveTextContent(/Ruth asked for help/);
+  });
+
+  it('lists Help first when newer alerts fill the first page', async () => {
+    mockAlerts([HELP_ALERT]);
+    apiServer.use(
+      http.get(buildApiUrl('/alerts'), async ({ request }) => {
+        if (request.url.includes('cursor=')) await delay('infinite');
+        return HttpResponse.json({ items: [buildAlert()], next_cursor: 'next' });
+      }),
+    );
+
+    await renderPhoneScreen('AlertList', undefined);
+
+    await screen.findByTestId('alert-help');
+    expect(screen.getAllByTestId(/^alert-/)[0]).toHaveTextContent(/Ruth asked for help/);
+  });
+
+  it('shows the age of an alert instead of repeating its time', async () => {
+    mockAlerts([buildAlert()]);
+
+    await renderPhoneScreen('AlertList', undefined);
+
+    expect(await screen.findByText('Ruth · 26 min ago')).toBeOnTheScreen();
   });
 
   it('shows who is on it after an acknowledgement', async () => {
@@ -99,6 +128,17 @@ describe('the Alerts tab', () => {
     expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
     expect(screen.queryByText('No new alerts')).not.toBeOnTheScreen();
   });
+});
+
+it("a tablet's home opens the alerts of that tablet alone", async () => {
+  mockAccountRoutes([buildListedTablet({ summary: buildSummary({ open_alert_count: 1 }) })]);
+  mockAlerts([buildAlert({ tablet_id: randomUUID(), title: 'Battery low' }), buildAlert()]);
+  await renderPhoneScreen('TabletHome', { tabletId: TABLET_ID });
+
+  await pressButton('See 1 alert');
+
+  expect(await screen.findByText('Heart pill missed')).toBeOnTheScreen();
+  expect(screen.queryByText('Battery low')).not.toBeOnTheScreen();
 });
 
 describe('alert settings', () => {

@@ -112,9 +112,19 @@ test('"All tablets" includes those that a long checklist does not show', async (
   const tablets = Array.from({ length: 52 }, () => buildListedTablet({ id: randomUUID() }));
   mockRoute('get', '/tablets', tablets);
   await renderPhoneScreen('BulkContacts', undefined);
-  await screen.findByText('Showing 50 of 52. Search to find the others.');
+  await screen.findByText('Show more (2 left)');
   fireEvent.press(screen.getByLabelText('All tablets'));
   expect(await screen.findByText('Tablets (52 chosen)')).toBeOnTheScreen();
+});
+
+test('the rest of a long checklist can be shown', async () => {
+  const tablets = Array.from({ length: 52 }, (_, index) =>
+    buildListedTablet({ id: randomUUID(), recipient_name: `Room ${index + 1}` }),
+  );
+  mockRoute('get', '/tablets', tablets);
+  await renderPhoneScreen('BulkContacts', undefined);
+  await pressButton('Show more (2 left)');
+  expect(screen.getByLabelText('Room 52')).toBeOnTheScreen();
 });
 
 test("a removed member's open thread loses its messages and its composer", async () => {

@@ -20,9 +20,23 @@ function renderTabletHome(overrides: Partial<TabletListItemRead>) {
 }
 
 test('the most urgent alert is the headline', async () => {
-  const top_alert = { kind: 'help', title: 'Ruth asked for help' } as const;
+  const top_alert = {
+    kind: 'help',
+    title: 'Ruth asked for help',
+    raised_at: '2027-01-11T14:40:00Z',
+  } as const;
   await renderTabletHome({ summary: buildSummary({ top_alert, open_alert_count: 2 }) });
   expect(await screen.findByText('Ruth asked for help')).toBeOnTheScreen();
+});
+
+test('a headline from an earlier day names that day', async () => {
+  const top_alert = {
+    kind: 'reminder_missed',
+    title: 'Heart pill missed',
+    raised_at: '2027-01-11T04:59:00Z',
+  } as const;
+  await renderTabletHome({ summary: buildSummary({ top_alert, open_alert_count: 1 }) });
+  expect(await screen.findByText('Yesterday: Heart pill missed')).toBeOnTheScreen();
 });
 
 test('"No alerts" is not claimed while the alerts are unknown', async () => {
@@ -56,4 +70,24 @@ test('an unlinked tablet offers to link a new one', async () => {
   await renderTabletHome({ paired_at: null, is_online: false });
   await pressButton('Link a tablet');
   expect(await screen.findByLabelText('QR code scanner')).toBeOnTheScreen();
+});
+
+test("a tablet's pages name its recipient", async () => {
+  await renderTabletHome({ recipient_name: 'Walter' });
+  await pressButton('Reminders');
+  expect(await screen.findByText('For Walter')).toBeOnTheScreen();
+});
+
+test('a tablet that is no longer available offers no Retry', async () => {
+  mockRoute('get', TABLET_PATH, buildErrorResponse(404, 'not_found'));
+  await renderPhoneScreen('TabletHome', { tabletId: TABLET_ID });
+  await screen.findByText("That's no longer available.");
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('a Plus that has just ended is pointed out, with a link to renew it', async () => {
+  await renderTabletHome({ ...FREE_TIER, plus_expires_at: '2027-01-10T12:00:00Z' });
+  await screen.findByText(/^Plus ended on January 10, 2027. Calls/);
+  await pressButton('See Plus');
+  expect(await screen.findByRole('button', { name: /^Renew ·/ })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { hasNetworkAtom } from '@/stores/connection';
 
@@ -18,12 +18,43 @@ test('a failed load can be retried', async () => {
   expect(await screen.findByText('Ruth')).toBeOnTheScreen();
 });
 
-test('search ignores case and accents', async () => {
+test('a failed load says so when the phone is offline', async () => {
+  mockRoute('get', '/tablets', buildErrorResponse(429, 'rate_limited'));
+  const { store } = await renderPhoneScreen('TabletList', undefined);
+  act(() => store.set(hasNetworkAtom, false));
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+async function renderFiveTablets() {
   const names = ['Alma', 'Bea', 'José', 'Ruth', 'Sam'];
   mockAccountRoutes(
     names.map((name) => buildListedTablet({ id: randomUUID(), recipient_name: name })),
   );
   await renderPhoneScreen('TabletList', undefined);
+}
+
+test('a section of a long list states its count', async () => {
+  await renderFiveTablets();
+  expect(await screen.findByText('No alerts · 5')).toBeOnTheScreen();
+});
+
+test('a search is cleared with one tap', async () => {
+  await renderFiveTablets();
+  await fillField('Search tablets', 'Nobody');
+  await pressButton('Clear search');
+  expect(await screen.findByText('Alma')).toBeOnTheScreen();
+});
+
+test('pulling the list down refetches it', async () => {
+  await renderFiveTablets();
+  const card = await screen.findByText('Alma');
+  mockAccountRoutes([buildListedTablet({ recipient_name: 'Walter' })]);
+  await act(async () => fireEvent(card, 'refresh'));
+  expect(await screen.findByText('Walter')).toBeOnTheScreen();
+});
+
+test('search ignores case and accents', async () => {
+  await renderFiveTablets();
   await fillField('Search tablets', 'JOSE');
   expect(screen.getByText('José')).toBeOnTheScreen();
   expect(screen.queryByText('Ruth')).toBeNull();

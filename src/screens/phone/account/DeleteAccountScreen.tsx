@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DetailPage } from '@/components/DetailPage';
+import { ExpandableList } from '@/components/ExpandableList';
 import { PageIntro } from '@/components/PageIntro';
 import { QueryState } from '@/components/QueryState';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -15,6 +16,8 @@ import { useAccountActions } from '@/hooks/account/useAccount';
 import { useDeletionPreview } from '@/hooks/account/useDeletionPreview';
 
 import { OwnedTabletCard } from './OwnedTabletCard';
+
+const CARD_BATCH_SIZE = 10;
 
 function DeletionSummary({ preview }: { preview: DeletionPreviewRead }): ReactElement {
   const { owned_tablets: ownedTablets, joined_tablets: joinedTablets } = preview;
@@ -34,14 +37,14 @@ function DeletionSummary({ preview }: { preview: DeletionPreviewRead }): ReactEl
   return (
     <>
       {ownedTablets.length > 0 && <SectionLabel>Deleted with your account</SectionLabel>}
-      {ownedTablets.map((tablet) => (
-        <OwnedTabletCard key={tablet.id} tablet={tablet} />
-      ))}
+      <ExpandableList items={ownedTablets} batchSize={CARD_BATCH_SIZE}>
+        {(tablets) => tablets.map((tablet) => <OwnedTabletCard key={tablet.id} tablet={tablet} />)}
+      </ExpandableList>
       {joinedTablets.length > 0 && (
         <>
           <SectionLabel>Tablets that keep working</SectionLabel>
           <Card className="gap-1">
-            <AppText variant="bodyStrong">
+            <AppText variant="bodyStrong" numberOfLines={4}>
               {joinedTablets.map((tablet) => tablet.recipient_name).join(', ')}
             </AppText>
             <AppText color="muted">

@@ -13,7 +13,7 @@ import { Card } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
 import { Notice } from '@/components/Notice';
 import { StatusPill } from '@/components/StatusPill';
-import { formatAlertTime } from '@/domain/alerts';
+import { formatAlertAge } from '@/domain/alerts';
 import { useAlertAcknowledgement } from '@/hooks/alerts/useAlerts';
 import { currentMinuteAtom } from '@/stores/clock';
 
@@ -70,7 +70,7 @@ export function AlertCard({ alert }: { alert: AlertRead }): ReactElement {
             {alert.title}
           </AppText>
           <AppText variant="caption">
-            {alert.tablet.recipient_name} · {formatAlertTime(alert, now)}
+            {alert.tablet.recipient_name} · {formatAlertAge(alert, now)}
           </AppText>
         </View>
       </View>

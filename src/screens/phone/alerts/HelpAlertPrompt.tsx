@@ -1,5 +1,5 @@
-import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import { useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import Hand from 'lucide-react-native/icons/hand';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactElement } from 'react';
@@ -13,6 +13,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconBox } from '@/components/IconBox';
 import { Notice } from '@/components/Notice';
+import { useScreenReaderAnnouncement } from '@/components/useScreenReaderAnnouncement';
 import { useAlertAcknowledgement } from '@/hooks/alerts/useAlerts';
 import { useHelpAlarm } from '@/hooks/alerts/useHelpAlarm';
 import { useTablet } from '@/hooks/tablets/useTablet';
@@ -49,6 +50,7 @@ export function HelpAlertPrompt({ alert, onSnooze }: HelpAlertPromptProps): Reac
         paddingBottom: insets.bottom + 20,
       }}
     >
+      <StatusBar style="light" />
       <View className="grow items-center justify-center gap-3">
         <IconBox icon={Hand} size={88} />
         <AppText

@@ -1,7 +1,12 @@
 import { AlertListScreen } from './AlertListScreen';
 import { AlertPreferencesScreen } from './AlertPreferencesScreen';
+import { TabletAlertsScreen } from './TabletAlertsScreen';
 
 export const alertRoutes = {
-  tabbed: { AlertList: AlertListScreen, AlertPreferences: AlertPreferencesScreen },
+  tabbed: {
+    AlertList: AlertListScreen,
+    AlertPreferences: AlertPreferencesScreen,
+    TabletAlerts: TabletAlertsScreen,
+  },
   fullScreen: {},
 };

@@ -95,6 +95,7 @@ export function CallLogScreen({ route }: StaticScreenProps<{ tabletId: string }>
   return (
     <DetailPage
       title="Call log"
+      tabletId={tabletId}
       action={{ icon: Video, label: 'Call', onPress: openCall }}
       isScrollable={false}
     >

@@ -122,7 +122,7 @@ export function CheckInsScreen({
 }: StaticScreenProps<{ tabletId: string; localDate?: string | null }>): ReactNode {
   const query = useTablet(route.params.tabletId);
   return (
-    <DetailPage title="Check-ins">
+    <DetailPage title="Check-ins" tabletId={route.params.tabletId}>
       <QueryState query={query} skeleton={<CheckInsSkeleton />}>
         {(tablet) =>
           tablet.features.includes('check_ins') ? (

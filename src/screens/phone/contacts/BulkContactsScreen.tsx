@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
-import UserMinus from 'lucide-react-native/icons/user-minus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 
 import type { BulkResultRead } from '@/apis/generated';
@@ -24,9 +21,9 @@ import { RoleChips } from './RoleChips';
 import { TabletChecklistField } from './TabletChecklistField';
 
 const OPERATION_OPTIONS = [
-  { value: 'invite', label: 'Invite', icon: UserPlus },
-  { value: 'approve', label: 'Allow calls', icon: Video },
-  { value: 'remove', label: 'Remove', icon: UserMinus },
+  { value: 'invite', label: 'Invite' },
+  { value: 'approve', label: 'Allow calls' },
+  { value: 'remove', label: 'Remove' },
 ];
 
 const OPERATION_TEXTS = {

@@ -41,11 +41,14 @@ export function ContactCard({ tabletId, contact, isReadOnly }: ContactCardProps)
       <View className="flex-row items-center gap-3">
         <Avatar name={name} size={48} />
         <View className="flex-1">
-          <AppText variant="cardTitle" className="text-lg">
+          <AppText variant="cardTitle" className="text-lg leading-6">
             {isSelf ? `${name} (you)` : name}
           </AppText>
+          <AppText variant="label" color="muted">
+            {ROLE_LABELS[contact.role]}
+          </AppText>
           <AppText variant="caption" color="muted" numberOfLines={2}>
-            {ROLE_LABELS[contact.role]} · {contact.email}
+            {contact.email}
           </AppText>
         </View>
         {!isReadOnly && !isOwner && !isSelf && (

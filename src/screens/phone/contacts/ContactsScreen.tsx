@@ -30,6 +30,7 @@ export function ContactsScreen({ route }: StaticScreenProps<{ tabletId: string }
   return (
     <DetailPage
       title="Contacts"
+      tabletId={tabletId}
       action={
         isReadOnly ? undefined : { icon: Plus, label: 'Invite someone', onPress: openInviteSheet }
       }

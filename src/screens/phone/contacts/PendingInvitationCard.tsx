@@ -1,4 +1,3 @@
-import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import { View } from 'react-native';
 import type { InvitationRead } from '@/apis/generated';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconBox } from '@/components/IconBox';
 import { IconButton } from '@/components/IconButton';
 import { useConfirmedAction } from '@/components/useConfirmedAction';
 import { ROLE_LABELS } from '@/domain/contacts/roles';
@@ -32,7 +30,6 @@ export function PendingInvitationCard({
 
   return (
     <Card className="flex-row items-center gap-3 border-dashed">
-      <IconBox icon={Mail} color="yellow" size={48} />
       <View className="flex-1">
         <AppText variant="bodyStrong">{invitation.email}</AppText>
         <AppText variant="caption" color="muted">

@@ -25,7 +25,7 @@ export function ReceivedInvitationCard({
     <Card color="yellow" isFeatured className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconBox icon={MailOpen} size={48} />
-        <AppText variant="cardTitle" className="flex-1 text-lg">
+        <AppText variant="cardTitle" className="flex-1 text-lg leading-6">
           {`${invitation.inviter_name} invited you to ${target}`}
         </AppText>
       </View>

@@ -56,6 +56,7 @@ export function FamilyAnswerFormScreen({ route }: FamilyAnswerFormProps): ReactN
   return (
     <DetailPage
       title={answer ? 'Edit answer' : 'New answer'}
+      tabletId={tabletId}
       footer={<SubmitButton form={form} label="Save answer" />}
     >
       <form.AppField name="question">

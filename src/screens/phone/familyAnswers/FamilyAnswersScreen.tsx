@@ -70,6 +70,7 @@ export function FamilyAnswersScreen({ route }: StaticScreenProps<{ tabletId: str
   return (
     <DetailPage
       title="Family answers"
+      tabletId={tabletId}
       action={isUnlocked ? { icon: Plus, label: ADD_LABEL, onPress: () => openForm() } : undefined}
     >
       <QueryState query={tabletQuery}>

@@ -67,6 +67,7 @@ export function MeetingFormScreen({ route }: MeetingFormProps): ReactNode {
   return (
     <DetailPage
       title={meeting ? 'Edit meeting' : 'New meeting'}
+      tabletId={tabletId}
       footer={<SubmitButton form={form} label="Save meeting" />}
     >
       <InvitationField onParse={applyInvitation} />

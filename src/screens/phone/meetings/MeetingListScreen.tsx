@@ -118,6 +118,7 @@ export function MeetingListScreen({ route }: StaticScreenProps<{ tabletId: strin
   return (
     <DetailPage
       title="Meetings"
+      tabletId={tabletId}
       action={
         canAdd ? { icon: Plus, label: 'Add a meeting', onPress: () => openForm() } : undefined
       }

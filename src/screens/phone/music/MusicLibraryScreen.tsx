@@ -66,7 +66,12 @@ export function MusicLibraryScreen({
   }
 
   return (
-    <DetailPage title="Music" action={isLocked ? undefined : addAction} isScrollable={false}>
+    <DetailPage
+      title="Music"
+      tabletId={tabletId}
+      action={isLocked ? undefined : addAction}
+      isScrollable={false}
+    >
       <QueryState query={query} isInset>
         {(tracks) => (
           <FlashList

@@ -43,6 +43,7 @@ export function AllRemindersScreen({ route }: StaticScreenProps<{ tabletId: stri
   return (
     <DetailPage
       title="All reminders"
+      tabletId={tabletId}
       action={{ icon: Plus, label: 'Add reminder', onPress: () => openForm() }}
     >
       {tablet && <ReminderNotices tablet={tablet} query={remindersQuery} />}

@@ -28,7 +28,11 @@ export function DailyRemindersScreen({
   const openForm = (): void => navigation.navigate('ReminderForm', { tabletId });
 
   return (
-    <DetailPage title="Reminders" action={{ icon: Plus, label: 'Add reminder', onPress: openForm }}>
+    <DetailPage
+      title="Reminders"
+      tabletId={tabletId}
+      action={{ icon: Plus, label: 'Add reminder', onPress: openForm }}
+    >
       <QueryState query={tabletQuery}>
         {(tablet) => <DayView tablet={tablet} initialDate={localDate} onAdd={openForm} />}
       </QueryState>

@@ -92,6 +92,7 @@ export function ReminderEditor({ tablet, reminder }: ReminderEditorProps): React
   return (
     <DetailPage
       title={reminder ? 'Edit reminder' : 'New reminder'}
+      tabletId={tablet.id}
       footer={<SubmitButton form={form} label="Save reminder" />}
     >
       <PauseNotice tabletId={tablet.id} />

@@ -23,7 +23,7 @@ export function TabletSettingsScreen({
   const settingsQuery = useTabletSettings(tabletId);
 
   return (
-    <DetailPage title="Settings">
+    <DetailPage title="Settings" tabletId={tabletId}>
       <QueryState query={tabletQuery}>
         {(tablet) => (
           <QueryState query={settingsQuery}>

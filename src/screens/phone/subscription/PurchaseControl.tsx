@@ -37,7 +37,7 @@ export function PurchaseControl({ tabletId, isRenewal }: PurchaseControlProps): 
     );
   }
 
-  const action = isRenewal ? 'Renew Plus' : 'Get Plus';
+  const action = isRenewal ? 'Renew' : 'Get Plus';
   return (
     <>
       {hasPurchaseFailed && (

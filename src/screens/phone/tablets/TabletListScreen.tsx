@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tablet from 'lucide-react-native/icons/tablet';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -15,9 +15,11 @@ import {
   buildTabletListRows,
   MIN_SEARCHABLE_TABLET_COUNT,
   searchTablets,
+  type TabletListRow,
 } from '@/domain/tablets/attention';
 import { useReceivedInvitations } from '@/hooks/contacts/useContacts';
 import { useTabletList } from '@/hooks/tablets/useTabletList';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ReceivedInvitationCard } from '../contacts/ReceivedInvitationCard';
 import { TabletListCard } from './list/TabletListCard';
@@ -36,21 +38,27 @@ function EmptyTabletList({ isFiltered }: { isFiltered: boolean }): ReactElement 
 }
 
 export function TabletListScreen(): ReactElement {
+  const listRef = useRef<FlashListRef<TabletListRow>>(null);
   const tabletsQuery = useTabletList();
   const [searchText, setSearchText] = useState('');
   const tablets = tabletsQuery.data ?? [];
   const isSearchable = tablets.length >= MIN_SEARCHABLE_TABLET_COUNT || searchText !== '';
   const rows = buildTabletListRows(searchTablets(tablets, searchText));
   const invitations = useReceivedInvitations().data ?? [];
+  const refreshProps = usePullToRefresh('tablets', 'contacts');
+  useScrollToTop(listRef);
 
   return (
     <PhonePage isScrollable={false}>
       <FlashList
+        ref={listRef}
+        {...refreshProps}
         data={rows}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        getItemType={(row) => typeof row}
+        keyExtractor={(row) => ('id' in row ? row.id : row.title)}
+        getItemType={(row) => ('id' in row ? 'tablet' : 'heading')}
         // A tablet that moves to the top must come into view instead of extending the list upward.
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
@@ -76,12 +84,14 @@ export function TabletListScreen(): ReactElement {
           </QueryState>
         }
         renderItem={({ item: row }) =>
-          typeof row === 'string' ? (
-            <SectionLabel className="pb-2.5">{row}</SectionLabel>
-          ) : (
+          'id' in row ? (
             <View className="pb-3.5">
               <TabletListCard tablet={row} />
             </View>
+          ) : (
+            <SectionLabel className="pb-2.5">
+              {isSearchable ? `${row.title} · ${row.tabletCount}` : row.title}
+            </SectionLabel>
           )
         }
       />

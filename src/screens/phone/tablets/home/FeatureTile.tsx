@@ -41,7 +41,7 @@ export function FeatureTile({
           </AppText>
         )}
       </View>
-      <AppText variant="cardTitle" className="text-lg">
+      <AppText variant="cardTitle" className="text-lg leading-6 tracking-tight">
         {label}
       </AppText>
     </PressableCard>

@@ -1,4 +1,4 @@
-import { TabActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Video from 'lucide-react-native/icons/video';
@@ -12,6 +12,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { PlusPill } from '@/components/StatusPill';
+import { formatTopAlertTitle } from '@/domain/alerts';
 import { describeDisabledCalls, describePresence, isCaregiver } from '@/domain/tablets/status';
 import { formatTime } from '@/domain/time';
 import { useTabletOverview } from '@/hooks/tablets/useTabletOverview';
@@ -20,8 +21,12 @@ import { currentMinuteAtom } from '@/stores/clock';
 import { useOpenReplacement } from '../management/useOpenReplacement';
 
 /** Says "No alerts" only when the summary has loaded and the tablet is reporting. */
-function getHeadline(tablet: TabletRead, summary: TabletSummaryRead | null | undefined): string {
-  if (summary?.top_alert) return summary.top_alert.title;
+function getHeadline(
+  tablet: TabletRead,
+  summary: TabletSummaryRead | null | undefined,
+  now: number,
+): string {
+  if (summary?.top_alert) return formatTopAlertTitle(summary.top_alert, tablet.timezone, now);
   if (!isCaregiver(tablet)) return `${tablet.recipient_name}'s tablet`;
   if (!tablet.is_online) return 'Check on the tablet';
   return summary ? 'No alerts' : 'Checking alerts…';
@@ -65,7 +70,7 @@ export function TabletHeroCard({ tablet }: { tablet: TabletRead }): ReactElement
       <View className="flex-row items-center gap-3">
         <Avatar name={tablet.recipient_name} color="surface" />
         <View className="flex-1">
-          <AppText variant="cardTitle">{getHeadline(tablet, summary)}</AppText>
+          <AppText variant="cardTitle">{getHeadline(tablet, summary, now)}</AppText>
           <AppText variant="caption">{describePresence(tablet, now)}</AppText>
           <AppText variant="caption" numberOfLines={1}>
             {formatTime(now, tablet.timezone)} for {tablet.recipient_name}
@@ -77,7 +82,7 @@ export function TabletHeroCard({ tablet }: { tablet: TabletRead }): ReactElement
           label={`See ${formatCount(alertCount, 'alert')}`}
           variant="secondary"
           isCompact
-          onPress={() => navigation.dispatch(TabActions.jumpTo('Alerts'))}
+          onPress={() => navigation.navigate('TabletAlerts', { tabletId: tablet.id })}
         />
       )}
       {tablet.paired_at === null && isCaregiver(tablet) ? (

@@ -1,17 +1,14 @@
-import { CardGrid } from '@/components/CardGrid';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import Crown from 'lucide-react-native/icons/crown';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import type { TabletRead } from '@/apis/generated';
+import { CardGrid } from '@/components/CardGrid';
 import { DetailPage } from '@/components/DetailPage';
-import { Notice } from '@/components/Notice';
 import { QueryState } from '@/components/QueryState';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { useUpgradePrompt } from '@/components/UpgradePrompt';
-import { getPlanState } from '@/domain/tablets/plan';
 import { isCaregiver } from '@/domain/tablets/status';
 import { useTablet } from '@/hooks/tablets/useTablet';
 import { useTabletOverview } from '@/hooks/tablets/useTabletOverview';
@@ -20,6 +17,7 @@ import { currentMinuteAtom } from '@/stores/clock';
 import { LeaveTabletButton } from '../../contacts/LeaveTabletButton';
 import { DeviceWarnings } from '../../settings/DeviceWarnings';
 import { FeatureTile } from './FeatureTile';
+import { PlusExpiryNotice } from './PlusExpiryNotice';
 import { TabletHeroCard } from './TabletHeroCard';
 import { CALLER_TILES, CAREGIVER_TILES } from './tileDefinitions';
 import { getTileDetails } from './tileDetails';
@@ -52,13 +50,6 @@ function TileGrid({ tablet }: { tablet: TabletRead }): ReactElement {
       })}
     </CardGrid>
   );
-}
-
-function PlusExpiryNotice({ tablet }: { tablet: TabletRead }): ReactNode {
-  const plan = getPlanState(tablet, useAtomValue(currentMinuteAtom));
-  if (plan.status !== 'expiring' || !isCaregiver(tablet)) return null;
-  const message = `Plus ends on ${plan.endDateText}. Renew it in Subscription to keep calls and check-ins.`;
-  return <Notice tone="unknown" icon={Crown} message={message} />;
 }
 
 function TabletHomeSkeleton(): ReactElement {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Crown from 'lucide-react-native/icons/crown';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -24,6 +25,7 @@ export type TileRoute =
   | 'Music'
   | 'FamilyAnswers'
   | 'CallLog'
+  | 'TabletAlerts'
   | 'TabletSettings'
   | 'Subscription';
 
@@ -75,5 +77,6 @@ export const CAREGIVER_TILES: TileDefinition[] = [
   },
   { route: 'TabletSettings', label: 'Settings', icon: Settings, color: 'surface' },
   { route: 'Subscription', label: 'Subscription', icon: Crown, color: 'yellow' },
-  { route: 'CallLog', label: 'Call log', icon: PhoneCall, color: 'surface' },
+  { route: 'CallLog', label: 'Call log', icon: PhoneCall, color: 'green' },
+  { route: 'TabletAlerts', label: 'Alerts', icon: Bell, color: 'orange' },
 ];

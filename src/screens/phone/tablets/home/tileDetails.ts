@@ -63,5 +63,7 @@ export function getTileDetails(
     FamilyAnswers: 'For Sunny',
     TabletSettings: tablet.night_start === tablet.night_end ? undefined : `Night ${nightStart}`,
     Subscription: tablet.tier === 'plus' ? 'Plus' : 'Free',
+    CallLog: 'History',
+    TabletAlerts: summary?.open_alert_count ? `${summary.open_alert_count} new` : 'History',
   };
 }
