@@ -3,7 +3,10 @@ import type { ReminderServices } from '@/services/reminders/types';
 /** A browser cannot schedule notifications, and a download stands in for the share sheet. */
 export function createDevReminderServices(): ReminderServices {
   return {
-    localNotifications: { replaceNotifications: () => Promise.resolve() },
+    localNotifications: {
+      replaceNotifications: () => Promise.resolve(),
+      deleteAllNotifications: () => Promise.resolve(),
+    },
     fileSharing: {
       async shareCsv(fileName, content) {
         const link = document.createElement('a');

@@ -5,6 +5,6 @@ export async function wipeDeviceData(services: Services): Promise<void> {
   await Promise.all([
     services.deleteAllMedia(),
     services.fileSharing.deleteSharedFiles(),
-    services.localNotifications.replaceNotifications([]),
+    services.localNotifications.deleteAllNotifications(),
   ]);
 }

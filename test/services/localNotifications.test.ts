@@ -1,3 +1,5 @@
+import { dismissAllNotificationsAsync } from 'expo-notifications';
+
 import { createLocalNotifications } from '@/services/reminders/localNotifications';
 
 const mockScheduled = new Map<string, unknown>();
@@ -6,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationChannelAsync: async () => null,
+  dismissAllNotificationsAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: async () => mockScheduled.clear(),
   scheduleNotificationAsync: async (request: { identifier: string; trigger: { date: number } }) => {
     if (request.trigger.date <= Date.now()) throw new Error('time interval must be greater than 0');
@@ -16,6 +19,8 @@ jest.mock('expo-notifications', () => ({
 function buildNotification(id: string, delayMs = 60_000) {
   return { id, title: 'Blood pressure pill', body: '', triggerAt: Date.now() + delayMs };
 }
+
+beforeEach(() => jest.clearAllMocks());
 
 test('a notification carries the chime and its channel', async () => {
   await createLocalNotifications().replaceNotifications([buildNotification('dose')]);
@@ -43,4 +48,19 @@ test('a notification whose time has passed does not stop later ones', async () =
   await createLocalNotifications().replaceNotifications(notifications);
 
   expect([...mockScheduled.keys()]).toEqual(['future']);
+});
+
+test('a replacement leaves the delivered notifications, which may be unread', async () => {
+  await createLocalNotifications().replaceNotifications([]);
+
+  expect(dismissAllNotificationsAsync).not.toHaveBeenCalled();
+});
+
+test('deleting removes both the scheduled and the delivered notifications', async () => {
+  const { replaceNotifications, deleteAllNotifications } = createLocalNotifications();
+
+  await Promise.all([replaceNotifications([buildNotification('dose')]), deleteAllNotifications()]);
+
+  expect(mockScheduled.size).toBe(0);
+  expect(dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });

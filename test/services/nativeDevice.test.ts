@@ -12,6 +12,7 @@ import { createNativeDeviceServices } from '@/services/device/native';
 jest.mock('expo-battery', () => ({
   BatteryState: jest.requireActual('expo-battery/src/Battery.types').BatteryState,
   getPowerStateAsync: jest.fn(),
+  addBatteryStateListener: jest.fn(),
 }));
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: jest.fn(),
@@ -51,6 +52,15 @@ test.each([
   expect(await createDevice('android').getBatteryStatus()).toEqual(expected);
 });
 
+test('a battery state that Android repeats is reported once', () => {
+  const listener = jest.fn();
+  createDevice('android').subscribeToPowerChanges(listener);
+  const [emitEvent] = jest.mocked(Battery.addBatteryStateListener).mock.lastCall!;
+  const { CHARGING, UNPLUGGED } = Battery.BatteryState;
+  for (const batteryState of [CHARGING, CHARGING, UNPLUGGED]) emitEvent({ batteryState });
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 test('iOS gets back the brightness from before the night, however often it was dimmed', async () => {
   const device = createDevice('ios');
   jest.mocked(Brightness.getBrightnessAsync).mockResolvedValueOnce(0.7).mockResolvedValue(0.02);
@@ -59,9 +69,14 @@ test('iOS gets back the brightness from before the night, however often it was d
   expect(levels).toEqual([NIGHT_BRIGHTNESS, NIGHT_BRIGHTNESS, 0.7]);
 });
 
+test('Android dims when its brightness cannot be read', async () => {
+  jest.mocked(Brightness.getBrightnessAsync).mockRejectedValue(new Error('SettingNotFound'));
+  await createDevice('android').setDimmed(true);
+  expect(Brightness.setBrightnessAsync).toHaveBeenCalledWith(NIGHT_BRIGHTNESS);
+});
+
 test("Android returns to the system's brightness", async () => {
   const device = createDevice('android');
-  jest.mocked(Brightness.getBrightnessAsync).mockResolvedValue(0.7);
   await device.setDimmed(true);
   await device.setDimmed(false);
   expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalledTimes(1);

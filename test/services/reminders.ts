@@ -4,6 +4,7 @@ export function createTestReminderServices() {
   return {
     localNotifications: {
       replaceNotifications: jest.fn(async (_notifications: LocalNotification[]) => {}),
+      deleteAllNotifications: jest.fn(async () => {}),
     },
     fileSharing: {
       shareCsv: jest.fn(async (_fileName: string, _content: string) => {}),

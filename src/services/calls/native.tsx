@@ -12,24 +12,42 @@ import {
 import type { CallSide } from '@/domain/calls/callState';
 
 import { setPlaybackAudioMode } from '../core/audioMode';
+import { getPermissions } from '../device/permissions';
 import type { StreamHandle, WebRtcPlatform } from './platform';
 import type { CallServices, VideoViewProps } from './types';
 import { WebRtcSession } from './WebRtcSession';
+
+const FRONT_CAMERA = { facingMode: 'user' };
 
 function createStreamHandle(stream: MediaStream): StreamHandle<MediaStreamTrack> {
   // track.stop() only disables a track; release() frees the camera and the microphone.
   return { id: stream.toURL(), tracks: stream.getTracks(), release: () => stream.release() };
 }
 
-async function openUserMedia(side: CallSide): Promise<StreamHandle<MediaStreamTrack>> {
+/**
+ * getUserMedia prompts for each permission that is missing, and opens nothing until it is answered.
+ * A tablet is unattended, so it asks only for the devices that are permitted.
+ */
+async function openTabletMedia(): Promise<MediaStream> {
+  const { camera, microphone } = await getPermissions();
+  return mediaDevices.getUserMedia({
+    audio: microphone === 'granted',
+    video: camera === 'granted' && FRONT_CAMERA,
+  });
+}
+
+async function openPhoneMedia(): Promise<MediaStream> {
   // From Android 12 (API level 31), InCallManager ignores Bluetooth headsets without this
-  // permission. A tablet answers unattended, so it must not show the prompt.
-  if (side === 'phone' && Platform.OS === 'android' && Platform.Version >= 31) {
+  // permission.
+  if (Platform.OS === 'android' && Platform.Version >= 31) {
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
   }
   // With only one of the two permissions granted, the stream holds only that track.
-  const stream = await mediaDevices.getUserMedia({ audio: true, video: { facingMode: 'user' } });
-  return createStreamHandle(stream);
+  return mediaDevices.getUserMedia({ audio: true, video: FRONT_CAMERA });
+}
+
+async function openUserMedia(side: CallSide): Promise<StreamHandle<MediaStreamTrack>> {
+  return createStreamHandle(await (side === 'tablet' ? openTabletMedia() : openPhoneMedia()));
 }
 
 async function stopAudioRoute(): Promise<void> {
@@ -57,13 +75,16 @@ const nativePlatform: WebRtcPlatform<MediaStreamTrack> = {
 };
 
 function NativeVideoView(props: VideoViewProps): ReactElement {
+  // Android reports a frame's size before its rotation, so an upright phone's video would count as
+  // landscape.
+  const onVideoSizeChange = Platform.OS === 'android' ? undefined : props.onVideoSizeChange;
   return (
     <RTCView
       streamURL={props.streamId}
       mirror={props.isMirrored}
       objectFit={props.fit}
       zOrder={props.isSelfView ? 1 : 0}
-      onDimensionsChange={({ nativeEvent }) => props.onVideoSizeChange?.(nativeEvent)}
+      onDimensionsChange={({ nativeEvent }) => onVideoSizeChange?.(nativeEvent)}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -9,6 +9,7 @@ export interface VideoViewProps {
   isSelfView: boolean;
   isMirrored: boolean;
   fit: 'cover' | 'contain';
+  /** Reports the size as displayed. Never called on a platform that cannot tell it. */
   onVideoSizeChange?(size: { width: number; height: number }): void;
 }
 

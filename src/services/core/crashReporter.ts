@@ -4,9 +4,17 @@ import type { CrashReporter } from './types';
 
 const DISABLED_REPORTER: CrashReporter = { reportError: () => undefined };
 
-/** An error's message can quote the value that caused it, so only its class and stack are sent. */
-function redactErrorMessages(event: Event): void {
+/** Where Bugsnag attaches a thrown value, a rejection or a cause that is not an `Error`. */
+const THROWN_VALUE_SECTIONS = [
+  'ErrorUtils globalHandler',
+  'promise rejection tracking',
+  'error cause',
+];
+
+/** A message or a thrown value can hold user text, so only an error's class and stack are sent. */
+function redactEvent(event: Event): void {
   for (const error of event.errors) error.errorMessage = '';
+  for (const section of THROWN_VALUE_SECTIONS) event.clearMetadata(section);
 }
 
 /** Starts Bugsnag, or reports nothing when `apiKey` is not set or Bugsnag cannot start. */
@@ -17,7 +25,9 @@ export function startCrashReporter(apiKey: string | undefined): CrashReporter {
       apiKey,
       // Console, request and error breadcrumbs can hold message text and health answers.
       enabledBreadcrumbTypes: ['state', 'navigation'],
-      onError: redactErrorMessages,
+      // A session would report each launch, with or without an error.
+      autoTrackSessions: false,
+      onError: redactEvent,
     });
   } catch {
     // Bugsnag reads its device ID from the secure store, whose failure must not stop the app.

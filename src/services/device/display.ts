@@ -37,23 +37,29 @@ export async function setKeepAwake(isEnabled: boolean): Promise<void> {
   if (isEnabled) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 }
 
+/** Returns a function that puts the brightness back to what it is now. */
+async function saveBrightness(): Promise<() => Promise<void>> {
+  // Android overrides the brightness of this window only. Reading it there can throw, because it
+  // reads an undocumented system setting.
+  if (Platform.OS === 'android') return Brightness.restoreSystemBrightnessAsync;
+  const brightness = await Brightness.getBrightnessAsync();
+  return () => Brightness.setBrightnessAsync(brightness);
+}
+
 export function createDimmer(): (isDimmed: boolean) => Promise<void> {
-  let savedBrightness: number | null = null;
+  let restoreBrightness: (() => Promise<void>) | null = null;
   let lastChange = Promise.resolve();
 
   async function dimDisplay(): Promise<void> {
-    savedBrightness ??= await Brightness.getBrightnessAsync();
+    restoreBrightness ??= await saveBrightness();
     await Brightness.setBrightnessAsync(NIGHT_BRIGHTNESS);
     await SystemUI.setBackgroundColorAsync(COLORS.ink);
   }
 
   async function restoreDisplay(): Promise<void> {
-    if (savedBrightness === null) return;
-    // Android overrides the brightness of this window only; iOS changes the system's value.
-    await (Platform.OS === 'android'
-      ? Brightness.restoreSystemBrightnessAsync()
-      : Brightness.setBrightnessAsync(savedBrightness));
-    savedBrightness = null;
+    if (restoreBrightness === null) return;
+    await restoreBrightness();
+    restoreBrightness = null;
     await SystemUI.setBackgroundColorAsync(COLORS.page);
   }
 

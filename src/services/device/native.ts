@@ -19,7 +19,13 @@ async function getBatteryStatus(): Promise<BatteryStatus> {
 }
 
 function subscribeToPowerChanges(listener: () => void): () => void {
-  const subscription = Battery.addBatteryStateListener(listener);
+  // Android repeats the state whenever the battery's level, voltage or temperature changes.
+  let previousState: Battery.BatteryState | undefined;
+  const subscription = Battery.addBatteryStateListener(({ batteryState }) => {
+    if (batteryState === previousState) return;
+    previousState = batteryState;
+    listener();
+  });
   return () => subscription.remove();
 }
 

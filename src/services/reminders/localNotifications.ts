@@ -32,11 +32,18 @@ async function scheduleNotifications(notifications: LocalNotification[]): Promis
 export function createLocalNotifications(): LocalNotifications {
   // Replacements run in order; interleaved, an older one would restore a canceled notification.
   let queue: Promise<unknown> = Promise.resolve();
+
+  function replaceNotifications(notifications: LocalNotification[]): Promise<void> {
+    const replacement = queue.then(() => scheduleNotifications(notifications));
+    queue = Promise.allSettled([replacement]);
+    return replacement;
+  }
+
   return {
-    replaceNotifications(notifications) {
-      const replacement = queue.then(() => scheduleNotifications(notifications));
-      queue = Promise.allSettled([replacement]);
-      return replacement;
+    replaceNotifications,
+    async deleteAllNotifications() {
+      await replaceNotifications([]);
+      await Notifications.dismissAllNotificationsAsync();
     },
   };
 }

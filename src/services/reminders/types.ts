@@ -9,6 +9,8 @@ export interface LocalNotification {
 export interface LocalNotifications {
   /** Replaces every scheduled notification. They appear only while the app is not in front. */
   replaceNotifications(notifications: LocalNotification[]): Promise<void>;
+  /** Cancels the scheduled notifications and removes the delivered ones, when a session ends. */
+  deleteAllNotifications(): Promise<void>;
 }
 
 export interface FileSharing {

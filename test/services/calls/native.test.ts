@@ -1,11 +1,14 @@
+import { render } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
+import { createElement } from 'react';
 import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { mediaDevices, MediaStream, RTCPeerConnection } from 'react-native-webrtc';
+import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
 import type { CallSide } from '@/domain/calls/callState';
 import { createNativeCallServices } from '@/services/calls/native';
 import type { MediaTrack } from '@/services/calls/platform';
+import { getPermissions } from '@/services/device/permissions';
 
 import { createFakeTrack, FakePeerConnection } from './fakePeerConnection';
 
@@ -13,6 +16,7 @@ jest.mock('react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: jest.fn() },
   MediaStream: jest.fn(),
   RTCPeerConnection: jest.fn(),
+  RTCView: jest.fn(() => null),
 }));
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
@@ -20,11 +24,15 @@ jest.mock('react-native-incall-manager', () => ({
   getIsWiredHeadsetPluggedIn: jest.fn(),
 }));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
+jest.mock('@/services/device/permissions', () => ({ getPermissions: jest.fn() }));
+
+const ALL_GRANTED = { camera: 'granted', microphone: 'granted', notifications: 'granted' } as const;
 
 beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'ios');
   jest.useFakeTimers();
+  jest.mocked(getPermissions).mockResolvedValue(ALL_GRANTED);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -89,6 +97,15 @@ test('reports a replaceTrack that resolves without attaching the track', async (
 test('reports the camera as off when only the microphone is permitted', async () => {
   const { session } = createSession('phone', ['audio']);
   expect(await session.openCapture()).toMatchObject({ isMicrophoneOn: true, isCameraOn: false });
+});
+
+test.each([
+  ['camera', { audio: true, video: false }],
+  ['microphone', { audio: false, video: { facingMode: 'user' } }],
+])('a tablet does not prompt for a missing %s permission', async (kind, expectedConstraints) => {
+  jest.mocked(getPermissions).mockResolvedValue({ ...ALL_GRANTED, [kind]: 'undetermined' });
+  await createSession('tablet').session.openCapture();
+  expect(mediaDevices.getUserMedia).toHaveBeenCalledWith(expectedConstraints);
 });
 
 test('has no capture when both permissions are denied', async () => {
@@ -158,3 +175,18 @@ test.each([
     expect(request).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test.each([
+  ['ios', 1],
+  ['android', 0],
+] as const)("%s reports a video's size %i times", (operatingSystem, expectedCount) => {
+  jest.replaceProperty(Platform, 'OS', operatingSystem);
+  const onVideoSizeChange = jest.fn();
+  const props = { streamId: 'remote', isSelfView: false, isMirrored: false, onVideoSizeChange };
+  render(
+    createElement(createNativeCallServices().videoCall.VideoView, { ...props, fit: 'contain' }),
+  );
+  const [{ onDimensionsChange }] = (RTCView as unknown as jest.Mock).mock.lastCall;
+  onDimensionsChange({ nativeEvent: { width: 1280, height: 720 } });
+  expect(onVideoSizeChange).toHaveBeenCalledTimes(expectedCount);
+});
