@@ -12,6 +12,23 @@ const localNetworkPermission =
   'Kinlight uses your Wi-Fi network to connect video calls between devices in the same home.';
 
 /**
+ * expo-speech-recognition passes every transcript to `Log.d`. R8 runs on Android release builds only
+ * to remove such calls: its shrinker and optimizer can break libraries that use reflection or JNI.
+ */
+const R8_RULES = [
+  // Level 3 is Log.DEBUG. This covers the overloads without a Throwable, and the next rule the rest.
+  '-maximumremovedandroidloglevel 3',
+  '-assumenosideeffects class android.util.Log { public static int v(...); public static int d(...); }',
+  '-dontshrink',
+  '-dontoptimize',
+  '-dontobfuscate',
+  '-keep class ** { *; }',
+  '-keepattributes *',
+  // Unused code is kept, and with it the libraries' references to optional classes that are absent.
+  '-dontwarn **',
+];
+
+/**
  * Keeps the Android activity alive when the text size, display size or language changes.
  * expo-speech shuts its engine down with the activity and never starts it again, so reminders
  * would not be read aloud until the process restarts.
@@ -87,6 +104,10 @@ const config: ExpoConfig = {
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     '@react-native-community/datetimepicker',
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    [
+      'expo-build-properties',
+      { android: { enableMinifyInReleaseBuilds: true, extraProguardRules: R8_RULES.join('\n') } },
+    ],
     ['expo-camera', { cameraPermission, microphonePermission }],
     'expo-font',
     [
