@@ -1,4 +1,9 @@
-import type { Activity, CheckInAnswers, CheckInQuestion } from './questions';
+import {
+  MAX_PAIN_SCORE,
+  type Activity,
+  type CheckInAnswers,
+  type CheckInQuestion,
+} from './questions';
 
 /** Tried in order, so a negated phrase must precede the word that it negates. */
 type PhraseTable<Value> = [pattern: RegExp, value: Value][];
@@ -12,6 +17,7 @@ const NEGATION_PATTERN = /\b(no|not|never|didnt|dont|havent|isnt|wasnt|cant|coul
 const MAX_ANSWER_WORD_COUNT = 8;
 const TIME_UNIT_PATTERN = /\b(seconds?|minutes?|hours?|oclock)\b/;
 const GREETING_PATTERN = /\bgood (morning|afternoon|evening|night)\b/;
+const OMITTED_MEAL_PATTERN = /\b(skipped|missed|forgot|except)\b/;
 const COURTESY_PATTERN = /\b(hey sunny|sunny|thank you|thanks|please)\b/g;
 
 // Only a whole utterance counts: "I have a question" must never read as medication taken.
@@ -35,13 +41,18 @@ const MOOD_PHRASES: PhraseTable<number> = [
 ];
 const PAIN_PHRASES: PhraseTable<number> = [
   [/\bnot (too |that |very )?(much|bad|a lot)\b/, 2],
-  [/^no$|\b(none|no pain|no more pain|not in (any )?pain|dont have any|nothing hurts)\b/, 0],
+  [
+    /^no( more)?$|\b(none|no pain|no more pain|not in (any )?pain|dont have any|nothing hurts)\b/,
+    0,
+  ],
   [/\b(worst|unbearable|excruciating)\b/, 10],
   [/\b(a lot|lots|severe|terrible|awful|(very|really) bad)\b/, 8],
   [/\b(more|quite a bit|bad)\b/, 6],
   [/\b(a little|a bit|slight|mild)\b/, 2],
   [/\b(some|moderate)\b/, 4],
 ];
+/** How far a spoken score may lie from the phrase that accompanies it: one face on the scale. */
+const PAIN_SCORE_TOLERANCE = 2;
 const ACTIVITY_PHRASES: PhraseTable<Activity> = [
   [/\b(nothing|not much|rest(ed|ing)?|nap(ped)?|slept|tv|television)\b/, 'Resting'],
   [/\b(walk(ed|ing)?|stroll)\b/, 'A walk'],
@@ -50,13 +61,17 @@ const ACTIVITY_PHRASES: PhraseTable<Activity> = [
   [/\b(hobby|read(ing)?|garden(ing)?|knit(ting)?|puzzles?|paint(ed|ing)|cards)\b/, 'A hobby'],
 ];
 
+/** A leading "no" is a correction ("no, eight"), and negates nothing. */
+function hasNegation(text: string): boolean {
+  return NEGATION_PATTERN.test(text.replace(/^no\b/, ''));
+}
+
 /** A negation that the matched phrase does not account for ("not sad") makes it no answer. */
 function matchPhrase<Value>(text: string, phrases: PhraseTable<Value>): Value | undefined {
   const match = phrases.find(([pattern]) => pattern.test(text));
   if (!match) return undefined;
   const [pattern, value] = match;
-  const remainder = text.replace(pattern, '').replace(/^no\b/, '');
-  return NEGATION_PATTERN.test(remainder) ? undefined : value;
+  return hasNegation(text.replace(pattern, '')) ? undefined : value;
 }
 
 /** Returns the only number in `text`, unless it exceeds `maximum`. */
@@ -78,16 +93,26 @@ function parseMedication(text: string): boolean | undefined {
 
 function parseMeals(text: string): number | undefined {
   if (/^(none|nothing|no meals|i havent eaten)( yet| today)?$/.test(text)) return 0;
-  if (NEGATION_PATTERN.test(text)) return undefined;
+  if (NEGATION_PATTERN.test(text) || OMITTED_MEAL_PATTERN.test(text)) return undefined;
   const mealNames = new Set(text.match(/\b(breakfast|lunch|dinner|supper)\b/g));
   return mealNames.size > 0 ? mealNames.size : parseNumber(text, 5);
+}
+
+/** A score outranks a phrase that agrees with it. One that disagrees may count something else. */
+function parsePain(text: string): number | undefined {
+  const phraseScore = matchPhrase(text, PAIN_PHRASES);
+  const spokenScore = parseNumber(text, MAX_PAIN_SCORE);
+  if (spokenScore === undefined) return phraseScore;
+  if (/\bthan\b/.test(text)) return undefined;
+  if (phraseScore === undefined) return hasNegation(text) ? undefined : spokenScore;
+  return Math.abs(spokenScore - phraseScore) <= PAIN_SCORE_TOLERANCE ? spokenScore : undefined;
 }
 
 const PARSERS: { [Question in CheckInQuestion]: (text: string) => CheckInAnswers[Question] } = {
   medication: parseMedication,
   meals: parseMeals,
   mood: (text) => matchPhrase(text.replace(GREETING_PATTERN, ''), MOOD_PHRASES),
-  pain: (text) => matchPhrase(text, PAIN_PHRASES) ?? parseNumber(text, 10),
+  pain: parsePain,
   activity: (text) => matchPhrase(text, ACTIVITY_PHRASES),
 };
 

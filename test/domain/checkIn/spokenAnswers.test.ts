@@ -26,6 +26,9 @@ describe('parseSpokenAnswer', () => {
     ['pain', 'seven out of ten', 7],
     ['pain', 'no pain', 0],
     ['pain', 'not a lot', 2],
+    ['pain', 'no more', 0],
+    ['pain', "eight, it's bad", 8],
+    ['pain', 'three, not too bad', 3],
     ['activity', 'I walked to the store', 'A walk'],
     ['activity', 'Not sure', null],
   ])('reads the %s answer "%s" as %s', (question, transcript, expectedValue) => {
@@ -45,7 +48,11 @@ describe('parseSpokenAnswer', () => {
     ['meals', 'two or three'],
     ['meals', "I didn't have lunch"],
     ['mood', "I'm not sad"],
+    ['meals', 'I skipped breakfast'],
     ['pain', 'eleven'],
+    ['pain', 'not an eight'],
+    ['pain', 'no more than five'],
+    ['pain', 'terrible for three days'],
     ['activity', "I didn't go for a walk"],
     ['mood', ''],
   ])('does not guess the %s answer from "%s"', (question, transcript) => {
