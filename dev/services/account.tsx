@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { COLORS, FONT_FAMILIES } from '@/config/tokens';
 import type { AccountServices, DateTimeInputProps } from '@/services/account/types';
 
-import { createFakeQrScanner, FakeBilling, FakeQrCamera } from '../../test/services/account';
 import { exposeControls } from '../controls';
+import { FakeBilling } from './FakeBilling';
+import { createFakeQrScanner, FakeQrCamera } from './FakeQrCamera';
 
 function BrowserDateTimeInput({
   mode,

@@ -1,7 +1,7 @@
 import type { DeviceServices } from '@/services/device/types';
 
-import { FakeDevice } from '../../test/services/device';
 import { exposeControls } from '../controls';
+import { FakeDevice } from './FakeDevice';
 
 /** Try `kinlight.device.setBattery({ percent: 12, isCharging: false })` in the console. */
 export function createDevDeviceServices(): DeviceServices {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CameraFacing, MediaFlags } from '@/domain/calls/callState';
-import type { IceServer, PeerSignal } from '@/domain/calls/signals';
 import type {
   Capture,
   MediaSession,
@@ -20,12 +19,9 @@ export interface CallScript {
 
 /** A `MediaSession` that carries no media and records what it was asked to do. */
 export class ScriptedSession implements MediaSession {
-  iceServers: IceServer[] | null = null;
-  receivedSignals: PeerSignal[] = [];
   mediaFlags: MediaFlags | null = null;
   cameraFacing: CameraFacing = 'user';
   hasOpenedCapture = false;
-  hasOffered = false;
   hasSentMedia = false;
   isClosed = false;
 
@@ -39,17 +35,11 @@ export class ScriptedSession implements MediaSession {
     return this.script.capture;
   }
 
-  createConnection(iceServers: IceServer[]): void {
-    this.iceServers = iceServers;
-  }
+  createConnection(): void {}
 
-  startNegotiation(): void {
-    this.hasOffered = true;
-  }
+  startNegotiation(): void {}
 
-  receiveSignal(signal: PeerSignal): void {
-    this.receivedSignals.push(signal);
-  }
+  receiveSignal(): void {}
 
   startSending(): void {
     this.hasSentMedia = true;

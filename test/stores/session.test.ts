@@ -47,3 +47,11 @@ test('the end of a session deletes the files that were shared', async () => {
 
   expect(services.fileSharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });
+
+test('the end of a session deletes the notifications', async () => {
+  const { services, store } = await createTestApp(DEVICE_SESSION);
+
+  await store.set(endSessionAtom);
+
+  expect(services.localNotifications.deleteAllNotifications).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,6 @@
-const NEW_PHOTO_AGE_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../time';
+
+const NEW_PHOTO_AGE_MS = DAY_MS;
 
 interface SlideshowPhoto {
   id: string;

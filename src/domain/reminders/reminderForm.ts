@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ReminderCreate, ReminderRead } from '@/apis/generated';
 
+import { createTextSchema, localTimeSchema } from '../fieldSchemas';
 import { CHECK_IN_QUESTIONS, REMINDER_KINDS } from './occurrences';
 import { buildRule, parseRule, REPEAT_MODES, WEEKDAY_CODES } from './repeatRule';
 
@@ -9,15 +10,8 @@ export const MAX_TITLE_LENGTH = 80;
 export const MAX_SPEAK_TEXT_LENGTH = 300;
 const MAX_INTERVAL_DAYS = 365;
 
-function limitLength(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine((text) => [...text].length <= maxLength, `Use ${maxLength} characters or fewer.`);
-}
-
 const timingFieldsSchema = z.object({
-  time_local: z.string().regex(/^\d\d:\d\d/, 'Choose a time.'),
+  time_local: localTimeSchema,
   start_date: z.iso.date('Choose a date.'),
   mode: z.enum(REPEAT_MODES),
   weekdays: z.array(z.enum(WEEKDAY_CODES)),
@@ -63,8 +57,8 @@ export const reminderTimingSchema = timingFieldsSchema
 
 export const reminderFormSchema = timingFieldsSchema
   .extend({
-    title: limitLength(MAX_TITLE_LENGTH).min(1, 'Give the reminder a title.'),
-    speak_text: limitLength(MAX_SPEAK_TEXT_LENGTH),
+    title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Give the reminder a title.'),
+    speak_text: createTextSchema(MAX_SPEAK_TEXT_LENGTH),
     kind: z.enum(REMINDER_KINDS),
     questions: z.array(z.enum(CHECK_IN_QUESTIONS)),
     enabled: z.boolean(),

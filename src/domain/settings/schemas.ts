@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createTextSchema, localTimeSchema } from '../fieldSchemas';
 import { HOME_MESSAGE_MAX_LENGTH } from '../home/homeMessage';
 
 /** `today` is the tablet's local date, YYYY-MM-DD. */
@@ -7,14 +8,7 @@ export function createHomeMessageSchema(
   today: string,
 ): z.ZodType<HomeMessageValues, HomeMessageValues> {
   return z.object({
-    home_message: z
-      .string()
-      .trim()
-      .min(1, 'Write a message.')
-      .refine(
-        (text) => [...text].length <= HOME_MESSAGE_MAX_LENGTH,
-        `Use ${HOME_MESSAGE_MAX_LENGTH} characters or fewer.`,
-      ),
+    home_message: createTextSchema(HOME_MESSAGE_MAX_LENGTH).min(1, 'Write a message.'),
     home_message_ends_on: z
       .string()
       .nullable()
@@ -26,8 +20,6 @@ interface HomeMessageValues {
   home_message: string;
   home_message_ends_on: string | null;
 }
-
-const localTimeSchema = z.string().regex(/^\d\d:\d\d/, 'Choose a time.');
 
 export const nightHoursSchema = z.object({
   night_start: localTimeSchema,

@@ -1,3 +1,4 @@
+import type { HelpPhase } from '../help';
 import { MINUTE_MS } from '../time';
 
 /** The screens that the recipient opens from Home or by voice. */
@@ -29,7 +30,7 @@ export interface IdleState {
 }
 
 export interface ScreenState extends IdleState {
-  helpPhase: 'idle' | 'countdown' | 'screen' | 'banner';
+  helpPhase: HelpPhase;
   hasCall: boolean;
   hasMeeting: boolean;
   hasDueReminder: boolean;
@@ -59,7 +60,7 @@ export function selectOpenScreen(state: IdleState): ChosenScreen | null {
   return isPlaying || idleMs < getChosenScreenTimeout(state) ? chosenScreen : null;
 }
 
-function selectRestingScreen(state: ScreenState): TabletScreen {
+function selectIdleScreen(state: ScreenState): TabletScreen {
   if (state.isNight) return state.timeSinceTouchMs < NIGHT_WAKE_DURATION_MS ? 'home' : 'night';
   // A chosen screen that timed out returns to Home first, for a full idle delay.
   const homeIdleMs = state.idleMs - (state.chosenScreen ? getChosenScreenTimeout(state) : 0);
@@ -76,5 +77,5 @@ export function selectActiveScreen(state: ScreenState): TabletScreen {
   if (state.isTimerRinging) return 'timer';
   if (state.isCheckInActive) return 'checkIn';
   if (state.hasNewMessage && !state.isNight) return 'newMessage';
-  return selectOpenScreen(state) ?? selectRestingScreen(state);
+  return selectOpenScreen(state) ?? selectIdleScreen(state);
 }

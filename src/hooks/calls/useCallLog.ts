@@ -1,15 +1,9 @@
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import type { CallPage, CallRead } from '@/apis/generated';
+import type { CallRead } from '@/apis/generated';
 import { listCallsInfiniteOptions } from '@/apis/generated/@tanstack/react-query.gen';
 
-function flattenPages({ pages }: InfiniteData<CallPage>): CallRead[] {
-  return pages.flatMap((page) => page.items);
-}
+import { flattenPages } from '../flattenPages';
 
 export function useCallLog(tabletId: string): UseInfiniteQueryResult<CallRead[], unknown> {
   return useInfiniteQuery({

@@ -13,6 +13,7 @@ import {
   listMessagesInfiniteQueryKey,
 } from '@/apis/generated/@tanstack/react-query.gen';
 
+import { flattenPages } from '../flattenPages';
 import { useInvalidateResources } from '../useInvalidateResources';
 
 type ThreadPages = InfiniteData<MessagePage>;
@@ -24,10 +25,6 @@ function updateThread(
 ): void {
   const queryKey = listMessagesInfiniteQueryKey({ path: { tablet_id: tabletId } });
   queryClient.setQueryData<ThreadPages>(queryKey, (thread) => thread && update(thread));
-}
-
-function flattenPages({ pages }: ThreadPages): MessageRead[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** The loaded messages, newest first. `fetchNextPage` loads older ones. */

@@ -13,6 +13,7 @@ import {
 } from '@/apis/generated';
 import { listPhotosInfiniteOptions } from '@/apis/generated/@tanstack/react-query.gen';
 
+import { flattenPages } from '../flattenPages';
 import { useInvalidateResources } from '../useInvalidateResources';
 
 const PAGE_SIZE = 500;
@@ -22,8 +23,8 @@ export interface PhotoList {
   totalCount: number;
 }
 
-function flattenPages({ pages }: InfiniteData<PhotoPage>): PhotoList {
-  return { photos: pages.flatMap((page) => page.items), totalCount: pages[0]?.total_count ?? 0 };
+function selectPhotoList(data: InfiniteData<PhotoPage>): PhotoList {
+  return { photos: flattenPages(data), totalCount: data.pages[0]?.total_count ?? 0 };
 }
 
 export function usePhotoList(
@@ -35,7 +36,7 @@ export function usePhotoList(
     ...listPhotosInfiniteOptions(options),
     initialPageParam: options,
     getNextPageParam: (page) => page.next_cursor,
-    select: flattenPages,
+    select: selectPhotoList,
     enabled: isEnabled,
   });
 }

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { TabletListItemRead } from '@/apis/generated';
 
+import { FakeBilling } from '../../../dev/services/FakeBilling';
 import { buildListedTablet, FREE_TIER, mockAccountRoutes } from '../../api/accounts';
-import { FakeBilling } from '../../services/account';
 import { pressButton } from '../../support/interactions';
 import { ACCOUNT_SESSION, createTestApp, TABLET_ID } from '../../support/render';
 import { renderPhoneScreen } from '../../support/renderPhoneScreen';
