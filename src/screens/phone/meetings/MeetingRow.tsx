@@ -22,7 +22,8 @@ interface MeetingRowProps {
 }
 
 export function MeetingRow({ meeting, timezone, now, onPress }: MeetingRowProps): ReactNode {
-  const { title, starts_at, state, is_suspended } = meeting;
+  const { title, starts_at, ends_at, state, is_suspended } = meeting;
+  const isOnHold = is_suspended && Date.parse(ends_at) > now;
   const date = formatRelativeDate(getLocalDate(starts_at, timezone), getLocalDate(now, timezone));
   return (
     <ListRow
@@ -30,7 +31,7 @@ export function MeetingRow({ meeting, timezone, now, onPress }: MeetingRowProps)
       iconColor="blue"
       title={title}
       details={[date, formatTime(starts_at, timezone)]}
-      status={is_suspended && state === 'scheduled' ? SUSPENDED_STATUS : STATUS_BY_STATE[state]}
+      status={isOnHold ? SUSPENDED_STATUS : STATUS_BY_STATE[state]}
       onPress={onPress}
     />
   );
