@@ -50,7 +50,9 @@ async def test_silence_of_15_minutes_raises_an_alert(run_server, list_alert_stat
     assert await list_alert_states() == [("tablet_offline", "raised")]
 
 
-async def test_resolution_names_the_day_of_the_return(builder, run_server, record_heartbeat):
+async def test_resolution_names_the_day_of_the_return(
+    builder, family, run_server, record_heartbeat
+):
     await run_server(minutes=15)
     await record_heartbeat()
 
