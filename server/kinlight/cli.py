@@ -1,5 +1,4 @@
 import asyncio
-import gc
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -19,14 +18,10 @@ from kinlight.errors import NotFoundError
 from kinlight.main import create_api, create_app
 from kinlight.migrate import is_schema_current, migrate_database
 from kinlight.runtime import Runtime
-from kinlight.serve import create_http_server
+from kinlight.serve import configure_garbage_collector, create_http_server
 from kinlight.services import create_production_services
 from kinlight.subscription.service import grant_plus
 from kinlight.transaction import open_transaction
-
-# At Python's default of 700, full collections recur every few seconds while many sockets are open,
-# and each one stops the process for as long as it takes to visit them all.
-GC_ALLOCATION_THRESHOLD = 20_000
 
 ConfigT = TypeVar("ConfigT", bound=DatabaseConfig)
 
@@ -88,7 +83,7 @@ def run_server(
     except OSError as error:
         exit_with_error(f"Cannot create MEDIA_DIRECTORY: {error}")
     app = create_app(config, create_production_services(config))
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    configure_garbage_collector()
     typer.echo(f"Serving on http://{host}:{port}")
     create_http_server(app, host, port).run()
 

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from starlette.types import ASGIApp
 
+from kinlight.admission import AdmissionMiddleware
 from kinlight.config import Config
 from kinlight.error_handlers import add_error_handlers
 from kinlight.errors import ErrorRead
@@ -13,6 +14,7 @@ from kinlight.features import EVENT_ROUTERS, JOB_REGISTRIES, ROUTERS
 from kinlight.jobs import create_scheduler
 from kinlight.middleware import BodyTooLargeMiddleware, ResponseHeadersMiddleware
 from kinlight.realtime.gateway import SocketGateway
+from kinlight.reminders.report_queue import ReportQueue
 from kinlight.runtime import Runtime
 from kinlight.services import Services
 
@@ -59,7 +61,9 @@ def create_app(config: Config, services: Services) -> ASGIApp:
 def assemble_app(runtime: Runtime, api: FastAPI) -> ASGIApp:
     """Bind `api` and the socket handlers to `runtime`, as one ASGI application."""
     api.state.runtime = runtime
+    api.state.report_queue = ReportQueue(runtime)
     SocketGateway(runtime).register_handlers(EVENT_ROUTERS)
-    http_app = ResponseHeadersMiddleware(BodyTooLargeMiddleware(api), runtime.services.clock)
+    admitted_app = AdmissionMiddleware(BodyTooLargeMiddleware(api), MAX_BODY_BYTES)
+    http_app = ResponseHeadersMiddleware(admitted_app, runtime.services.clock)
     app: ASGIApp = socketio.ASGIApp(runtime.socket_server, http_app)
     return app

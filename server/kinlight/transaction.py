@@ -2,6 +2,7 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,7 +23,14 @@ class Transaction:
         self.services = runtime.services
         self.session = session
         self.now = runtime.services.clock.now()
+        # The tablets whose sync revision the next commit replaces.
+        self.changed_tablet_ids: set[UUID] = set()
+        self._final_writes: list[Effect] = []
         self._effects: list[Effect] = []
+
+    def run_before_commit(self, write: Effect) -> None:
+        """Queue `write` to follow every other statement. Its failure is raised."""
+        self._final_writes.append(write)
 
     def run_after_commit(self, effect: Effect) -> None:
         """Queue `effect`. A rollback discards it; its failure is logged and not raised."""
@@ -34,6 +42,8 @@ class Transaction:
         `open_transaction` calls this. Call it earlier only to keep a write that must survive an
         error, or to release the connection before slow I/O.
         """
+        while self._final_writes:
+            await self._final_writes.pop(0)()
         await self.session.commit()
         effects, self._effects = self._effects, []
         for effect in effects:

@@ -140,10 +140,10 @@ async def server_url(app, runtime):
 async def connect_socket(server_url):
     sockets = []
 
-    async def connect_socket(token, url=server_url):
+    async def connect_socket(token, url=server_url, **auth):
         socket = SocketClient()
         sockets.append(socket)
-        await socket.connect(url, token)
+        await socket.connect(url, token, **auth)
         return socket
 
     yield connect_socket

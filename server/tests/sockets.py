@@ -33,9 +33,9 @@ class SocketClient:
         self._client.on("*", self._record_event)
         self._client.on("disconnect", self._record_disconnect)
 
-    async def connect(self, url, token):
+    async def connect(self, url, token, **auth):
         await self._client.connect(
-            url, auth={"token": token}, transports=["websocket"], wait_timeout=TIMEOUT_S
+            url, auth={"token": token, **auth}, transports=["websocket"], wait_timeout=TIMEOUT_S
         )
 
     async def disconnect(self):

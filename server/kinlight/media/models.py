@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kinlight.database import Base, TabletForeignKey
@@ -37,6 +37,15 @@ class Media(Base):
     height: Mapped[int | None]
     duration_s: Mapped[float | None]
     created_at: Mapped[datetime]
+
+
+class MediaUsage(Base):
+    """The total `size_bytes` of a tablet's media, written with each insert and deletion."""
+
+    __tablename__ = "media_usage"
+
+    tablet_id: Mapped[TabletForeignKey] = mapped_column(primary_key=True)
+    used_bytes: Mapped[int] = mapped_column(BigInteger)
 
 
 class PendingDeletion(Base):

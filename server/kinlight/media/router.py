@@ -13,6 +13,7 @@ from kinlight.media.limits import BYTES_PER_MB
 from kinlight.media.schemas import UPLOAD_REQUEST_BODY, MediaRead, MediaUsageRead
 from kinlight.media.storage import convert_disk_full_error
 from kinlight.media.upload_form import MAX_UPLOAD_BODY_BYTES, read_upload_form
+from kinlight.media.usage import get_used_bytes
 from kinlight.media.visibility import get_visible_media
 from kinlight.transaction import RequestTransaction
 
@@ -73,7 +74,7 @@ async def get_media_usage(
     access: Annotated[TabletAccess, require_access(Action.UPLOAD_MEDIA)],
 ) -> MediaUsageRead:
     return MediaUsageRead(
-        used_bytes=await service.sum_used_bytes(transaction, access.tablet.id),
+        used_bytes=await get_used_bytes(transaction, access.tablet.id),
         quota_bytes=transaction.config.media_quota_mb * BYTES_PER_MB,
     )
 

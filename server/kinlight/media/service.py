@@ -3,7 +3,7 @@ from typing import BinaryIO
 from uuid import UUID, uuid4
 
 from anyio import CancelScope, CapacityLimiter, to_thread
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, exists, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, exists, literal, select
 
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
@@ -14,6 +14,7 @@ from kinlight.media.limits import BYTES_PER_MB
 from kinlight.media.models import Media, MediaKind
 from kinlight.media.processing.pipeline import process_file
 from kinlight.media.storage import MediaFiles, MediaStorage, delete_directories
+from kinlight.media.usage import add_used_bytes, subtract_used_bytes
 from kinlight.realtime.emit import publish_changes
 from kinlight.tablets.locking import lock_tablet
 from kinlight.transaction import Transaction
@@ -32,11 +33,6 @@ def get_stored_files(transaction: Transaction, media: Media) -> MediaFiles:
 
 def get_uploader_id(access: TabletAccess) -> UUID | None:
     return access.account.id if access.account else None
-
-
-async def sum_used_bytes(transaction: Transaction, tablet_id: UUID) -> int:
-    statement = select(func.sum(Media.size_bytes)).where(Media.tablet_id == tablet_id)
-    return await transaction.session.scalar(statement) or 0
 
 
 async def import_media(
@@ -80,8 +76,8 @@ async def import_media(
 async def insert_within_quota(transaction: Transaction, media: Media) -> None:
     await lock_tablet(transaction, media.tablet_id)
     quota_mb = transaction.config.media_quota_mb
-    used_bytes = await sum_used_bytes(transaction, media.tablet_id)
-    if used_bytes + media.size_bytes > quota_mb * BYTES_PER_MB:
+    used_bytes = await add_used_bytes(transaction, media.tablet_id, media.size_bytes)
+    if used_bytes > quota_mb * BYTES_PER_MB:
         raise QuotaExceededError(quota_mb)
     transaction.session.add(media)
 
@@ -128,6 +124,7 @@ async def delete_unused_media(transaction: Transaction, condition: ColumnElement
 async def delete_media(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Media]:
     statement = delete(Media).where(*conditions).returning(Media)
     deleted_media = list(await transaction.session.scalars(statement))
+    await subtract_used_bytes(transaction, deleted_media)
     directories = [get_stored_files(transaction, media).directory for media in deleted_media]
     await delete_directories_after_commit(transaction, directories)
     return deleted_media

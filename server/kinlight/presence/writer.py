@@ -1,24 +1,19 @@
 """Batches connects, heartbeats and disconnects into one transaction per interval."""
 
-import asyncio
-import logging
 from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import select
 
 from kinlight.access.rules import Action
-from kinlight.logs import describe_exception
+from kinlight.batch_queue import BatchQueue
 from kinlight.presence.schemas import Heartbeat
 from kinlight.realtime.emit import publish_changes
 from kinlight.runtime import Runtime
 from kinlight.tablets.models import Tablet
-from kinlight.transaction import Transaction, open_transaction
+from kinlight.transaction import Transaction
 
-logger = logging.getLogger(__name__)
-
-BATCH_INTERVAL_S = 0.1
-MAX_BATCH_SIZE = 1000
+BATCH_INTERVAL_S = 0.25
 # Phones are told of a battery change only when the level crosses a multiple of this step.
 BATTERY_STEP_PERCENT = 5
 
@@ -60,8 +55,8 @@ def apply_report(tablet: Tablet, report: PresenceReport, now: datetime) -> None:
         tablet.voice_mode = heartbeat.voice_mode
 
 
-async def store_reports(transaction: Transaction, reports: list[PresenceReport]) -> set[str]:
-    """Apply `reports` in order, and return the token hashes that belong to a tablet."""
+async def store_reports(transaction: Transaction, reports: list[PresenceReport]) -> list[bool]:
+    """Apply `reports` in order, and return for each whether its token belongs to a tablet."""
     now = transaction.now
     tablets = await transaction.session.scalars(
         select(Tablet)
@@ -78,44 +73,16 @@ async def store_reports(transaction: Transaction, reports: list[PresenceReport])
         tablet.id for tablet, state in old_states.items() if state != get_visible_state(tablet, now)
     ]
     await publish_changes(transaction, "tablets", changed_ids, Action.CALL_TABLET)
-    return set(tablets_by_token)
+    return [report.token_hash in tablets_by_token for report in reports]
 
 
 class PresenceWriter:
     def __init__(self, runtime: Runtime) -> None:
-        self._runtime = runtime
-        self._queue: list[tuple[PresenceReport, asyncio.Future[bool] | None]] = []
-        self._task: asyncio.Task[None] | None = None
+        self._queue = BatchQueue(runtime, store_reports, BATCH_INTERVAL_S)
 
-    def enqueue_report(
-        self, report: PresenceReport, result: asyncio.Future[bool] | None = None
-    ) -> None:
-        self._queue.append((report, result))
-        if self._task is None or self._task.done():
-            self._task = asyncio.create_task(self._drain_queue())
+    def enqueue_report(self, report: PresenceReport) -> None:
+        self._queue.enqueue_item(report)
 
     async def write_report(self, report: PresenceReport) -> bool:
         """Wait until `report` is stored. Returns False if its token has been revoked."""
-        result: asyncio.Future[bool] = asyncio.get_running_loop().create_future()
-        self.enqueue_report(report, result)
-        return await asyncio.shield(result)
-
-    async def _drain_queue(self) -> None:
-        while self._queue:
-            batch, self._queue = self._queue[:MAX_BATCH_SIZE], self._queue[MAX_BATCH_SIZE:]
-            try:
-                async with open_transaction(self._runtime) as transaction:
-                    token_hashes = await store_reports(transaction, [entry[0] for entry in batch])
-            except Exception as error:
-                logger.warning(
-                    "Batch of %d presence reports failed: %s", len(batch), describe_exception(error)
-                )
-                for _, result in batch:
-                    if result is not None:
-                        result.set_exception(error)
-            else:
-                for report, result in batch:
-                    if result is not None:
-                        result.set_result(report.token_hash in token_hashes)
-            if len(self._queue) < MAX_BATCH_SIZE:
-                await asyncio.sleep(BATCH_INTERVAL_S)
+        return await self._queue.process_item(report)

@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from kinlight.access.rules import ROLES_BY_ACTION, Action, Role, list_member_roles
 from kinlight.database import match_ids
+from kinlight.realtime.revisions import replace_revisions
 from kinlight.realtime.revoking_manager import REVOKED_EVENT
 from kinlight.realtime.rooms import get_account_room, get_device_room
 from kinlight.schemas import ApiModel
@@ -17,6 +18,7 @@ from kinlight.tablets.models import TabletMember
 from kinlight.transaction import Transaction
 
 CHANGE_EVENT = "resource:changed"
+REVISION_EVENT = "sync:revision"
 
 
 class ResourceChange(ApiModel):
@@ -64,6 +66,13 @@ def publish_account_change(
     emit_to_rooms(transaction, rooms, CHANGE_EVENT, change)
 
 
+async def publish_revisions(transaction: Transaction) -> None:
+    """Runs just before the commit, so a device receives it after the changes that it covers."""
+    tablet_ids, transaction.changed_tablet_ids = transaction.changed_tablet_ids, set()
+    for tablet_id, change in (await replace_revisions(transaction, tablet_ids)).items():
+        emit_to_device(transaction, tablet_id, REVISION_EVENT, change)
+
+
 async def publish_change(
     transaction: Transaction, resource: str, tablet_id: UUID, audience: Action
 ) -> None:
@@ -80,6 +89,9 @@ async def publish_changes(
     rooms_by_tablet: defaultdict[UUID, list[str]] = defaultdict(list)
     if Role.DEVICE in ROLES_BY_ACTION[audience]:
         rooms_by_tablet.update({id_: [get_device_room(id_)] for id_ in tablet_ids})
+        if not transaction.changed_tablet_ids:
+            transaction.run_before_commit(partial(publish_revisions, transaction))
+        transaction.changed_tablet_ids.update(tablet_ids)
     members = await transaction.session.execute(
         select(TabletMember.tablet_id, TabletMember.account_id).where(
             match_ids(TabletMember.tablet_id, tablet_ids),

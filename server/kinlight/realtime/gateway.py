@@ -11,6 +11,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from kinlight.access.credentials import Credential, TokenKind, parse_token
 from kinlight.access.service import authenticate
+from kinlight.batch_queue import BatchQueue
 from kinlight.error_handlers import convert_exception, convert_validation_errors
 from kinlight.errors import ForbiddenError, RateLimitedError, UnauthorizedError
 from kinlight.pairing.lookup import is_pairing_secret_active
@@ -18,14 +19,16 @@ from kinlight.presence.schemas import Heartbeat
 from kinlight.presence.writer import PresenceReport, PresenceWriter
 from kinlight.realtime.device_lookup import DeviceLookup
 from kinlight.realtime.events import EventRoute, EventRouter, PayloadT
+from kinlight.realtime.revisions import load_revisions
 from kinlight.realtime.rooms import get_account_room, get_device_room, get_token_room
-from kinlight.realtime.sync_queue import SyncQueue
+from kinlight.realtime.sync_queue import CURRENT_EVENT, SyncQueue
 from kinlight.runtime import Runtime
 from kinlight.transaction import open_transaction
 
 HEARTBEAT_EVENT = "heartbeat"
 EVENT_WINDOW_S = 10
 MAX_EVENTS_PER_WINDOW = 300
+REVISION_BATCH_INTERVAL_S = 0.01
 
 
 @dataclass(slots=True)
@@ -69,6 +72,7 @@ class SocketGateway:
         self._server = runtime.socket_server
         self._presence_writer = PresenceWriter(runtime)
         self._device_lookup = DeviceLookup(runtime)
+        self._revision_lookup = BatchQueue(runtime, load_revisions, REVISION_BATCH_INTERVAL_S)
         self._sync_queue = SyncQueue(runtime)
         self._connections: dict[str, Connection] = {}
 
@@ -95,6 +99,7 @@ class SocketGateway:
         self._server.on(event, acknowledge_event)
 
     async def _handle_connect(self, socket_id: str, environ: object, auth: object = None) -> None:
+        revision = None
         try:
             connection = Connection(socket_id, parse_auth(auth))
             if connection.credential.kind is not TokenKind.DEVICE:
@@ -105,14 +110,20 @@ class SocketGateway:
             for room in await self._authenticate_connection(connection):
                 await self._server.enter_room(socket_id, room)
             if connection.tablet_id is not None:
+                # Read after joining the room, so that every later change reaches this socket.
+                revision = await self._revision_lookup.process_item(connection.tablet_id)
                 await self._report_presence(connection)
             if self._server.manager.is_pre_disconnected(socket_id, "/"):
                 raise UnauthorizedError
         except Exception as error:
             raise SocketRefusedError(convert_exception(error).body.code) from None
         self._connections[socket_id] = connection
-        # A phone goes first, since someone is looking at it.
-        self._sync_queue.enqueue_socket(socket_id, is_urgent=connection.tablet_id is None)
+        if revision is None:
+            self._sync_queue.enqueue_phone(socket_id)
+        elif isinstance(auth, dict) and auth.get("revision") == revision:
+            await self._server.emit(CURRENT_EVENT, {}, to=socket_id, ignore_queue=True)
+        else:
+            self._sync_queue.enqueue_device(socket_id, revision)
 
     async def _authenticate_connection(self, connection: Connection) -> list[str]:
         """Return the rooms of the connection's account or device."""

@@ -17,6 +17,9 @@ class SocketServer(socketio.AsyncServer):  # type: ignore[misc]
             async_mode="asgi",
             client_manager=RedisManager(redis_url) if redis_url else RevokingManager(),
             transports=["websocket"],
+            # The monitor wakes once per socket in each ping timeout. A WebSocket's reader already
+            # closes it after the ping interval plus the ping timeout without a packet.
+            monitor_clients=False,
             max_http_buffer_size=MAX_MESSAGE_BYTES,
             # Sockets authenticate by token, never by cookie, so the Origin header proves nothing.
             cors_allowed_origins="*",
@@ -37,7 +40,7 @@ class SocketServer(socketio.AsyncServer):  # type: ignore[misc]
             if self.manager.sid_from_eio_sid(transport_id, "/") is None
         }
         for transport_id in previous_ids & self._unauthenticated_ids:
-            if transport := self.eio.sockets.get(transport_id):
+            if transport := self.eio.sockets.pop(transport_id, None):
                 await transport.close(wait=False)
                 # None ends the transport's writer, which closes the WebSocket from our side.
                 transport.queue.put_nowait(None)

@@ -1,10 +1,11 @@
 """Records what happened to an occurrence, from the tablet's reports or from a caregiver."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Date, Uuid, func, literal, select, tuple_
 
 from kinlight.access.service import TabletAccess
 from kinlight.database import match_ids
@@ -25,6 +26,7 @@ from kinlight.reminders.recurrence import Occurrence
 from kinlight.reminders.schedule import (
     TabletSchedule,
     lock_schedule,
+    lock_schedules,
     publish_event_changes,
     publish_revision,
 )
@@ -38,40 +40,59 @@ CLOCK_TOLERANCE = timedelta(minutes=1)
 MAX_DEADLINE_DELAY = SNOOZE_DURATION + RESPONSE_TIMEOUT + CLOCK_TOLERANCE
 
 
-async def record_reports(
-    transaction: Transaction, tablet: Tablet, body: OccurrenceReportsCreate
-) -> None:
-    """Accepts every report, so that a stale one cannot block those behind it on the tablet."""
-    locked = await lock_schedule(transaction, tablet)
-    schedule = locked.schedule
-    if body.schedule_revision is not None and body.schedule_revision <= schedule.revision:
-        schedule.acknowledged_revision = max(schedule.acknowledged_revision, body.schedule_revision)
+# A reminder's ID and a local date.
+EventKey = tuple[UUID, date]
 
-    reminders, events = await load_reported_rows(transaction, tablet, body.reports)
+
+@dataclass(frozen=True)
+class ReportUpload:
+    tablet_id: UUID
+    body: OccurrenceReportsCreate
+
+
+async def record_uploads(transaction: Transaction, uploads: Sequence[ReportUpload]) -> None:
+    """Accepts every report, so that a stale one cannot block those behind it on the tablet."""
+    tablets = await transaction.session.scalars(
+        select(Tablet).where(match_ids(Tablet.id, {upload.tablet_id for upload in uploads}))
+    )
+    schedules = await lock_schedules(transaction, tablets.all())
+    uploads = [upload for upload in uploads if upload.tablet_id in schedules]
+    for upload in uploads:
+        acknowledge_revision(schedules[upload.tablet_id], upload.body.schedule_revision)
+
+    reminders, reports = await load_reported_reminders(transaction, uploads)
+    events = await load_reported_events(transaction, reports)
     open_keys = {key for key, event in events.items() if event.state in OPEN_STATES}
     undone_events = [event for event in events.values() if event.state is not EventState.DONE]
-    for report in body.reports:
+    for report in reports:
         key = (report.reminder_id, report.local_date)
         if key not in events:
-            reminder = reminders.get(report.reminder_id)
-            if reminder is None or not is_recordable(reminder, report, transaction.now):
+            reminder = reminders[report.reminder_id]
+            if not is_recordable(reminder, report, transaction.now):
                 continue
             occurrence = Occurrence(report.local_date, report.due_at)
+            locked = schedules[reminder.tablet_id]
             events[key] = add_event(transaction, locked, reminder, occurrence)
             open_keys.add(key)
         merge_report(events[key], report, transaction.now)
 
-    await close_withdrawn_events(transaction, locked, reminders, events.values())
+    await close_withdrawn_events(transaction, schedules, reminders, events.values())
     missed_events = [events[key] for key in open_keys if events[key].state is EventState.MISSED]
-    await update_alerts(transaction, {tablet.id: locked}, missed_events, list(events.values()))
+    await update_alerts(transaction, schedules, missed_events, list(events.values()))
     done_events = [event for event in undone_events if event.state is EventState.DONE]
     await announce_late_answers(transaction, done_events)
-    await publish_event_changes(transaction, [tablet.id])
+    await publish_event_changes(transaction, schedules.keys())
+
+
+def acknowledge_revision(locked: TabletSchedule, revision: int | None) -> None:
+    schedule = locked.schedule
+    if revision is not None and schedule.acknowledged_revision < revision <= schedule.revision:
+        schedule.acknowledged_revision = revision
 
 
 async def close_withdrawn_events(
     transaction: Transaction,
-    locked: TabletSchedule,
+    schedules: dict[UUID, TabletSchedule],
     reminders: dict[UUID, Reminder],
     events: Iterable[ReminderEvent],
 ) -> None:
@@ -79,34 +100,49 @@ async def close_withdrawn_events(
     for event in events:
         if event.state not in OPEN_STATES or event.deadline_at <= transaction.now:
             continue
+        locked = schedules[event.tablet_id]
         is_paused = locked.schedule.is_paused(event.local_date)
         if is_paused or not reminders[event.reminder_id].enabled:
             event.state = EventState.PAUSED if is_paused else EventState.CANCELED
             await publish_revision(transaction, locked)
 
 
-async def load_reported_rows(
-    transaction: Transaction, tablet: Tablet, reports: list[OccurrenceReport]
-) -> tuple[dict[UUID, Reminder], dict[tuple[UUID, date], ReminderEvent]]:
+async def load_reported_reminders(
+    transaction: Transaction, uploads: Sequence[ReportUpload]
+) -> tuple[dict[UUID, Reminder], list[OccurrenceReport]]:
+    """Returns the reminders, and those reports whose reminder belongs to the reporting tablet."""
+    reminder_ids = {report.reminder_id for upload in uploads for report in upload.body.reports}
+    if not reminder_ids:
+        return {}, []
+    rows = await transaction.session.scalars(
+        select(Reminder).where(match_ids(Reminder.id, reminder_ids))
+    )
+    reminders = {reminder.id: reminder for reminder in rows}
+    reports = [
+        report
+        for upload in uploads
+        for report in upload.body.reports
+        if (reminder := reminders.get(report.reminder_id))
+        and reminder.tablet_id == upload.tablet_id
+    ]
+    return reminders, reports
+
+
+async def load_reported_events(
+    transaction: Transaction, reports: Sequence[OccurrenceReport]
+) -> dict[EventKey, ReminderEvent]:
     if not reports:
-        return {}, {}
-    reminder_ids = {report.reminder_id for report in reports}
-    reminders = await transaction.session.scalars(
-        select(Reminder).where(
-            Reminder.tablet_id == tablet.id, match_ids(Reminder.id, reminder_ids)
-        )
+        return {}
+    keys = select(
+        func.unnest(literal([report.reminder_id for report in reports], ARRAY(Uuid))),
+        func.unnest(literal([report.local_date for report in reports], ARRAY(Date))),
     )
     events = await transaction.session.scalars(
         select(ReminderEvent).where(
-            ReminderEvent.tablet_id == tablet.id,
-            ReminderEvent.local_date.in_({report.local_date for report in reports}),
-            match_ids(ReminderEvent.reminder_id, reminder_ids),
+            tuple_(ReminderEvent.reminder_id, ReminderEvent.local_date).in_(keys)
         )
     )
-    return (
-        {reminder.id: reminder for reminder in reminders},
-        {(event.reminder_id, event.local_date): event for event in events},
-    )
+    return {(event.reminder_id, event.local_date): event for event in events}
 
 
 def is_recordable(reminder: Reminder, report: OccurrenceReport, now: datetime) -> bool:

@@ -5,6 +5,7 @@ from sqlalchemy import select, update
 from kinlight.database import match_ids
 from kinlight.jobs import JobRegistry
 from kinlight.reminders.alerts import update_alerts
+from kinlight.reminders.backlog import match_awaited_events
 from kinlight.reminders.models import (
     IS_EVENT_OPEN,
     REPORT_TIMEOUT,
@@ -16,7 +17,8 @@ from kinlight.reminders.models import (
 from kinlight.reminders.schedule import claim_schedules, create_due_events, publish_event_changes
 from kinlight.transaction import Transaction
 
-TABLET_BATCH_SIZE = 5000
+# A batch holds the event loop and its tablets' locks for about 0.1 s.
+TABLET_BATCH_SIZE = 500
 # After a restart, tablets need this long to reconnect and report what was answered meanwhile.
 STARTUP_GRACE_PERIOD = timedelta(seconds=30)
 
@@ -37,7 +39,9 @@ async def mark_overdue_events_missed(transaction: Transaction) -> bool:
     if timedelta() <= transaction.now - transaction.runtime.available_since < STARTUP_GRACE_PERIOD:
         return False
     is_overdue = IS_EVENT_OPEN & (ReminderEvent.deadline_at <= transaction.now - REPORT_TIMEOUT)
-    tablet_ids = select(ReminderEvent.tablet_id).where(is_overdue)
+    tablet_ids = select(ReminderEvent.tablet_id).where(
+        is_overdue, ~match_awaited_events(transaction)
+    )
     schedules = await claim_schedules(transaction, tablet_ids, TABLET_BATCH_SIZE)
     if not schedules:
         return False

@@ -70,6 +70,15 @@ class ReminderSchedule(Base):
         return self.resume_date is not None and local_date < self.resume_date
 
 
+class ReportBacklog(Base):
+    """A single row: the latest time at which reports were queueing in some server process."""
+
+    __tablename__ = "report_backlog"
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    observed_at: Mapped[datetime]
+
+
 class Reminder(Base):
     __tablename__ = "reminders"
 

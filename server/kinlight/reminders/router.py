@@ -7,9 +7,9 @@ from fastapi import APIRouter, Depends, Query
 from kinlight.access.dependencies import CurrentAccount, get_principal, require_access
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
-from kinlight.concurrency_limit import ConcurrencyLimit
 from kinlight.reminders import answers, export, queries, service
 from kinlight.reminders.models import Reminder
+from kinlight.reminders.report_queue import AuthorizedReportQueue
 from kinlight.reminders.schedule import REMINDERS_RESOURCE, SCHEDULE_RESOURCE
 from kinlight.reminders.schemas import (
     OccurrenceRead,
@@ -29,12 +29,8 @@ from kinlight.transaction import RequestTransaction
 ViewAccess = Annotated[TabletAccess, require_access(Action.VIEW_REMINDERS)]
 CreateAccess = Annotated[TabletAccess, require_access(Action.CREATE_REMINDER)]
 ManageAccess = Annotated[TabletAccess, require_access(Action.MANAGE_REMINDERS)]
-ReportAccess = Annotated[TabletAccess, require_access(Action.REPORT_REMINDERS)]
 HistoryAccess = Annotated[TabletAccess, require_access(Action.VIEW_HISTORY)]
 DayCount = Annotated[int, Query(ge=1, le=export.MAX_DAY_COUNT, description="Ending today.")]
-
-# Thousands of tablets report a 9:00 reminder in the same second. Each repeats a refused report.
-report_limit = ConcurrencyLimit("reminder_reports", max_running_count=4, max_waiting_count=300)
 
 reminders_router = APIRouter(tags=[REMINDERS_RESOURCE])
 # A separate resource, so that a tablet's own reports do not make it fetch its schedule again.
@@ -126,15 +122,11 @@ async def get_reminder_schedule(
     return await queries.get_schedule(transaction, access.tablet)
 
 
-@schedule_router.post(
-    "/tablets/{tablet_id}/reminder-reports",
-    status_code=204,
-    dependencies=[Depends(report_limit.hold_slot)],
-)
+@schedule_router.post("/tablets/{tablet_id}/reminder-reports", status_code=204)
 async def report_occurrences(
-    transaction: RequestTransaction, access: ReportAccess, body: OccurrenceReportsCreate
+    queue: AuthorizedReportQueue, tablet_id: UUID, body: OccurrenceReportsCreate
 ) -> None:
-    await answers.record_reports(transaction, access.tablet, body)
+    await queue.store_upload(answers.ReportUpload(tablet_id, body))
 
 
 router = APIRouter()

@@ -1,6 +1,6 @@
 """Turns due occurrences into events, under the lock of each tablet's schedule."""
 
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from typing import Any
@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from kinlight.access.rules import Action, Feature, has_feature
 from kinlight.database import match_ids
+from kinlight.errors import NotFoundError
 from kinlight.realtime.emit import publish_change, publish_changes
 from kinlight.reminders.models import (
     RESPONSE_TIMEOUT,
@@ -85,17 +86,37 @@ async def load_schedule(transaction: Transaction, tablet: Tablet) -> TabletSched
 
 
 async def lock_schedule(transaction: Transaction, tablet: Tablet) -> TabletSchedule:
-    """Locks the schedule and records what is already due, so that no change rewrites the past."""
-    session = transaction.session
-    await session.execute(
-        insert(ReminderSchedule).values(tablet_id=tablet.id).on_conflict_do_nothing()
+    if locked := (await lock_schedules(transaction, [tablet])).get(tablet.id):
+        return locked
+    raise NotFoundError("Tablet")
+
+
+async def lock_schedules(
+    transaction: Transaction, tablets: Iterable[Tablet]
+) -> dict[UUID, TabletSchedule]:
+    """Locks each schedule and records what is already due, so that no change rewrites the past.
+
+    Leaves out a tablet that has been deleted. The fixed order keeps two calls from deadlocking.
+    """
+    tablets_by_id = {tablet.id: tablet for tablet in tablets}
+    await transaction.session.execute(
+        insert(ReminderSchedule)
+        .from_select(
+            ["tablet_id"],
+            select(Tablet.id).where(match_ids(Tablet.id, tablets_by_id)).order_by(Tablet.id),
+        )
+        .on_conflict_do_nothing()
     )
-    schedule = await session.get_one(
-        ReminderSchedule, tablet.id, with_for_update=True, populate_existing=True
+    rows = await transaction.session.scalars(
+        select(ReminderSchedule)
+        .where(match_ids(ReminderSchedule.tablet_id, tablets_by_id))
+        .order_by(ReminderSchedule.tablet_id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
     )
-    locked = TabletSchedule(tablet, schedule)
-    await create_due_events(transaction, {tablet.id: locked})
-    return locked
+    schedules = {row.tablet_id: TabletSchedule(tablets_by_id[row.tablet_id], row) for row in rows}
+    await create_due_events(transaction, schedules)
+    return schedules
 
 
 async def claim_schedules(

@@ -9,10 +9,12 @@ from sqlalchemy import MetaData, insert, select
 from dev.databases import create_temporary_database
 from kinlight.config import DatabaseConfig
 from kinlight.database import create_engine
+from kinlight.media.models import Media, MediaUsage
 from kinlight.meetings.models import IS_SUSPENDED, Meeting
 from kinlight.migrate import create_alembic_config, migrate_database
 from kinlight.reminders.models import ReminderEvent
 from kinlight.transaction import open_transaction
+from tests.media.files import upload_file
 from tests.reminders.support import ReminderApi
 
 RELEASED_REVISION = "0001"
@@ -66,3 +68,13 @@ async def test_existing_event_keeps_its_status(client, family, runtime, builder,
     rows = await upgrade_rows(select(ReminderEvent.missed_reason, ReminderEvent.is_tablet_unlinked))
 
     assert rows == [("not_confirmed", False)]
+
+
+async def test_existing_media_counts_towards_the_usage(client, family, builder, upgrade_rows):
+    await upload_file(client, family)
+    await upload_file(client, family)
+
+    rows = await upgrade_rows(select(MediaUsage.tablet_id, MediaUsage.used_bytes))
+
+    expected_bytes = sum(media.size_bytes for media in await builder.list_rows(Media))
+    assert rows == [(family.tablet.id, expected_bytes)]
