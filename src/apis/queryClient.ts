@@ -42,6 +42,10 @@ export function invalidateAllResources(queryClient: QueryClient): Promise<void> 
   return refetchQueries(queryClient);
 }
 
+export function refetchFailedResources(queryClient: QueryClient): Promise<void> {
+  return refetchQueries(queryClient, (query) => query.state.status === 'error');
+}
+
 /** Refetches the queries with the OpenAPI tag `resource`, except those of another tablet. */
 export function invalidateResource(
   queryClient: QueryClient,

@@ -2,19 +2,26 @@ import { useMutation } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, useRef } from 'react';
 
-import { SECOND_MS } from '@/domain/time';
+import { getRetryDelayMs } from '@/domain/backoff';
 import { isSocketConnectedAtom } from '@/stores/connection';
 
-const RETRY_DELAY_MS = 10 * SECOND_MS;
-
 /**
- * Runs `task` for as long as `hasWork`, one run at a time. A failed run is retried after
- * `RETRY_DELAY_MS`, or at once when the socket has reconnected since it started.
+ * Runs `task` for as long as `hasWork`, one run at a time. A failed run is retried with
+ * backoff, or at once when the socket has reconnected since it started.
  */
 export function useRetriedTask(hasWork: boolean, task: () => Promise<unknown>): void {
   const isSocketConnected = useAtomValue(isSocketConnectedAtom);
   const hasReconnectedRef = useRef(false);
-  const { mutate: runTask, status, submittedAt } = useMutation({ mutationFn: () => task() });
+  const failureCountRef = useRef(0);
+  const {
+    mutate: runTask,
+    status,
+    submittedAt,
+  } = useMutation({
+    mutationFn: () => task(),
+    onSuccess: () => void (failureCountRef.current = 0),
+    onError: () => void (failureCountRef.current += 1),
+  });
 
   useEffect(() => {
     hasReconnectedRef.current = isSocketConnected;
@@ -22,7 +29,8 @@ export function useRetriedTask(hasWork: boolean, task: () => Promise<unknown>): 
 
   useEffect(() => {
     if (!hasWork || status === 'pending') return;
-    const delayMs = status === 'error' && !hasReconnectedRef.current ? RETRY_DELAY_MS : 0;
+    const shouldBackOff = status === 'error' && !hasReconnectedRef.current;
+    const delayMs = shouldBackOff ? getRetryDelayMs(failureCountRef.current, Math.random()) : 0;
     const timeoutId = setTimeout(() => {
       hasReconnectedRef.current = false;
       runTask();

@@ -3,6 +3,7 @@ import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 
 import { invalidateAllResources } from '@/apis/queryClient';
+import { subscribeToSync } from '@/apis/sync';
 import { SECOND_MS } from '@/domain/time';
 import {
   hasNetworkAtom,
@@ -25,10 +26,12 @@ export function useServerConnection(): void {
   const isSocketConnected = useAtomValue(isSocketConnectedAtom);
 
   useEffect(() => {
-    const connection = connectRealtime(async () => ({ token: await store.set(loadAuthTokenAtom) }));
+    const connection = connectRealtime(async () => ({
+      token: await store.set(loadAuthTokenAtom),
+      revision: sync.getRevision(),
+    }));
+    const sync = subscribeToSync(connection, queryClient);
     connection.subscribe('connect', () => store.set(isSocketConnectedAtom, true));
-    // Follows each connection. The server delays it while many tablets reconnect at once.
-    connection.subscribe('sync:due', () => void invalidateAllResources(queryClient));
     connection.subscribe('connect_error', (error) => {
       // The token was revoked while offline; the next request's 401 ends the session.
       const isUnauthorized = error instanceof Error && error.message === 'unauthorized';

@@ -2,6 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/domain/time';
 import { useServerConnection } from '@/hooks/useServerConnection';
+import type { Services } from '@/services/types';
 
 import { createTestApp, DEVICE_SESSION } from '../support/render';
 
@@ -10,8 +11,11 @@ const QUERY_KEY = ['schedule'];
 async function renderConnection() {
   const { services, queryClient, Providers } = await createTestApp(DEVICE_SESSION);
   queryClient.setQueryData(QUERY_KEY, []);
+  const connectRealtime = jest.spyOn(services as Services, 'connectRealtime');
   renderHook(useServerConnection, { wrapper: Providers });
   return {
+    queryClient,
+    loadAuth: () => connectRealtime.mock.calls[0]?.[0](),
     emit: (eventName: string, payload?: unknown) =>
       act(async () => services.socket.emit(eventName, payload)),
     isInvalidated: () => queryClient.getQueryState(QUERY_KEY)?.isInvalidated,
@@ -30,6 +34,42 @@ test('the sync event refetches every resource', async () => {
   const { emit, isInvalidated } = await renderConnection();
   await emit('sync:due');
   expect(isInvalidated()).toBe(true);
+});
+
+test('a connection that missed no change refetches nothing', async () => {
+  const { emit, isInvalidated } = await renderConnection();
+  await emit('sync:current');
+  expect(isInvalidated()).toBe(false);
+});
+
+test('a connection that missed no change refetches a query that had failed', async () => {
+  const { emit, isInvalidated, queryClient } = await renderConnection();
+  queryClient.getQueryCache().find({ queryKey: QUERY_KEY })?.setState({ status: 'error' });
+  await emit('sync:current');
+  expect(isInvalidated()).toBe(true);
+});
+
+test('the next connection presents the latest revision', async () => {
+  const { emit, loadAuth } = await renderConnection();
+  await emit('sync:due', { revision: 'a' });
+  await emit('sync:revision', { previous_revision: 'a', revision: 'b' });
+  expect(await loadAuth()).toMatchObject({ revision: 'b' });
+});
+
+test('a revision that follows a lost one is not adopted', async () => {
+  const { emit, loadAuth } = await renderConnection();
+  await emit('sync:due', { revision: 'a' });
+  await emit('sync:revision', { previous_revision: 'b', revision: 'c' });
+  expect(await loadAuth()).toMatchObject({ revision: 'a' });
+});
+
+test('a revision is not adopted between a reconnection and its sync', async () => {
+  const { emit, loadAuth } = await renderConnection();
+  await emit('sync:due', { revision: 'a' });
+  await emit('disconnect', 'transport close');
+  await emit('connect');
+  await emit('sync:revision', { previous_revision: 'a', revision: 'b' });
+  expect(await loadAuth()).toMatchObject({ revision: 'a' });
 });
 
 test('an outage refetches nothing', async () => {

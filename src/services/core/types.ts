@@ -43,7 +43,7 @@ export interface Clock {
   getTime(): number;
 }
 
-export type SocketAuth = { token: string | null } | { pairing_secret: string };
+export type SocketAuth = { token: string | null; revision?: string } | { pairing_secret: string };
 
 export interface RealtimeConnection {
   /** Also delivers `connect` and `disconnect`. Returns the unsubscribe function. */
