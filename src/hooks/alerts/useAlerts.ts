@@ -1,21 +1,13 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import {
   acknowledgeAlertMutation,
   listAlertsInfiniteOptions,
 } from '@/apis/generated/@tanstack/react-query.gen';
-import type { AlertPage, AlertRead } from '@/apis/generated/types.gen';
+import type { AlertRead } from '@/apis/generated/types.gen';
 
+import { flattenPages } from '../flattenPages';
 import { useInvalidateResources } from '../useInvalidateResources';
-
-function selectAlerts({ pages }: InfiniteData<AlertPage>): AlertRead[] {
-  return pages.flatMap((page) => page.items);
-}
 
 /** Without `tabletId`, the alerts of every tablet. */
 export function useAlerts(
@@ -26,7 +18,7 @@ export function useAlerts(
     ...listAlertsInfiniteOptions({ query: { is_open: isOpen, tablet_id: tabletId } }),
     initialPageParam: {},
     getNextPageParam: (page) => page.next_cursor,
-    select: selectAlerts,
+    select: flattenPages,
   });
 }
 

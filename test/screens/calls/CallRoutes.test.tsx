@@ -73,6 +73,6 @@ test('an empty log offers a call', async () => {
 });
 
 test('a log that fails to load offers Retry', async () => {
-  await openCallLog(buildErrorResponse(403, 'forbidden'));
+  await openCallLog(buildErrorResponse(500, 'internal_error'));
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
