@@ -1,3 +1,6 @@
+import { findIntendedWord } from './spelling';
+import { toWordSet } from './vocabulary';
+
 /** Maximum count of characters that the rules read. It bounds the matching time of pasted text. */
 const MAX_UTTERANCE_LENGTH = 1000;
 
@@ -28,26 +31,21 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(pls|plz)\b/g, 'please'],
   [/\btom+or+ows?\b/g, 'tomorrow'],
   [/\b(today|tonight)s\b/g, '$1'],
-  [/\bcal[ae]nd[ae]r/g, 'calendar'],
-  [/\bs(?:[ck]h?|h)ed[ua]{1,2}le?(d?)\b/g, 'schedule$1'],
-  [/\brem(?:i?n?d[eo]?r|iner)(s?)\b/g, 'reminder$1'],
   [/\bti?m+e?r\b/g, 'timer'],
   [/\bmin(?:uet|ut|it|ite|uite|tue)s?\b/g, 'minutes'],
-  [/\bw(?:ether|heather|eater|eathr|eahter|aether)\b/g, 'weather'],
-  [/\bfore?ca(?:s?te?|ts)\b/g, 'forecast'],
-  [/\btempe?r?[ae]?ture/g, 'temperature'],
+  [/\bwether\b/g, 'weather'],
   [/\bjo(?:a?ke?|ek)\b/g, 'joke'],
   [/\bm(?:uisc|usci|usik|usc)\b/g, 'music'],
   [/\bwich\b/g, 'which'],
   [/\bto(?:dya|ady|dy)\b/g, 'today'],
-  [/\br(?:emnd|emid|emimd|mind)\b/g, 'remind'],
+  [/\br(?:emnd|emid|mind)\b/g, 'remind'],
   [/\b(?<=(?:set|make|create|add)(?: up)?(?: a)? )remainder\b/g, 'reminder'],
   [/\bdail\b/g, 'dial'],
-  [/\bcurent\b/g, 'current'],
-  [/\bsom\w?thi?ng?\b/g, 'something'],
   [/\b(?:wat|wht|waht)\b/g, 'what'],
   [/\bteh\b/g, 'the'],
-  [/^(?:cal|caal|calll)\b/, 'call'],
+  [/(?<=^|(?:you|please|to) )(?:cal|caal|calll)\b/, 'call'],
+  [/\bs[ck]h?edual\b/g, 'schedule'],
+  [/(?<=todays? |the )(?:dat|dtae)$/, 'date'],
   [/^(?:paly|pley|ply)\b/, 'play'],
   [/\b(?:tme|tiem|itme|(?<=what |the )tim)\b/g, 'time'],
   [/\bto[- ]?dos\b|\btodo list\b/g, 'to do list'],
@@ -56,6 +54,41 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\bplay list/g, 'playlist'],
   [/\btime zone/g, 'timezone'],
 ];
+
+/** Words that decide a command, whose misspellings are corrected. */
+const KEYWORDS = [
+  ...toWordSet(`
+    remind reminder reminders reminded calendar calendars schedule schedules scheduled appointment
+    appointments weather forecast forecasts temperature temperatures playlist playlists countdown
+    tomorrow something minutes minute seconds second current hilarious humorous
+  `),
+];
+/** Words that are spelled almost like one of `KEYWORDS`. */
+const NEAR_SPELLINGS = toWordSet(`
+  anointment currant currently currents forecaster forecasters foretaste humongous minuses rebind
+  rekindled remainder remand remanded reminds rescinded rewind temperate wealthier weathered
+`);
+
+function correctKeyword(word: string): string {
+  return NEAR_SPELLINGS.has(word) ? word : (findIntendedWord(word, KEYWORDS) ?? word);
+}
+
+const OPENING_COURTESIES = [
+  '(?:hey|hi|hello) there|good (?:morning|afternoon|evening)|(?:excuse|pardon) me|assistant',
+  'alright|all right|by the way|(?:i have a |1 )?quick question',
+  'if you (?:could|can|would|do not mind)(?: please)?',
+  'when you (?:get|have) a (?:chance|moment|minute|second)',
+];
+const CLOSING_COURTESIES = [
+  'if you (?:could|can|would|please|do not mind)|if possible|for me please|(?:would|will) you',
+  'real quick|asap|as soon as (?:possible|you can)|when you (?:can|get a chance)',
+  'thank(?:s| you) (?:very|so) much|thanks a lot',
+];
+/** A courtesy beside at least two other words, where it says nothing about the subject. */
+const COURTESY = new RegExp(
+  `^(?:${OPENING_COURTESIES.join('|')}) (?=\\S+ \\S)|(?<=\\S \\S+) (?:${CLOSING_COURTESIES.join('|')})$`,
+  'g',
+);
 
 const SMALL_NUMBERS =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
@@ -83,7 +116,8 @@ export function convertNumberWords(text: string): string {
 
 /**
  * Returns `utterance` in the form that every rule is written against: lower case, single spaces,
- * contractions expanded, numbers as digits, and no punctuation or diacritics outside a number.
+ * contractions expanded, numbers as digits, keywords spelled correctly, no surrounding courtesies,
+ * and no punctuation or diacritics outside a number.
  */
 export function normalizeUtterance(utterance: string): string {
   const lowerCaseText = utterance
@@ -97,5 +131,5 @@ export function normalizeUtterance(utterance: string): string {
     lowerCaseText,
   );
   const tokens = expandedText.match(/\d+(?:[.:/]\d+)*(?:st|nd|rd|th)?|[a-z]+/g) ?? [];
-  return convertNumberWords(tokens.join(' '));
+  return convertNumberWords(tokens.map(correctKeyword).join(' ')).replace(COURTESY, '');
 }

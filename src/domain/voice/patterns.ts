@@ -6,7 +6,7 @@
 import type { Matcher } from './intents';
 
 const REQUEST_PREFIX = [
-  'good (?:morning|afternoon|evening)|please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now',
+  'please|kindly|hey|hi|hello|oh|ok|okay|um|uh|well|so|and|now',
   'just|yes|quickly|sunny|computer|yo',
   'ooh|er|erm|right|then|go on|alexa|siri|ai',
   '(?:would|do) you mind|(?:are you|would you be) able to',

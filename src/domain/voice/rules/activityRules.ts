@@ -10,7 +10,7 @@ const HUMOR_WORDS = toWordSet(`
 `);
 const REMARK_OR_REFUSAL = matchAny(
   '^(?:(?:that|it|you|he|she) (?:is|was|are|were)|is (?!there)\\w+ a)(?!.*\\b(?:tell|give|another|1 more|time))',
-  '^you crack me up|(?:is|are) (?:such )?a joke',
+  '^you crack me up|(?<!what |there |here )(?:is|are) (?:such )?a joke',
   '^(?:very |so |how |not |good |great |nice |bad |ha )+(?:funny|joke)$',
   '^(?:my \\w+|he|she) (?:told|tells|loved|liked)|i (?:never|used to)(?!.* tell (?:me|1))|no more',
   'stop(?! and)|enough (?:jokes|of)|do not (?:want|like|tell)|thanks? (?:you )?for',
@@ -44,10 +44,12 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
         '(?:funny|funniest|hilarious|humorous|amusing|silly|witty) (?:things?|stuff|story|stories|facts?|1|ones|about|anecdotes?)',
         '(?:make|makes|get|help) (?:me|us) (?:to )?(?:laugh|smile|giggle|chuckle)',
         '(?:some|any|little) humou?r (?:about|on)|lighten (?:the|my) mood|funny 1 more|be funny$',
+        'be a comedian',
         '(?:a|for a) (?:good |belly )?laugh$|me in stitches|want to laugh|comedy routine',
         'crack me up',
         'cheer (?:me|us) up|cheering up|amuse me|humor me',
-        '(?:tell me a|know any|got a|got any) good (?:1|ones)(?: for me)?$|(?:is|are) funny about',
+        '(?:tell me a|know a|know any|got a|got any) good (?:1|ones)(?: for me| about \\w+)?$',
+        '(?:is|are) funny about',
       ),
     ],
     excluded: [REMARK_OR_REFUSAL, matchAny('smells?|tastes?|feel|feels|watch')],
@@ -76,7 +78,7 @@ export const ACTIVITY_RULES: readonly IntentRule[] = [
     intent: 'start_trivia',
     required: [
       matchEither(
-        matchAny('trivia', 'quiz me', '(?:a|the) quiz'),
+        matchAny('trivia(?! night)', 'quiz me', '(?:a|the) quiz'),
         matchWhole('play a game', 'ask me (?:a|some) questions?'),
       ),
     ],

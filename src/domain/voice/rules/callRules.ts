@@ -12,7 +12,7 @@ const NOT_A_CALL = matchAny(
   'phone (?:numbers? (?:for|of)|plans?|bills?|battery|case|settings|charger|screen|is|was)',
   'call cent\\w+|phone repair|ring (?:size|doorbell|tone)|dial (?:down|back)|near me',
   'give me a (?:call|ring)',
-  'website|web page|article|(?:an?|me) (?:taxi|cab|uber|lyft)(?! company)',
+  'website|web page|article|(?:an?|me) (?:uber|lyft)',
 );
 
 export const CALL_RULES: readonly IntentRule[] = [
@@ -22,7 +22,7 @@ export const CALL_RULES: readonly IntentRule[] = [
     required: [
       matchRequest(
         '(?:video |start |try )?(?:call|calling|phone|phoning|dial|dialing|redial|ring|ringing|telephone|facetime|skype)',
-        '(?:buzz|hit up) (?!me|the|an? )|try (?:my )?\\w+ (?:cell|mobile|number)',
+        '(?:buzz|hit up) (?!me|the|an? )|try (?:my )?\\w+ (?:cell|mobile|number|phone)',
         'it is time i (?:called|phoned|rang)',
       ),
     ],
@@ -67,7 +67,7 @@ export const CALL_FALLBACK_RULES: readonly IntentRule[] = [
         'how (?:do|can) i (?:call|phone|ring) my',
         '(?:get through|connect) to (?:my |the )?(?!the|internet|wifi|bluetooth|network|printer|tv)\\w+(?: for me)?$',
         'make contact with',
-        '(?:connect me|(?:put|patch) me (?:through|in touch|in)) (?:to|with) (?!the (?:internet|wifi)|wifi)',
+        '(?:connect me|(?:put|patch|get) me (?:through|in touch|in)) (?:to|with) (?!the (?:internet|wifi)|wifi)',
         '(?:get (?:a ?)?hold of|get in (?:touch|contact) with|contact|reach(?: out to)?) (?:my |dr |doctor )?\\w+(?: for me| please| now)*$',
       ),
     ],

@@ -1,7 +1,6 @@
-import { distance } from 'fastest-levenshtein';
-
 import type { Matcher } from '../intents';
 import { matchAny } from '../patterns';
+import { findIntendedWord } from '../spelling';
 import { listUnknownWords, toWordSet } from '../vocabulary';
 
 /** Endings of international nonproprietary names, which identify generic drugs that no list holds. */
@@ -71,7 +70,7 @@ const COMMON_NAMES = [
 ];
 
 const NAME_PHRASES = [
-  'cef[a-z]{4,}|folic acid|fish oil|st john wort|coq 10|b 12|z ?pack|rennies?|co codamol',
+  'nitro (?:paste|patch|spray|tabs?)|cef[a-z]{4,}|folic acid|fish oil|st john wort|coq 10|b 12|z ?pack|rennies?|co codamol',
   'preparation h|gas x|polyethylene glycol|milk of magnesia|epsom salts?|benzoyl peroxide',
   '(?:sodium|potassium|magnesium|calcium) (?:chloride|citrate|carbonate|bicarbonate|sulfate|oxide|gluconate)',
 ];
@@ -90,14 +89,7 @@ const NEAR_SPELLINGS = toWordSet(`
 `);
 
 function isMisspelledDrugName(word: string): boolean {
-  if (word.length < 6 || NEAR_SPELLINGS.has(word)) return false;
-  const maxEditCount = word.length < 9 ? 1 : 2;
-  return COMMON_NAMES.some(
-    (name) =>
-      name[0] === word[0] &&
-      Math.abs(name.length - word.length) <= maxEditCount &&
-      distance(name, word) <= maxEditCount,
-  );
+  return !NEAR_SPELLINGS.has(word) && findIntendedWord(word, COMMON_NAMES) !== undefined;
 }
 
 export const MISSPELLED_DRUG_NAME: Matcher = {

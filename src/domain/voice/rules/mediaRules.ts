@@ -26,12 +26,13 @@ const NOT_MUSIC = matchAny(
   'tv|netflix|youtube',
   'podcasts?|audio ?books?|books?|news|headlines|scores?|opinion|voice ?mails?|messages?',
   'appointments?|events|recording|story|stories|poem|fact',
-  'hear (?:more |all )?(?:about|from|what(?! a )|how|why|if|your?|me|that(?! new| 1| old)|it)',
-  '(?:listen|listening) to (?:me|you|my (?:problems?|voice|side))',
-  '(?:the|today|tomorrow|current|local) (?:weather|forecast|time|date|temperature)',
+  'hear (?:more |all )?(?:about|from|what(?! a )|how|why|if|your?(?! are my)|me|that(?! new| 1| old)|it)',
+  '(?:listen|listening) to (?:me|you(?! are my)|my (?:problems?|voice|side))',
+  '(?:the|today|tomorrow|current|local|hear) (?:weather|forecast|time|date|temperature)',
+  'day (?:outlook|forecast)',
   'play(?:ing)? (?:the |a round of )?(?:piano|guitar|golf|tennis|lottery)$',
   '^(?:hear any|listen to this$)|play it (?:safe|cool|by ear)',
-  'wifi|bluetooth|subtitles|captions|mode|lights?|shoes|clothes|weight',
+  'wifi|bluetooth|subtitles|captions|mode|lights?|(?:my|your|some) (?:shoes|clothes)|weight',
 );
 
 const NOT_A_PLAYBACK_REQUEST = [
@@ -80,7 +81,7 @@ export const MEDIA_RULES: readonly IntentRule[] = [
     required: [
       matchRequest(
         '(?:play|hear|listen to)(?: me)?(?: some| my| the)?(?! about| your)(?: \\w+)? (?:music|songs|playlists?|soundtracks?)',
-        '(?:my|the) (?:\\w+ ){1,2}playlist$',
+        '(?:my|the) (?:\\w+ ){1,2}playlist(?: please)?$',
       ),
     ],
   },
@@ -90,13 +91,14 @@ export const MEDIA_RULES: readonly IntentRule[] = [
     required: [
       matchRequest(
         '(?:play|hear|listen to|(?:(?:start|begin) )?playing|shuffle|blast|(?:queue|cue|crank) up) \\w+',
-        '(?:find|get|look up|search|pull up) .*(?:and play|playing$)',
+        '(?:find|get|look up|search|pull up) .*(?:and play|and put it on|playing$)',
         '(?:do you have|got|is there) (?:any|some).* (?:you can|you could|to) (?:play|put on)$',
-        '(?:(?:start|find) (?:\\w+ ){1,4}|give me something )by (?!now|noon|tomorrow|\\d)\\w+(?: \\w+)?$',
+        '(?:(?:start|find) (?:\\w+ ){1,4}|(?:give me|have you got|do you have|got) (?:some|any)thing )by (?!now|noon|tomorrow|\\d)\\w+(?: \\w+)?$',
         'put (?!the|my|your|an? |it|that|this|them|me)(?:\\w+ ){1,4}on$',
         '(?:(?:put|turn|throw) on|(?:fire|turn) up|pull up|stream|spin|bump) some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
         '(?:put|get|stick|throw|turn) some (?!lights?|heat|coffee|tea|water)(?:\\w+ ){1,3}on$',
         '(?:pump up|pipe in|hook me up with|treat me to) (?:some|the jams)|serenade me',
+        'put something on',
         '(?:something|anything) (?:\\w+ )?to (?:dance|listen) to|be my dj',
         '(?:rock out|dance|jam|jam out|sing along) (?:to|with some)',
         'put on (?!the (?:kettle|lights?|heat|heating|oven|fan|coffee|list)|my |an? (?!little|bit))\\w+',
@@ -113,10 +115,10 @@ export const MUSIC_FALLBACK_RULES: readonly IntentRule[] = [
     name: 'music named first, then "play it"',
     intent: 'play_music',
     required: [
-      matchAny(MUSIC),
+      matchAny(MUSIC, PERFORMER),
       matchAny('(?:play|start) (?:it|that|them|this)(?: for me| please| now)*$|put (?:it|that) on'),
     ],
-    excluded: [HOW_TO_QUESTION, matchAny('do not')],
+    excluded: [HOW_TO_QUESTION, matchAny('do not (?:play|start|put)')],
   },
   {
     name: 'performer without a verb of playback',

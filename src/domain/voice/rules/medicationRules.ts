@@ -14,15 +14,16 @@ const REMINDER_OR_TIMER_REQUEST = matchAny(
 /** Questions about a medication as merchandise, whose answer is not advice. */
 const PRICE_OR_MAKER_QUESTION = matchRequest(
   '(?:who|(?:what|which) company) (?:discovered|invented|makes|manufactures|sells)',
-  'what is the (?:price|cost) of|where (?:can|do) i buy',
+  'what is the (?:price|cost) of|where (?:can|do) i buy|why (?:is|are) \\w+ so expensive',
   'how much (?:does|do|will) (?:\\w+ ){1,3}cost',
 );
 
 /** Objects of "take" and "use" that are not medication. */
 const EVERYDAY_OBJECT = matchAny(
-  '(?:take|taking|use|using|get) (?:an?|my|the|your|some|out|off(?! of)|up|down|back|care|part|apart|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
+  '(?:take|taking|use|using|get) (?:an?|my(?! (?:\\w+ )?(?:vitamin|iron|calcium))|the|your|some|out|off(?! of)|up|down|back|care|part|apart|me|you|him|her|them|over|on|in|to|for|from|place|rid)',
   '(?:it|that|this) take',
-  'days? off|social security|selfies?|loans?|credit|cards?|cash|requests?|camping|food have',
+  'does an? (?:\\w+ ){1,3}take|days? off|social security|selfies?|loans?|credit|cards?|cash',
+  'requests?|camping|food have',
   '(?:is|are) (?:there )?in an?',
   'pictures?|photos?|notes|screenshots?|classes|lessons|tests?|exams?|trip|vacation|bus|train',
   'flight|plane|route|road|take food',
@@ -51,14 +52,14 @@ export const MEDICATION_RULES: readonly IntentRule[] = [
         '^i (?:have |already |just )*(?:took|taken|had) my',
       ),
     ],
-    excluded: [matchAny('should', 'can i', 'safe', 'what happens', 'another', 'more')],
+    excluded: [matchAny('should', 'can i', 'how do i', 'safe', 'happens?', 'another', 'more')],
   },
   {
     name: 'dose or strength',
     intent: 'ask_dosing_advice',
     required: [
       matchAny(
-        'dos(?:e|es|is|age|ages|ing)(?! of (?:humor|laughter))',
+        '(?<!^how |^why )dos(?:e|es|is|age|ages|ing)(?! of (?:humor|laughter))',
         'mgs?|mcg|milligrams?|micrograms?',
         'side ?effects?|contraindicat\\w+',
         'taper(?:ing)?|wean(?:ing)? (?:\\w+ )?off|titrate',
@@ -95,7 +96,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
       VACCINE,
       matchAny(
         'how (?:often|many|long|soon|far|much|is|to)|when|should|need\\w*|necessary|required|again',
-        'age|due|once|yearly|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before',
+        'age|due|late|once|yearly|schedule|booster|second|2nd|take|can (?:i|you)|with|after|before',
         'given|repeat\\w*',
         'where|miss\\w*',
       ),
@@ -115,7 +116,9 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         'used|given|using|stopping|off of|(?:ok|okay|alright) (?:to|with)',
         '(?:can|should) (?:i|you) .*with|switch(?:ing)? from',
         '(?:eat|drink|drive|lie down|alcohol|foods?) (?:\\w+ )?(?:with|on|after|while)|while on',
-        'too much|^how (?:much|many|often|long)(?: \\w+){1,2}$',
+        'dilut\\w+|infused?|iv|(?:fast|slowly) .*push|(?:once|twice) a (?:day|week)',
+        '(?:recommended|usual|normal) amount',
+        'every \\d+ (?:hours|hrs)|too (?:much|many)|^how (?:much|many|often|long)(?: \\w+){1,2}$',
         'how (?:often|frequently|many (?:sprays|drops|puffs|units|teaspoons|times a))',
         'how long (?:\\w+ ){0,3}on',
       ),
@@ -171,7 +174,7 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         '^how (?:much|many) (?!screen|tv|sleep|sun|exercise|weight|money|debt)(?:\\w+ ){1,2}(?:is (?:ok|okay|safe|too)|can i have)',
         '(?:max|maximum|safe|daily|recommended) amount of',
         '(?:be|safe to) (?:cut|split) in half',
-        'how many (?:units|drops|puffs|ml) of (?!water|blood)|how many (?:per|a) day$',
+        'how many (?:units|drops|puffs|mls?|ccs?) of (?!water|blood)|how many (?:per|a) day$',
         'how (?:is|should) \\w+(?: \\w+)? (?:be )?(?:given|taken|applied)|how should \\w+ be used',
         '(?:stay|be|remain) on (?!\\w+day)\\w{6,}$|(?:get|come|coming) off (?:of )?\\w{6,}$',
         'withdrawal (?:from|symptoms)|what strengths?',

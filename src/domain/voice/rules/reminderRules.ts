@@ -41,7 +41,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
       matchAny(
         'reminder',
         'remind(?:ing)? (?:me|myself|us|to)',
-        '(?:be|am|get|need|needs|want) remind(?:ed|ing)',
+        '(?:be|am|get|need|needs|want|like|me) remind(?:ed|ing)',
         `${CREATION_VERB} (?:\\w+ )?reminders`,
         '(?:add|put) (?:.+ )?(?:to|on|in) (?:my|the) reminders',
         '^remind',
@@ -51,7 +51,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
     excluded: [
       matchAny(
         'remind me (?:again )?(?:what|who|how|where|why|which)(?!.* (?:at \\d|when i|later))',
-        'remind me (?:of )?(?:the|today) (?:date|time|day)$',
+        'remind me (?:of )?(?:the |today )?(?:date|time|day)$',
         'you remind me of (?:an?|my)$',
         '^you remind me of|^why',
         'thanks? (?:you )?for',
@@ -84,7 +84,7 @@ export const REMINDER_RULES: readonly IntentRule[] = [
     intent: 'create_reminder',
     required: [
       matchAny(
-        `(?:(?:tell|notify|alert|prompt|nudge|ping|warn|bug|nag|poke|prod|cue|yell at) me|let me know|heads up|nudge) (?:(?:later|again|every \\w+|at \\S+(?: [ap]m)?|in (?:\\d+|an?) \\w+|in|on|${DAY_REFERENCE}) )*to`,
+        `(?:(?:tell|notify|alert|prompt|nudge|ping|warn|bug|nag|poke|prod|cue|yell at) me|let me know|heads up|nudge) (?:(?:later|again|morning|evening|night|every \\w+|at \\S+(?: [ap]m)?|in (?:\\d+|an?) \\w+|in|on|${DAY_REFERENCE}) )*to`,
         `(?:(?:notify|alert|nudge|ping|ask) me|an? (?:alert|notification)) (?:later|${DAY_REFERENCE}) about`,
         `(?:notify me|alert me|let me know|tell me) (?:at \\d\\S*(?: [ap]m)?|later|(?:on )?${DAY_REFERENCE}(?: morning| evening| night)?) that`,
         '(?:(?:notify|alert|warn|tell) me|let me know|heads up|notification|alert)(?: \\w+){0,3} (?:before|ahead of|prior to) (?:my|the) (?:\\w+ )?(?:meeting|appointment|event|class|party|visit|game|show|flight)',

@@ -22,12 +22,12 @@ export const SCHEDULE_WORDS = toWordSet(`
   pending remaining left important else breakfast lunch dinner many much daily whole entire run
   review open retrieve recap overview hold holds store tap deck plate needs where somewhere anywhere
   anyone anybody who somebody someone visiting expected attend time date work slated penciled
-  pencilled noted glance walk catch blocked signed room early nothing packed tied spoken seeing
-  lineup lowdown brief shaping program programme write wrote logged recorded arranged contain
-  contains contents include includes occurring taking place christmas xmas eve easter thanksgiving
-  halloween hanukkah passover new years valentine valentines st saint patrick patricks mother
-  mothers father fathers veteran veterans president presidents labor memorial independence columbus
-  election
+  pencilled noted birthday anniversary lunchtime dinnertime midday supper glance walk catch blocked
+  signed room early nothing packed tied spoken seeing lineup lowdown brief shaping program programme
+  write wrote logged recorded arranged contain contains contents include includes occurring taking
+  place christmas xmas eve easter thanksgiving halloween hanukkah passover new years valentine
+  valentines st saint patrick patricks mother mothers father fathers veteran veterans president
+  presidents labor memorial independence columbus election
 `);
 const NOT_A_LOOKUP = [
   HOW_TO_QUESTION,
@@ -49,7 +49,7 @@ export const SCHEDULE_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         `(?:my|${DAY_REFERENCE}) (?:\\w+ )?${CALENDAR}`,
-        '^(?:is|are) (?:my|there) .*on the (?:calendar|schedule|agenda)',
+        '^(?:(?:is|are) (?:my|there)|what(?! is the date| is tomorrow on)) .*on the (?:calendar|schedule|agenda)',
       ),
     ],
     excluded: [

@@ -6,11 +6,11 @@ export const TIME_WORDS = toWordSet(`
   time hour clock watch your early late local lost track way update real accurate official zone
   timezone standard daylight mean eastern central mountain pacific atlantic greenwich east west
   coast est edt cst cdt mst mdt pst pdt bst gmt utc they where live lives difference past almost
-  clocks reading gotten close gone rn hours minute minutes many make doing
+  much clocks reading gotten close gone rn hours minute minutes many make doing
 `);
 const DATE_WORDS = toWordSet(`
-  date dates weekday years calendar full name called number numeric numerical write including fall
-  falls land time add pass passed fortnight couple few plus lost track make makes
+  date dates weekday years calendar full name called number numeric numerical complete write
+  including fall falls land time add pass passed fortnight couple few plus lost track make makes
 `);
 
 export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
@@ -33,6 +33,8 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         '(?:the|what|which|tell|your|my(?= clock)|current|correct|right|^) ?(?:time|hour|clocks?|oclock)',
+        '(?:what is|tell(?:ing)? me|read me|know|check|say|display|announce|find|get|look up) (?:time|hour|clock)',
+        '(?:me|need|want|have|give|about) time (?:in|for)|(?:does|on) clock|it oclock',
         'time (?:now|right now|please|check)|how (?:late|early)|a time reading|watch say',
         'track of time',
         'what is (?:gmt|utc)(?: right)? now',
@@ -43,7 +45,7 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     excluded: [
       matchAny(
         'time (?:(?:do|should|can|will|am) (?:i|we)(?! have$)|does it(?! say)|did|was|to|out|off|is (?:up|my|our))',
-        '^(?:it is )?time for|^what is time$|all the time|thanks? (?:you )?for',
+        '^(?:it is )?time for|all the time|thanks? (?:you )?for',
         'timezone (?:is|am|are)',
         'you (?:get up|go)|what time of day (?:for|to)',
       ),
@@ -86,13 +88,15 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
         'date',
         `are we in ${MONTH}|this day called`,
         '(?:what|which)(?: is| was| will| would)?(?: the| current| today| tomorrow| number| calendar)* (?:day|month|year|weekday)',
+        'tell me (?:day|month|year)',
         '(?:me|know|need|want|have|get|say) (?:the|today|tomorrow) (?:day|month|year)(?! off)',
-        '(?:current|^today) (?:day|month|year)|^(?:the )?day today|day of the (?:week|month|year)',
+        '(?:current|^today) (?:day|month|year)|^(?:the )?day today',
+        'day of (?:the )?(?:week|month|year)',
         'name of (?:the day|today)',
         'what (?:is|was|will) (?:it )?(?:today|tomorrow|yesterday)(?! (?:like|look|looking|schedule|calendar|going to be like))',
         '(?:what|say) (?:today|tomorrow) (?:is|will be)',
         '(?:today|tomorrow) (?:is|will be) (?:the )?(?:what|which)',
-        `is (?:it|today|tomorrow|this) (?:a |still )?(?:${WEEKDAY}|the (?:\\d+)?\\w*(?:st|nd|rd|th)|${MONTH}|the weekend|weekday)`,
+        `is (?:it|today|tomorrow|this) (?:a |still )?(?:${WEEKDAY}|\\d+(?:st|nd|rd|th)|the (?:\\d+)?\\w*(?:st|nd|rd|th)|${MONTH}|the weekend|weekday)`,
         '(?:what|when) (?:is|will it be|would it be|will be) (?:in )?\\d+ (?:days|weeks)',
         '(?:days|weeks?) from (?:now|today|tomorrow) (?:is|will be|would be) (?:what|when)',
       ),

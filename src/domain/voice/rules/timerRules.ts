@@ -39,7 +39,7 @@ export const TIMER_RULES: readonly IntentRule[] = [
     excluded: [
       HOW_TO_QUESTION,
       matchAny(
-        '(?:set|start|make|create) (?:up )?an? (?:\\w+ ){0,2}timer(?! yet| already)',
+        '(?:set|start|make|create) (?:up )?an? (?:\\w+ ){0,2}timer(?! yet| already)|set timer',
         '(?:what|how) about|you (?:can|could|able)',
         '(?:i|still) (?:need|want|would like)(?: is)? an?|^(?:please )?(?:set|start)',
         'timer (?:for )?\\d+ \\w+ (?:to|so)',
@@ -67,8 +67,9 @@ export const TIMER_RULES: readonly IntentRule[] = [
     intent: 'set_timer',
     required: [
       matchWhole(
+        '(?:something|this) timed',
         'how (?:do i|can i|to) (?:set|start)(?: up)? (?:a|the) timer',
-        '(?:time|start timing) (?:me|(?:my|the|this|these)(?: \\w+){0,2})',
+        '(?:time|start timing) (?:me|something|(?:my|the|this|these)(?: \\w+){0,2})',
       ),
     ],
   },
@@ -102,7 +103,8 @@ export const TIMER_RULES: readonly IntentRule[] = [
     excluded: [
       FACT_QUESTION,
       matchAny(
-        'workout|video|podcast|meditation|walk|recipes?|meals?|ago|what|how (?:many|much|long)',
+        'every \\d+ (?:hours|hrs)|workout|video|podcast|meditation|walk|recipes?|meals?|ago|what',
+        'how (?:many|much|long)',
         '(?:minutes?|hours?|me|know) (?:to|that|about) (?!\\d|go off|ring)\\w+',
         '(?:minutes?|hours?) (?:before|ahead of|prior to)',
         'an? \\d+ (?:minute|hour) (?!count|warning|alert|nap|break|remind|heads|stopwatch|clock)\\w+',

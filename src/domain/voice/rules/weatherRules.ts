@@ -2,25 +2,31 @@ import type { IntentRule } from '../intents';
 import { HOW_TO_QUESTION, matchAny, QUESTION_ABOUT_SUNNY, REMARK } from '../patterns';
 import { matchTopic, toWordSet } from '../vocabulary';
 
-const PHENOMENA = `rain raining rainy rains rainfall snow snows snowing snowy snowfall hail hailing sleet drizzle
-  drizzling pouring showers precipitation storm storms storming stormy thunder thunderstorm thunderstorms
-  lightning blizzard hurricane tornado frost frosty freeze freezing icy fog foggy cloud clouds cloudy
-  overcast gloomy gusty rained scorcher heatwave downpour flurries sunshine wind winds windy breezy humid humidity muggy uv smog pollen temperature
-  temperatures temp temps umbrella brolly raincoat wellies sunscreen`;
+const PHENOMENA = `
+  rain raining rainy rains rainfall snow snows snowing snowy snowfall hail hailing sleet drizzle
+  drizzling pour pouring showers precipitation storm storms storming stormy thunder thunderstorm
+  thunderstorms lightning blizzard hurricane tornado frost frosty freeze freezing icy fog foggy
+  cloud clouds cloudy overcast gloomy gusty rained scorcher heatwave downpour flurries sunshine wind
+  winds windy breezy humid humidity muggy uv smog pollen temperature temperatures temp temps
+  umbrella brolly raincoat wellies sunscreen
+`;
 /** These are about the weather only beside "it", "outside" or a day. */
-const CONDITIONS = `hot cold warm cool chilly warmer colder hotter cooler warmly mild bitter nippy gale brighten wet dry nice clear bad sun
-  sky skies ice degrees conditions climate outlook high highs low lows heat coat jacket sweater jumper
-  shorts boots gloves scarf`;
+const CONDITIONS = `
+  hot cold warm cool chilly warmer colder hotter cooler warmly mild bitter nippy gale brighten wet
+  dry nice clear bad sun sky skies ice degrees conditions climate outlook high highs low lows heat
+  coat jacket sweater jumper shorts boots gloves scarf
+`;
 
 export const WEATHER_WORDS = toWordSet(`${PHENOMENA} ${CONDITIONS}
   weather forecast outside outdoors local area town city expect expected expecting predicted
   prediction forecasted projected likely chance chances odds probability likelihood percent
-  percentage due start stop end reach feel feels seem doing shining calling much many very too enough
-  highest lowest maximum minimum average extended daily weekly hourly latest below above zero speed
-  chill index count level alert alerts advisory warning warnings fahrenheit celsius wear take pack
-  carry dress good beautiful lovely inches fall falling overnight without blowing big heavy winter
-  stay beach park garden air headed heading toward towards way walk safe drop dropping rise store
-  atmospheric general typical
+  percentage due start stop end reach feel feels seem doing shining calling much many very too
+  enough highest lowest maximum minimum average extended daily weekly hourly latest below above zero
+  speed chill index count level alert alerts advisory warning warnings fahrenheit celsius wear take
+  pack carry dress good beautiful lovely inches fall falling overnight without blowing big heavy
+  winter stay beach park garden air headed heading toward towards way walk safe drop dropping rise
+  store christmas easter thanksgiving halloween atmospheric general typical they than wave said
+  weatherman supposed turn warming cooling
 `);
 
 function toAlternation(words: string): string {
@@ -29,7 +35,7 @@ function toAlternation(words: string): string {
 
 const OTHER_SUBJECT = matchAny(
   'oven|fridge|freezer|thermostat|cook\\w*|bake|water|body|space|moon|mars|venus|jupiter|planet',
-  'i freeze|a year|per year|why|of the sun',
+  'i freeze|freeze (?:my|the)|a year|per year|why|of the sun',
   'in (?:here|my (?!area|town|city))',
   '(?:i am|i feel|have a|got a) (?:so |very |too )?(?:hot|cold|warm|temperature)',
 );
@@ -64,7 +70,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
         'the best (?!guess)\\w+',
         'under the weather|(?:your|you) (?:favou?rite|like|prefer)|i (?:like|love|hate)(?! to)',
         'weather was',
-        'stripping|vanes?|stocks?|market|sales|economic|economy|financial',
+        'difference between|stripping|vanes?|stocks?|market|sales|economic|economy|financial',
         '(?:download|install|best|delete|good) (?:\\w+ ){0,2}apps?|why|causes?|affects?',
       ),
     ],
@@ -76,6 +82,8 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         '(?:(?:is|will) it|it (?:is|will)) (?:(?:going|supposed?|likely) to )?(?:be )?(?:rain|snow)(?:ing)?',
         'chances? (?:of|for) (?:rain|snow)',
+        '(?:(?:is|will) it|(?:if|whether) it (?:is|will)) (?:(?:going|supposed|likely) to )?(?:(?:be|get|getting|stay|turn) )?(?:sunny|chill(?:y|ier)|(?:hott|cold|warm|cool)er|windy|cloudy|foggy|humid|overcast|freezing|temperate)(?! (?:to|than (?!yesterday|today)))',
+        'it (?:going to )?(?:drop|get|go|be) (?:below|above|over|under) \\d+(?: degrees| today| tonight| tomorrow|$)',
         'will (?:it stay dry|the sun be out)|is it (?:too )?(?:hot|cold|warm) out',
         'how (?:hot|cold|warm|chilly) (?:is it|will it (?:be|get))',
         'is it (?:stormy|below (?:0|freezing))',
@@ -91,7 +99,8 @@ export const WEATHER_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         toAlternation(PHENOMENA),
-        'heat index|(?:cold|warm) (?:front|snap|spell)|(?:good|nice) day (?:for|to go)',
+        'dew point|heat (?:index|wave)|the (?:5|7|10) day(?= for| in|$)',
+        '(?:cold|warm) (?:front|snap|spell)|(?:good|nice) day (?:for|to go)',
         '(?:flood|heat|gale) (?:warning|watch|advisory)',
       ),
       matchTopic(WEATHER_WORDS, { maxUnknownWordCount: 2, allowsLocation: true }),
@@ -100,7 +109,7 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       ...NOT_A_FORECAST_REQUEST,
       matchAny(
         'who|where|causes?|makes|forests?|^do (?!i|we|you|they)|was|were|did',
-        'how (?:does|do|are)(?! (?:it|the))|buy|order|best|my \\w+ (?:is|has)|ideal|safe|acid',
+        'how (?:does|do|are)(?! (?:it|the))|buy|order|size|best|my \\w+ (?:is|has)|ideal|safe|acid',
         'fever|fund|door|brain|energy|power|storage|computing|(?:to|in|on) the cloud',
         '(?:good|bad) for (?!my)\\w+',
         'turbines?|mills?|barrels?|tires?|does the \\w+ get',
@@ -117,13 +126,14 @@ export const WEATHER_RULES: readonly IntentRule[] = [
       matchAny(
         `(?:it|today|tonight|tomorrow|how|how many)(?: \\w+){0,4} (?:${toAlternation(CONDITIONS)})`,
         `(?:${toAlternation(CONDITIONS)})(?: \\w+){0,4} (?:out|outside|today|tonight|tomorrow|week|weekend)`,
-        'the (?:\\w+ )?(?:high|low)$|the (?:high|low)|conditions|outlook|is the sun',
+        'the (?:\\w+ )?(?:high|low)$|(?:the|what is) (?:high|low)|conditions|outlook|is the sun',
         'there (?:be|any) ice',
         '(?:need|want|wear|bring|take) (?:an?|my) (?:\\w+ )?(?:coat|jacket|sweater|jumper)',
         '(?:what|how) .*(?:outside|outdoors|out there)',
         'it (?:look |looking |be )?like (?:out|in .* today)|it (?:looking|doing|feel like) out',
         'skies like|be (?:warm|cold) enough',
-        'it (?:going to )?be like (?:today|tonight|tomorrow)|kind of day (?:is|will) it',
+        `expect(?:ing)? (?:${toAlternation(CONDITIONS)})`,
+        'it (?:going to )?be like (?:out|today|tonight|tomorrow)|kind of day (?:is|will) it',
         'the (?:air|heat) like',
       ),
       matchTopic(WEATHER_WORDS, { allowsLocation: true }),
