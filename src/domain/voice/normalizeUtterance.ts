@@ -36,6 +36,7 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\bwether\b/g, 'weather'],
   [/\bjo(?:a?ke?|ek)\b/g, 'joke'],
   [/\bm(?:uisc|usci|usik|usc)\b/g, 'music'],
+  [/\bfourty\b/g, 'forty'],
   [/\bwich\b/g, 'which'],
   [/\bto(?:dya|ady|dy)\b/g, 'today'],
   [/\br(?:emnd|emid|mind)\b/g, 'remind'],

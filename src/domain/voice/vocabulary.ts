@@ -15,19 +15,19 @@ const FUNCTION_WORDS = toWordSet(`
   find read reads look looking looks see hear state provide inform announce report display list pull
   bring ask asking confirm verify remind help need needing want wanting like love mind wish wonder
   specify identify indicate recite repeat relay mention clue fill enlighten recall learn figure told
-  gets speak chance determine calculate lookup search fetch obtain grab according possibly honestly
-  anyway wondering curious interested appreciate happen trouble try think forgot forget remember
-  idea sure info information details update rundown summary kind sort bit little please kindly
-  thanks thank sorry excuse pardon hey hi hello oh ok okay um uh well yes yo dear darling ooh er erm
-  quite rather maybe perhaps hoping reckon nearly sunny computer ai alexa siri olly go ahead just
-  really quick quickly again also still yet already now right current currently present presently
-  moment exact exactly precise precisely actual actually correct getting meant come comes today
-  tonight tomorrow yesterday morning afternoon evening night noon midnight day days week weeks
-  weekend month months year next last coming upcoming following later soon rest pm oclock monday
-  tuesday wednesday thursday friday saturday sunday january february march april june july august
-  september october november december jan feb aug sep sept oct nov dec first second third fourth
-  fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth
-  seventeenth eighteenth nineteenth twentieth thirtieth
+  gets trying very speak chance determine calculate lookup search fetch obtain grab according
+  possibly honestly anyway wondering curious interested appreciate happen trouble try think forgot
+  forget remember idea sure info information details update rundown summary kind sort bit little
+  please kindly thanks thank sorry excuse pardon hey hi hello oh ok okay um uh well yes yo dear
+  darling ooh er erm quite rather maybe perhaps hoping reckon nearly sunny computer ai alexa siri
+  olly go ahead just really quick quickly again also still yet already now right current currently
+  present presently moment exact exactly precise precisely actual actually correct getting meant
+  come comes today tonight tomorrow yesterday morning afternoon evening night noon midnight day days
+  week weeks weekend month months year next last coming upcoming following later soon rest pm oclock
+  monday tuesday wednesday thursday friday saturday sunday january february march april june july
+  august september october november december jan feb aug sep sept oct nov dec first second third
+  fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth
+  sixteenth seventeenth eighteenth nineteenth twentieth thirtieth
 `);
 
 const NO_WORDS: ReadonlySet<string> = new Set();

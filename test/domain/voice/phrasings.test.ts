@@ -15,7 +15,7 @@ test.each([
   ['Some jazz, if you don’t mind', 'play_music'],
   ['Remimd me about lunch', 'create_reminder'],
   ['Waether today', 'get_weather'],
-  ["See if it'll be sunny on Friday", 'get_weather'],
+  ["See if it'll be sunny tomorrow", 'get_weather'],
   ['Could you fill me in on the time?', 'get_time'],
   ["What's the date in Perth?", 'get_date'],
   ["What's it going to be like tomorrow?", 'get_weather'],

@@ -94,7 +94,7 @@ export const MEDIA_RULES: readonly IntentRule[] = [
         '(?:find|get|look up|search|pull up) .*(?:and play|and put it on|playing$)',
         '(?:do you have|got|is there) (?:any|some).* (?:you can|you could|to) (?:play|put on)$',
         '(?:(?:start|find) (?:\\w+ ){1,4}|(?:give me|have you got|do you have|got) (?:some|any)thing )by (?!now|noon|tomorrow|\\d)\\w+(?: \\w+)?$',
-        'put (?!the|my|your|an? |it|that|this|them|me)(?:\\w+ ){1,4}on$',
+        'put (?!(?:the|my|your|an?|it|that|this|them|me) )(?:\\w+ ){1,4}on$',
         '(?:(?:put|turn|throw) on|(?:fire|turn) up|pull up|stream|spin|bump) some(?:thing)?(?! (?:lights?|heat|air|coffee|tea|water))',
         '(?:put|get|stick|throw|turn) some (?!lights?|heat|coffee|tea|water)(?:\\w+ ){1,3}on$',
         '(?:pump up|pipe in|hook me up with|treat me to) (?:some|the jams)|serenade me',

@@ -116,7 +116,8 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
         'used|given|using|stopping|off of|(?:ok|okay|alright) (?:to|with)',
         '(?:can|should) (?:i|you) .*with|switch(?:ing)? from',
         '(?:eat|drink|drive|lie down|alcohol|foods?) (?:\\w+ )?(?:with|on|after|while)|while on',
-        'dilut\\w+|infused?|iv|(?:fast|slowly) .*push|(?:once|twice) a (?:day|week)',
+        'dilut\\w+|infused?|iv|(?:fast|slowly) .*push|every other day',
+        '(?:once|twice) a (?:day|week)',
         '(?:recommended|usual|normal) amount',
         'every \\d+ (?:hours|hrs)|too (?:much|many)|^how (?:much|many|often|long)(?: \\w+){1,2}$',
         'how (?:often|frequently|many (?:sprays|drops|puffs|units|teaspoons|times a))',
@@ -192,7 +193,8 @@ export const MEDICATION_FALLBACK_RULES: readonly IntentRule[] = [
     required: [
       matchAny(
         '(?:pharmacy|pharmacist|doctor|nurse) (?:gave|filled|put|started|switched|changed) .*(?:(?:can|could|should) i|how (?:long|much|many|often))',
-        '\\d+ (?:units|iu)|(?:thyroid|heart|water|sleeping|pressure|sugar|iron) tablets?',
+        '(?:bottle|label|box) says \\d|\\d+ (?:units|iu)',
+        '(?:thyroid|heart|water|sleeping|pressure|sugar|iron) tablets?',
         'take (?:an extra|another|a second|a double|a half|an additional)(?: 1|$)',
         `(?:take|use|how (?:much|many|often)(?: \\w+){1,4}) for (?:my |a |an |the |this )?(?:\\w+ )?${HEALTH_COMPLAINT}`,
         'take (?:the|my) (?:little |big |small )?(?:white|blue|pink|red|yellow|green|orange) 1',

@@ -4,15 +4,23 @@ import { listUnknownWords, toWordSet } from '../vocabulary';
 import { DRUG_NAME } from './drugNames';
 
 const MEDICATION_FORMS = [
-  '(?<!the best |prize in )medic(?:ine|ation)s?(?! (?:balls?|man|men))|meds?|pills?(?! bugs?)|(?<!best |android |buy )tablets(?! (?:did|sold|for (?:kids|reading)))|(?<!time |space )capsules?(?! wardrobe)|caplets?|prescri(?:ptions?|bed)(?! (?:sun)?glasses)|drugs?(?! (?:stores?|sniffing|dealers?|lords?|tests?|cartels?))',
-  'inhalers?|nebulizer|(?<!fuel )injections?|suppositor(?:y|ies)|ointment|lozenges?|(?:eye|ear) ?drops?',
-  'nasal spray|cough (?:syrup|mixture)|puffs(?= or| of| a day)|infusions?|intravenous\\w*|subcutaneous\\w*|sublingual\\w*|enemas?|ophthalmic|topical|transdermal|otc|(?<!all )over the counter|spacer|diskus|flexpen|nph|syringes?',
+  '(?<!the best |prize in )medic(?:ine|ation)s?(?! (?:balls?|man|men))|meds?|pills?(?! bugs?)',
+  '(?<!best |android |buy )tablets(?! (?:did|sold|for (?:kids|reading)))',
+  '(?<!time |space )capsules?(?! wardrobe)|caplets?|prescri(?:ptions?|bed)(?! (?:sun)?glasses)',
+  'drugs?(?! (?:stores?|sniffing|dealers?|lords?|tests?|cartels?))',
+  'inhalers?|nebulizer|(?<!fuel )injections?|suppositor(?:y|ies)|ointment|lozenges?',
+  '(?:eye|ear) ?drops?',
+  'nasal spray|cough (?:syrup|mixture)|puffs(?= or| of| a day)|infusions?|intravenous\\w*',
+  'subcutaneous\\w*|sublingual\\w*|enemas?|ophthalmic|topical|transdermal|otc',
+  '(?<!all )over the counter|spacer|diskus|flexpen|nph|syringes?',
 ];
 
 const MEDICATION_CLASSES = [
   'pain ?killers?|pain relievers?|blood thinners?|beta blockers?|muscle relax\\w+|sleep aids?',
-  'anti ?(?:biotic|depressant|histamine|coagulant|inflammator|psychotic|viral|fungal)\\w*|antacids?',
-  'laxatives?|stool softeners?|diuretics?|statins?|steroids?|opioids?|opiates?|nsaids?|maois?|ssris?|ppis?|benzo\\w+|ace inhibitors?|narcotics?|hormones?|sedatives?',
+  'anti ?(?:biotic|depressant|histamine|coagulant|inflammator|psychotic|viral|fungal)\\w*',
+  'antacids?',
+  'laxatives?|stool softeners?|diuretics?|statins?|steroids?|opioids?|opiates?|nsaids?|maois?',
+  'ssris?|ppis?|benzo\\w+|ace inhibitors?|narcotics?|hormones?|sedatives?',
   'decongestants?|probiotics?|supplements?|multivitamins?|birth control|chemo\\w*',
 ];
 
@@ -26,7 +34,8 @@ export const VACCINE = matchAny(
 );
 
 const NUTRIENT = matchAny(
-  'vitamins?|vit|calcium|potassium|magnesium|zinc|iron|tur?meric|fiber|dhea|omega 3|saw palmetto|collagen|selenium|folate|lutein|lysine|creatine|caffeine|oxygen',
+  'vitamins?|vit|calcium|potassium|magnesium|zinc|iron|tur?meric|fiber|elderberry|primrose|dhea',
+  'omega 3|saw palmetto|collagen|selenium|folate|lutein|lysine|creatine|caffeine|oxygen',
 );
 const PRODUCT_NAME_ENDING =
   /(?:[aeiouy][xlcq]|[aioy]n|[aiy]ne|[aeio]d|ide|one|[aioy]r|[aiouy]m|rm|[oe]t|ant|ect|is|[aio]|a[cst]e|ess|ly|[eiu]se|em)$/;

@@ -100,7 +100,7 @@ export const SCHEDULE_FALLBACK_RULES: readonly IntentRule[] = [
         matchAny(
           'where am i supposed to be|am i (?:free|busy|available|tied up)',
           '(?:anybody|anyone) coming',
-          'i (?:have|got) (?:going on|coming up|on$|to do$)',
+          'i (?:have|got) (?:going on|coming up|on$|to do$|(?:after|before) (?:breakfast|lunch|dinner|\\d))',
         ),
         matchWhole('what is (?:next|coming up)'),
       ),

@@ -44,7 +44,7 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
     ],
     excluded: [
       matchAny(
-        'time (?:(?:do|should|can|will|am) (?:i|we)(?! have$)|does it(?! say)|did|was|to|out|off|is (?:up|my|our))',
+        'time (?:(?:do|should|can|will|am) (?:i|we)(?! have$)|does it(?! say)|did|was|to|out(?! for| loud)|off|is (?:up|my|our))',
         '^(?:it is )?time for|all the time|thanks? (?:you )?for',
         'timezone (?:is|am|are)',
         'you (?:get up|go)|what time of day (?:for|to)',
@@ -87,7 +87,7 @@ export const TIME_AND_DATE_RULES: readonly IntentRule[] = [
       matchAny(
         'date',
         `are we in ${MONTH}|this day called`,
-        '(?:what|which)(?: is| was| will| would)?(?: the| current| today| tomorrow| number| calendar)* (?:day|month|year|weekday)',
+        '(?:what|which)(?: is| was| will be| will| would)?(?: the| current| today| tomorrow| number| calendar)* (?:day|month|year|weekday)',
         'tell me (?:day|month|year)',
         '(?:me|know|need|want|have|get|say) (?:the|today|tomorrow) (?:day|month|year)(?! off)',
         '(?:current|^today) (?:day|month|year)|^(?:the )?day today',
