@@ -35,7 +35,11 @@ from kinlight.tablets.router import router as tablets_router
 from kinlight.timezones import router as timezones_router
 from kinlight.weather.router import router as weather_router
 
+# A request is matched against each router in turn, so the most requested come first.
 ROUTERS = (
+    tablets_router,
+    settings_router,
+    reminders_router,
     health_router,
     timezones_router,
     overview_router,
@@ -53,9 +57,6 @@ ROUTERS = (
     music_router,
     pairing_router,
     photos_router,
-    reminders_router,
-    settings_router,
-    tablets_router,
     weather_router,
 )
 

@@ -50,12 +50,16 @@ CurrentAccount = Annotated[Account, Depends(get_current_account)]
 CurrentDevice = Annotated[Tablet, Depends(get_current_device)]
 
 
-def require_access(action: Action, feature: Feature | None = None) -> Any:
+def require_access(
+    action: Action, feature: Feature | None = None, preloads_settings: bool = False
+) -> Any:
     """Build the dependency that yields a `TabletAccess` for the path's `tablet_id`."""
 
     async def get_access(
         transaction: RequestTransaction, credential: BearerCredential, tablet_id: UUID
     ) -> TabletAccess:
-        return await authorize(transaction, credential, tablet_id, action, feature)
+        return await authorize(
+            transaction, credential, tablet_id, action, feature, preloads_settings
+        )
 
     return Depends(get_access)

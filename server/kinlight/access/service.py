@@ -16,11 +16,13 @@ from kinlight.access.rules import (
 from kinlight.accounts.models import Account
 from kinlight.auth.models import AccountSession
 from kinlight.errors import ForbiddenError, NotFoundError, UnauthorizedError
+from kinlight.settings.models import TabletSettings
 from kinlight.tablets.models import Tablet, TabletMember
 from kinlight.transaction import Transaction
 
 # These run on every request, so they are built once.
 SELECT_DEVICE = select(Tablet).where(Tablet.device_token == bindparam("token_hash"))
+SELECT_DEVICE_WITH_SETTINGS = SELECT_DEVICE.add_columns(TabletSettings).join(TabletSettings)
 SELECT_ACCOUNT = (
     select(Account).join(AccountSession).where(AccountSession.token_hash == bindparam("token_hash"))
 )
@@ -36,6 +38,9 @@ SELECT_ACCOUNT_WITH_MEMBERSHIP = (
     .outerjoin(Tablet, Tablet.id == TabletMember.tablet_id)
     .where(AccountSession.token_hash == bindparam("token_hash"))
 )
+SELECT_MEMBERSHIP_WITH_SETTINGS = SELECT_ACCOUNT_WITH_MEMBERSHIP.add_columns(
+    TabletSettings
+).outerjoin(TabletSettings, TabletSettings.tablet_id == Tablet.id)
 
 
 @dataclass(frozen=True)
@@ -57,6 +62,8 @@ class TabletAccess:
     now: datetime
     account: Account | None = None
     member: TabletMember | None = None
+    # Loaded only with `preloads_settings`.
+    settings: TabletSettings | None = None
 
     def is_allowed(self, action: Action) -> bool:
         return self.role in ROLES_BY_ACTION[action] and not self._lacks_approval(action)
@@ -90,12 +97,16 @@ async def authenticate(transaction: Transaction, credential: Credential) -> Prin
         if account := await transaction.session.scalar(SELECT_ACCOUNT, parameters):
             return Principal(credential, account=account)
     elif tablet := await transaction.session.scalar(SELECT_DEVICE, parameters):
-        if tablet.pairing_secret is not None:
-            # The device has proved that it holds its token, so no further token may be issued.
-            tablet.pairing_secret = None
-            await transaction.commit()
+        await retire_pairing_secret(transaction, tablet)
         return Principal(credential, tablet=tablet)
     raise UnauthorizedError
+
+
+async def retire_pairing_secret(transaction: Transaction, tablet: Tablet) -> None:
+    """The device has proved that it holds its token, so no further token may be issued."""
+    if tablet.pairing_secret is not None:
+        tablet.pairing_secret = None
+        await transaction.commit()
 
 
 async def authorize(
@@ -104,29 +115,46 @@ async def authorize(
     tablet_id: UUID,
     action: Action,
     feature: Feature | None = None,
+    preloads_settings: bool = False,
 ) -> TabletAccess:
     """Authenticate and authorize in one query. Raises 401, 404, 403 by role, then 403 by tier."""
     if credential.kind is TokenKind.SESSION:
-        access = await load_member_access(transaction, credential, tablet_id)
+        access = await load_member_access(transaction, credential, tablet_id, preloads_settings)
     else:
-        tablet = (await authenticate(transaction, credential)).tablet
-        if tablet is None or tablet.id != tablet_id:
-            raise NotFoundError("Tablet")
-        access = TabletAccess(tablet, Role.DEVICE, transaction.now)
+        access = await load_device_access(transaction, credential, tablet_id, preloads_settings)
     access.require_action(action)
     if feature is not None:
         access.require_feature(feature)
     return access
 
 
-async def load_member_access(
-    transaction: Transaction, credential: Credential, tablet_id: UUID
+async def load_device_access(
+    transaction: Transaction, credential: Credential, tablet_id: UUID, preloads_settings: bool
 ) -> TabletAccess:
-    parameters = {"token_hash": credential.token_hash, "tablet_id": tablet_id}
-    row = (await transaction.session.execute(SELECT_ACCOUNT_WITH_MEMBERSHIP, parameters)).first()
+    parameters = {"token_hash": credential.token_hash}
+    statement = SELECT_DEVICE_WITH_SETTINGS if preloads_settings else SELECT_DEVICE
+    row = (await transaction.session.execute(statement, parameters)).first()
     if row is None:
         raise UnauthorizedError
-    account, member, tablet = row
+    await retire_pairing_secret(transaction, row.Tablet)
+    if row.Tablet.id != tablet_id:
+        raise NotFoundError("Tablet")
+    settings = row.TabletSettings if preloads_settings else None
+    return TabletAccess(row.Tablet, Role.DEVICE, transaction.now, settings=settings)
+
+
+async def load_member_access(
+    transaction: Transaction, credential: Credential, tablet_id: UUID, preloads_settings: bool
+) -> TabletAccess:
+    parameters = {"token_hash": credential.token_hash, "tablet_id": tablet_id}
+    statement = (
+        SELECT_MEMBERSHIP_WITH_SETTINGS if preloads_settings else SELECT_ACCOUNT_WITH_MEMBERSHIP
+    )
+    row = (await transaction.session.execute(statement, parameters)).first()
+    if row is None:
+        raise UnauthorizedError
+    account, member, tablet = row[:3]
     if member is None:
         raise NotFoundError("Tablet")
-    return TabletAccess(tablet, Role(member.role), transaction.now, account, member)
+    settings = row.TabletSettings if preloads_settings else None
+    return TabletAccess(tablet, Role(member.role), transaction.now, account, member, settings)

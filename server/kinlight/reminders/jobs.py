@@ -17,8 +17,10 @@ from kinlight.reminders.models import (
 from kinlight.reminders.schedule import claim_schedules, create_due_events, publish_event_changes
 from kinlight.transaction import Transaction
 
-# A batch holds the event loop and its tablets' locks for about 0.1 s.
-TABLET_BATCH_SIZE = 500
+# A batch holds the event loop and its tablets' locks, so this one is small: reports are arriving.
+DUE_BATCH_SIZE = 500
+# Large, since the e-mails of one batch's alerts compete with the next batch.
+OVERDUE_BATCH_SIZE = 10_000
 # After a restart, tablets need this long to reconnect and report what was answered meanwhile.
 STARTUP_GRACE_PERIOD = timedelta(seconds=30)
 
@@ -28,13 +30,13 @@ jobs = JobRegistry()
 @jobs.register(interval_s=1)
 async def record_due_occurrences(transaction: Transaction) -> bool:
     tablet_ids = select(Reminder.tablet_id).where(Reminder.next_due_at <= transaction.now)
-    schedules = await claim_schedules(transaction, tablet_ids, TABLET_BATCH_SIZE)
+    schedules = await claim_schedules(transaction, tablet_ids, DUE_BATCH_SIZE)
     if schedules:
         await create_due_events(transaction, schedules)
-    return len(schedules) == TABLET_BATCH_SIZE
+    return len(schedules) == DUE_BATCH_SIZE
 
 
-@jobs.register(interval_s=1)
+@jobs.register(interval_s=0.5)
 async def mark_overdue_events_missed(transaction: Transaction) -> bool:
     if timedelta() <= transaction.now - transaction.runtime.available_since < STARTUP_GRACE_PERIOD:
         return False
@@ -42,7 +44,7 @@ async def mark_overdue_events_missed(transaction: Transaction) -> bool:
     tablet_ids = select(ReminderEvent.tablet_id).where(
         is_overdue, ~match_awaited_events(transaction)
     )
-    schedules = await claim_schedules(transaction, tablet_ids, TABLET_BATCH_SIZE)
+    schedules = await claim_schedules(transaction, tablet_ids, OVERDUE_BATCH_SIZE)
     if not schedules:
         return False
     unlinked_ids = [id_ for id_, locked in schedules.items() if locked.tablet.paired_at is None]
@@ -58,4 +60,4 @@ async def mark_overdue_events_missed(transaction: Transaction) -> bool:
     )
     await update_alerts(transaction, schedules, events.all())
     await publish_event_changes(transaction, schedules.keys())
-    return len(schedules) == TABLET_BATCH_SIZE
+    return len(schedules) == OVERDUE_BATCH_SIZE

@@ -15,9 +15,10 @@ router = APIRouter(tags=["settings"])
 @router.get("/tablets/{tablet_id}/settings")
 async def get_tablet_settings(
     transaction: RequestTransaction,
-    access: Annotated[TabletAccess, require_access(Action.VIEW_SETTINGS)],
+    access: Annotated[TabletAccess, require_access(Action.VIEW_SETTINGS, preloads_settings=True)],
 ) -> SettingsRead:
-    return SettingsRead.model_validate(await service.get_settings(transaction, access.tablet.id))
+    settings = access.settings or await service.get_settings(transaction, access.tablet.id)
+    return SettingsRead.model_validate(settings)
 
 
 @router.patch("/tablets/{tablet_id}/settings")

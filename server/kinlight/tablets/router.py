@@ -11,7 +11,7 @@ from kinlight.transaction import RequestTransaction
 
 router = APIRouter(tags=["tablets"])
 
-ViewerAccess = Annotated[TabletAccess, require_access(Action.VIEW_TABLET)]
+ViewerAccess = Annotated[TabletAccess, require_access(Action.VIEW_TABLET, preloads_settings=True)]
 ManagerAccess = Annotated[TabletAccess, require_access(Action.MANAGE_TABLET)]
 
 

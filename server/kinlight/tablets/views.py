@@ -62,7 +62,8 @@ def build_tablet_read(access: TabletAccess, settings: TabletSettings) -> TabletR
 
 
 async def load_tablet_read(transaction: Transaction, access: TabletAccess) -> TabletRead:
-    return build_tablet_read(access, await get_settings(transaction, access.tablet.id))
+    settings = access.settings or await get_settings(transaction, access.tablet.id)
+    return build_tablet_read(access, settings)
 
 
 async def load_device_read(transaction: Transaction, tablet: Tablet) -> DeviceRead:

@@ -236,7 +236,8 @@ async def create_doses(client, runtime, builder, tablet_count):
 
 
 async def test_concurrent_jobs_alert_each_tablet_once(reminder_api, client, runtime, monkeypatch):
-    monkeypatch.setattr(jobs, "TABLET_BATCH_SIZE", 2)
+    monkeypatch.setattr(jobs, "DUE_BATCH_SIZE", 2)
+    monkeypatch.setattr(jobs, "OVERDUE_BATCH_SIZE", 2)
     await create_doses(client, runtime, reminder_api.builder, 7)
     await reminder_api.run_jobs_at("10:00")
 
