@@ -76,12 +76,12 @@ async def test_server_recovers_after_its_connections_are_dropped(client, databas
     assert responses[1].status_code == 200
 
 
-async def test_settings_read_takes_two_queries(client, family, executed_statements):
+async def test_settings_read_takes_one_query(client, family, executed_statements):
     executed_statements.clear()
 
     await client.get(f"{family.url}/settings", headers=family.owner.headers)
 
-    assert len(executed_statements) == 2
+    assert len(executed_statements) == 1
 
 
 @pytest.mark.parametrize(
