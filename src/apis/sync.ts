@@ -32,7 +32,10 @@ export function subscribeToSync(
   connection.subscribe('sync:revision', (payload) => {
     const change = revisionChangeSchema.safeParse(payload).data;
     // Before the sync, the change events that this one follows may have gone to the old socket.
-    if (change && isSynced && change.previous_revision === revision) revision = change.revision;
+    if (!change || !isSynced) return;
+    const hasMissedChange = change.previous_revision !== revision;
+    if (hasMissedChange) void invalidateAllResources(queryClient);
+    revision = change.revision;
   });
   connection.subscribe('disconnect', () => {
     isSynced = false;

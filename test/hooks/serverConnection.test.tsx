@@ -56,11 +56,25 @@ test('the next connection presents the latest revision', async () => {
   expect(await loadAuth()).toMatchObject({ revision: 'b' });
 });
 
-test('a revision that follows a lost one is not adopted', async () => {
+test.each([
+  { previousRevision: 'a', isRefetchExpected: false },
+  { previousRevision: 'lost', isRefetchExpected: true },
+])(
+  'holding revision a, one that follows $previousRevision refetches everything: $isRefetchExpected',
+  async ({ previousRevision, isRefetchExpected }) => {
+    const { emit, isInvalidated, queryClient } = await renderConnection();
+    await emit('sync:due', { revision: 'a' });
+    queryClient.setQueryData(QUERY_KEY, []);
+    await emit('sync:revision', { previous_revision: previousRevision, revision: 'c' });
+    expect(isInvalidated()).toBe(isRefetchExpected);
+  },
+);
+
+test('a revision that follows a lost one replaces the outdated revision', async () => {
   const { emit, loadAuth } = await renderConnection();
   await emit('sync:due', { revision: 'a' });
   await emit('sync:revision', { previous_revision: 'b', revision: 'c' });
-  expect(await loadAuth()).toMatchObject({ revision: 'a' });
+  expect(await loadAuth()).toMatchObject({ revision: 'c' });
 });
 
 test('a revision is not adopted between a reconnection and its sync', async () => {
