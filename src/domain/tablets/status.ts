@@ -17,6 +17,10 @@ export function isUnapprovedCaregiver(tablet: Pick<TabletRead, 'role' | 'auto_an
   return tablet.role === 'caregiver' && !tablet.auto_answer;
 }
 
+export function canManageContacts(tablet: Pick<TabletRead, 'role' | 'auto_answer'>): boolean {
+  return isCaregiver(tablet) && !isUnapprovedCaregiver(tablet);
+}
+
 /** Formats a past instant as "8:10 AM" on the tablet's current date, else as "yesterday" or a date. */
 export function formatPastInstant(instant: Instant, timezone: string, now: number): string {
   const day = formatRelativeDate(getLocalDate(instant, timezone), getLocalDate(now, timezone));

@@ -41,6 +41,23 @@ describe('a caregiver whose auto-answer is off', () => {
     expect(screen.queryByRole('button', { name: /Invite someone|Manage Lily/ })).toBeNull();
   });
 
+  test('is not offered to withdraw an invitation', async () => {
+    await renderPhoneScreen('Contacts', { tabletId: TABLET_ID });
+
+    await screen.findByText(APPROVAL_REQUIRED_MESSAGE);
+
+    expect(screen.queryByRole('button', { name: /^Withdraw/ })).toBeNull();
+  });
+
+  test('is told before unlinking that the owner must link the next tablet', async () => {
+    mockRoute('get', `${TABLET_PATH}/settings`, buildSettings());
+    await renderPhoneScreen('TabletSettings', { tabletId: TABLET_ID });
+
+    await pressButton('Unlink the tablet');
+
+    expect(await screen.findByText(/until the owner links a tablet again/)).toBeOnTheScreen();
+  });
+
   test('is told why the tablet cannot be replaced', async () => {
     mockRoute('get', `${TABLET_PATH}/settings`, buildSettings());
     await renderPhoneScreen('TabletSettings', { tabletId: TABLET_ID });

@@ -68,9 +68,14 @@ describe('Contacts', () => {
 describe('People on many tablets', () => {
   const managedTablet = buildListedTablet({ id: randomUUID(), recipient_name: 'Sam' });
   const calledTablet = buildListedTablet({ id: randomUUID(), role: 'caller', summary: null });
+  const unapprovedTablet = buildListedTablet({
+    id: randomUUID(),
+    role: 'caregiver',
+    auto_answer: false,
+  });
 
   beforeEach(async () => {
-    mockAccountRoutes([buildListedTablet(), managedTablet, calledTablet]);
+    mockAccountRoutes([buildListedTablet(), managedTablet, calledTablet, unapprovedTablet]);
     await renderPhoneScreen('AccountOverview', undefined);
     await pressButton('People on many tablets');
     await fillField('E-mail address', 'nurse@example.com');
@@ -81,7 +86,7 @@ describe('People on many tablets', () => {
     expect(await screen.findByText('Choose at least one tablet.')).toBeOnTheScreen();
   });
 
-  test('"All tablets" covers only those that the account manages', async () => {
+  test('"All tablets" covers only those whose contacts the account may change', async () => {
     const result = { changed_count: 2, unchanged_count: 0 };
     const requests = mockRoute('post', '/contacts/bulk-invitations', result);
     fireEvent.press(screen.getByRole('checkbox', { name: 'All tablets' }));

@@ -15,7 +15,7 @@ import { ListPage } from '@/components/ListPage';
 import { QueryState } from '@/components/QueryState';
 import { SettingsCard, SettingsRow } from '@/components/SettingsCard';
 import { SkeletonList } from '@/components/Skeleton';
-import { isCaregiver } from '@/domain/tablets/status';
+import { canManageContacts, isCaregiver } from '@/domain/tablets/status';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useTabletList } from '@/hooks/tablets/useTabletList';
 
@@ -47,14 +47,14 @@ export function AccountOverviewScreen(): ReactElement {
   const navigation = useNavigation();
   const [isExporting, setIsExporting] = useState(false);
   const accountQuery = useAccount();
-  const managedTabletCount = useTabletList().data?.filter(isCaregiver).length ?? 0;
+  const tablets = useTabletList().data ?? [];
 
   return (
     <ListPage title="Account">
       <QueryState query={accountQuery} skeleton={<SkeletonList rowCount={1} />}>
         {(account) => <ProfileCard account={account} />}
       </QueryState>
-      {managedTabletCount > 0 && (
+      {tablets.some(isCaregiver) && (
         <SettingsCard title="Caregiving">
           <SettingsRow
             label="Alert settings"
@@ -70,7 +70,7 @@ export function AccountOverviewScreen(): ReactElement {
             iconColor="green"
             onPress={() => setIsExporting(true)}
           />
-          {managedTabletCount > 1 && (
+          {tablets.filter(canManageContacts).length > 1 && (
             <SettingsRow
               label="People on many tablets"
               description="Invite, allow calls or remove"

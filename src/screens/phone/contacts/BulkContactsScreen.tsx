@@ -12,7 +12,7 @@ import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { QueryState } from '@/components/QueryState';
 import { useConfirmation } from '@/components/useConfirmation';
 import { bulkChangeSchema, type BulkChange } from '@/domain/contacts/schemas';
-import { isCaregiver } from '@/domain/tablets/status';
+import { canManageContacts } from '@/domain/tablets/status';
 import { useApplyBulkChange } from '@/hooks/contacts/useContactActions';
 import { useTabletList } from '@/hooks/tablets/useTabletList';
 import { useShowToast } from '@/stores/toasts';
@@ -106,7 +106,7 @@ export function BulkContactsScreen(): ReactElement {
       <QueryState query={tabletsQuery}>
         {(tablets) => (
           <form.AppField name="tablet_ids">
-            {() => <TabletChecklistField tablets={tablets.filter(isCaregiver)} />}
+            {() => <TabletChecklistField tablets={tablets.filter(canManageContacts)} />}
           </form.AppField>
         )}
       </QueryState>

@@ -50,7 +50,11 @@ export function ContactsScreen({ route }: StaticScreenProps<{ tabletId: string }
             ))}
             {invitations.length > 0 && <SectionLabel>Invited</SectionLabel>}
             {invitations.map((invitation) => (
-              <PendingInvitationCard key={invitation.id} invitation={invitation} />
+              <PendingInvitationCard
+                key={invitation.id}
+                invitation={invitation}
+                isReadOnly={isReadOnly}
+              />
             ))}
             {members.length === 1 && invitations.length === 0 && (
               <EmptyState

@@ -13,8 +13,10 @@ import { useContactActions } from '@/hooks/contacts/useContactActions';
 
 export function PendingInvitationCard({
   invitation,
+  isReadOnly,
 }: {
   invitation: InvitationRead;
+  isReadOnly: boolean;
 }): ReactElement {
   const { withdraw } = useContactActions(invitation.tablet_id);
   const withdrawInvitation = useConfirmedAction(
@@ -36,12 +38,14 @@ export function PendingInvitationCard({
           {ROLE_LABELS[invitation.role]} · expires {expiryDate}
         </AppText>
       </View>
-      <IconButton
-        icon={X}
-        label={`Withdraw the invitation to ${invitation.email}`}
-        isDisabled={withdrawInvitation.isPending}
-        onPress={withdrawInvitation.run}
-      />
+      {!isReadOnly && (
+        <IconButton
+          icon={X}
+          label={`Withdraw the invitation to ${invitation.email}`}
+          isDisabled={withdrawInvitation.isPending}
+          onPress={withdrawInvitation.run}
+        />
+      )}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import type { TabletRead } from '@/apis/generated';
 import { SettingsCard, SettingsRow } from '@/components/SettingsCard';
 import { useConfirmedAction } from '@/components/useConfirmedAction';
+import { isUnapprovedCaregiver } from '@/domain/tablets/status';
 import { formatTimezoneName } from '@/domain/tablets/timezones';
 import { useTabletActions } from '@/hooks/tablets/useTabletActions';
 import { useShowToast } from '@/stores/toasts';
@@ -19,10 +20,11 @@ export function DeviceSettingsCard({ tablet }: { tablet: TabletRead }): ReactEle
   const showToast = useShowToast();
   const openReplacement = useOpenReplacement(tablet);
   const isLinked = tablet.paired_at !== null;
+  const relinkPhrase = isUnapprovedCaregiver(tablet) ? 'the owner links' : 'you link';
   const unlink = useConfirmedAction(
     {
       title: 'Unlink this tablet?',
-      message: `It loses access now and erases its copy when it's next online. ${tablet.recipient_name} gets no reminders and can't ask for help until you link a tablet again. Everything is kept for the next one.`,
+      message: `It loses access now and erases its copy when it's next online. ${tablet.recipient_name} gets no reminders and can't ask for help until ${relinkPhrase} a tablet again. Everything is kept for the next one.`,
       confirmLabel: 'Unlink',
       isDestructive: true,
     },
