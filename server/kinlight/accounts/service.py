@@ -26,3 +26,4 @@ async def rename_account(transaction: Transaction, account: Account, display_nam
     )
     await publish_member_changes(transaction, tablet_ids)
     await publish_changes(transaction, "settings", tablet_ids, Action.VIEW_SETTINGS)
+    await publish_changes(transaction, "messages", tablet_ids, Action.VIEW_OWN_MESSAGES)

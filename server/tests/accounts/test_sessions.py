@@ -55,3 +55,12 @@ async def test_new_display_name_reaches_the_tablet(client, family, connect_socke
     await device.wait_for_event("resource:changed", resource="tablets")
     response = await client.get("/device", headers=family.tablet.headers)
     assert response.json()["contacts"][0]["display_name"] == "Dee Ann"
+
+
+async def test_new_display_name_invalidates_the_inbox(client, family, connect_socket):
+    device = await connect_socket(family.tablet.token)
+
+    await client.patch("/account", json={"display_name": "Dee"}, headers=family.owner.headers)
+
+    changes = await device.list_payloads("resource:changed")
+    assert "messages" in {change["resource"] for change in changes}
