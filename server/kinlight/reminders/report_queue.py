@@ -16,13 +16,13 @@ from kinlight.runtime import Runtime
 from kinlight.transaction import Transaction, open_transaction
 
 BATCH_INTERVAL_S = 0.02
-# A batch of this size shows that requests are queueing, here or in front of this process.
+# A batch from this many tablets shows that requests are queueing, in or before this process.
 BACKLOG_BATCH_SIZE = 25
 
 
 async def store_batch(transaction: Transaction, uploads: list[ReportUpload]) -> list[None]:
     await record_uploads(transaction, uploads)
-    if len(uploads) >= BACKLOG_BATCH_SIZE:
+    if len({upload.tablet_id for upload in uploads}) >= BACKLOG_BATCH_SIZE:
         await record_backlog(transaction)
     return [None] * len(uploads)
 

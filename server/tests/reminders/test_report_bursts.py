@@ -4,6 +4,7 @@ import pytest
 
 from kinlight.reminders import report_queue
 from kinlight.reminders.answers import ReportUpload, record_uploads
+from kinlight.reminders.models import ReportBacklog
 from kinlight.reminders.schemas import OccurrenceReportsCreate
 from kinlight.tablets.models import Tablet
 from kinlight.transaction import open_transaction
@@ -97,6 +98,15 @@ async def test_connected_tablet_is_awaited_during_a_backlog_for_at_most_5_minute
     await reminder_api.run_jobs_at(local_time)
 
     assert await reminder_api.list_states() == [expected_state]
+
+
+async def test_uploads_of_one_tablet_are_no_backlog(reminder_api, runtime, builder):
+    uploads = [build_upload(reminder_api)] * report_queue.BACKLOG_BATCH_SIZE
+
+    async with open_transaction(runtime) as transaction:
+        await report_queue.store_batch(transaction, uploads)
+
+    assert await builder.list_rows(ReportBacklog) == []
 
 
 async def test_offline_tablet_is_not_awaited_during_a_backlog(reminder_api, dose, cause_backlog):
