@@ -50,7 +50,6 @@ class Principal:
     credential: Credential
     account: Account | None = None
     tablet: Tablet | None = None
-    socket_id: str | None = None
 
 
 @dataclass(frozen=True)

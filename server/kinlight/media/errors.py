@@ -11,7 +11,7 @@ class UnsupportedMediaError(ApiError):
         super().__init__(415, "file_unsupported", detail)
 
 
-class MislabelledMediaError(ApiError):
+class MislabeledMediaError(ApiError):
     def __init__(self, declared_kind: str, detected_kind: str) -> None:
         detail = f"file is declared as {declared_kind}, but its content is {detected_kind}"
         super().__init__(415, "file_unsupported", detail)

@@ -8,7 +8,7 @@ from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, exists, literal
 from kinlight.access.rules import Action
 from kinlight.access.service import TabletAccess
 from kinlight.database import Base
-from kinlight.media.errors import MediaNotAttachableError, MislabelledMediaError, QuotaExceededError
+from kinlight.media.errors import MediaNotAttachableError, MislabeledMediaError, QuotaExceededError
 from kinlight.media.file_deletion import delete_directories_after_commit
 from kinlight.media.limits import BYTES_PER_MB
 from kinlight.media.models import Media, MediaKind
@@ -55,7 +55,7 @@ async def import_media(
             process_file, file, incoming, limiter=processing_limiter
         )
         if declared_kind and declared_kind is not processed.kind:
-            raise MislabelledMediaError(declared_kind, processed.kind)
+            raise MislabeledMediaError(declared_kind, processed.kind)
         media = Media(
             key=key,
             tablet_id=tablet_id,

@@ -1,7 +1,7 @@
 """Socket connections: authentication, room membership and event dispatch."""
 
 from collections.abc import Awaitable, Callable, Iterable
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from functools import partial
 from time import monotonic
 from uuid import UUID
@@ -169,6 +169,5 @@ class SocketGateway:
     ) -> BaseModel | None:
         async with open_transaction(self._runtime) as transaction:
             principal = await authenticate(transaction, connection.credential)
-            principal = replace(principal, socket_id=connection.socket_id)
             payload = parse_payload(route.payload_class, data)
             return await route.handler(transaction, principal, payload)
