@@ -16,7 +16,7 @@ from kinlight.transaction import Transaction
 
 
 class RevisionChange(ApiModel):
-    """A device adopts `revision` only if it holds `previous_revision`, so a lost event shows."""
+    """A device that does not hold `previous_revision` has lost an event, and refetches."""
 
     previous_revision: str
     revision: str
