@@ -94,6 +94,7 @@ async def commit_plus_grant(config: Config, tablet_id: UUID, duration: timedelta
         async with open_transaction(runtime) as transaction:
             return await grant_plus(transaction, tablet_id, duration)
     finally:
+        await runtime.socket_server.shutdown()
         await runtime.close()
 
 

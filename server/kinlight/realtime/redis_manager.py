@@ -18,6 +18,7 @@ logger = logging.getLogger(__name__)
 PUBLISH_TIMEOUT_S = 2
 RETRY_DELAY_S = 1
 MAX_BACKLOG_SIZE = 10_000
+MAX_PIPELINE_SIZE = 1000
 
 
 class RedisManager(AsyncPubSubManager, RevokingManager):  # type: ignore[misc]
@@ -31,8 +32,10 @@ class RedisManager(AsyncPubSubManager, RevokingManager):  # type: ignore[misc]
         self._redis = Redis.from_url(redis_url, socket_keepalive=True)
         self._backlog: deque[object] = deque(maxlen=MAX_BACKLOG_SIZE)
         self._backlog_task: asyncio.Task[None] | None = None
+        self._is_available = True
 
     async def close(self) -> None:
+        await self._wait_for_backlog()
         for task in (self._backlog_task, getattr(self, "thread", None)):
             if task is not None:
                 task.cancel()
@@ -40,28 +43,43 @@ class RedisManager(AsyncPubSubManager, RevokingManager):  # type: ignore[misc]
         await self._redis.aclose()
 
     async def _publish(self, data: object) -> None:
-        """After a failure, queue events, so that the outage delays no further request or job."""
-        if self._backlog_task is None and await self._attempt_publish(data):
-            return
+        """Queue `data`, so that a batch of events shares a round trip and an outage delays none."""
         self._backlog.append(data)
         if self._backlog_task is None:
-            logger.warning("Redis is unavailable; queueing events for other processes")
             self._backlog_task = asyncio.create_task(self._publish_backlog())
+        if len(self._backlog) >= MAX_PIPELINE_SIZE:
+            await self._wait_for_backlog()
 
-    async def _attempt_publish(self, data: object) -> bool:
+    async def _wait_for_backlog(self) -> None:
+        if self._backlog_task is not None and self._is_available:
+            await asyncio.wait([self._backlog_task], timeout=PUBLISH_TIMEOUT_S)
+
+    async def _attempt_publish(self, messages: list[object]) -> bool:
         try:
-            async with asyncio.timeout(PUBLISH_TIMEOUT_S):
-                await self._redis.publish(self.channel, json.dumps(data))
+            async with (
+                asyncio.timeout(PUBLISH_TIMEOUT_S),
+                self._redis.pipeline(transaction=False) as pipeline,
+            ):
+                for data in messages:
+                    pipeline.publish(self.channel, json.dumps(data))
+                await pipeline.execute()
         except (RedisError, OSError):
-            return False
-        return True
+            if self._is_available:
+                logger.warning("Redis is unavailable; queueing events for other processes")
+            self._is_available = False
+        else:
+            self._is_available = True
+        return self._is_available
 
     async def _publish_backlog(self) -> None:
-        while self._backlog:
-            data = self._backlog.popleft()
-            while not await self._attempt_publish(data):  # noqa: ASYNC110
-                await asyncio.sleep(RETRY_DELAY_S)
-        self._backlog_task = None
+        try:
+            while self._backlog:
+                message_count = min(len(self._backlog), MAX_PIPELINE_SIZE)
+                messages = [self._backlog.popleft() for _ in range(message_count)]
+                while not await self._attempt_publish(messages):  # noqa: ASYNC110
+                    await asyncio.sleep(RETRY_DELAY_S)
+        finally:
+            self._backlog_task = None
 
     async def _listen(self) -> AsyncIterator[bytes]:
         """After a gap in the subscription, disconnect the local sockets.

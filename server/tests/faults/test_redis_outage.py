@@ -1,13 +1,17 @@
 """The tablet's socket is on one server, and the caregiver's requests go to another."""
 
+import asyncio
 import signal
+from datetime import timedelta
 
 import httpx
 import pytest
 
+from kinlight.cli import commit_plus_grant
 from kinlight.main import assemble_app, create_api
 from kinlight.realtime import redis_manager
 from kinlight.runtime import Runtime
+from tests.polling import wait_until
 from tests.redis_server import serve_redis
 
 
@@ -84,9 +88,17 @@ async def test_event_is_delivered_after_redis_has_frozen(
     redis.process.send_signal(signal.SIGSTOP)
     for volume in (10, 20):
         await second_client.patch(f"{family.url}/settings", json={"volume": volume})
+    await wait_until(lambda: "Redis is unavailable" in caplog.text)
 
     redis.process.send_signal(signal.SIGCONT)
 
     for _ in range(2):
         assert await tablet_socket.wait_for_event("resource:changed", resource="settings")
-    assert "Redis is unavailable" in caplog.text
+
+
+async def test_command_publishes_its_events_before_it_exits(config, family, tablet_socket):
+    await asyncio.to_thread(
+        asyncio.run, commit_plus_grant(config, family.tablet.id, timedelta(days=1))
+    )
+
+    assert await tablet_socket.wait_for_event("resource:changed", resource="tablets")
