@@ -26,7 +26,9 @@ test('Plus about to expire, then expired', async ({
   await openTablet(family);
   const phone = await openPhone(family.owner);
   await openAlerts(phone);
-  await captureText(phone, /^Plus ends for/, 'plus-expiring-alert');
+  // The alert waits for the next run of the server's `check_plus_expiry` job.
+  await expect(phone.getByTestId('alert-plus_ending')).toBeVisible({ timeout: 90_000 });
+  await captureScreen(phone, 'plus-expiring-alert');
   await pressButton(phone, "I'm on it");
   await phone.getByRole('tab', { name: 'Tablets' }).click();
   await captureText(phone, 'Plus ends soon', 'plus-expiring-tablets');
