@@ -77,6 +77,7 @@ test('Home with everything at once', async ({ api, createFamily, openTablet, set
   await tablet.getByRole('button', { name: /^From Dana/ }).click();
   await captureScreen(tablet, 'home-message');
 
+  await tablet.evaluate('window.kinlight.device.setBattery({ percent: 9, isCharging: true })');
   await pressButton(tablet, 'Help');
   await advanceDeviceClock(tablet, 6);
   await expect(getTabletScreen(tablet, 'help')).toBeVisible();

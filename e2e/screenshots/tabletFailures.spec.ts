@@ -53,7 +53,7 @@ test('a photo message that fails, and an offline reply', async ({ api, family, t
   const media_key = await uploadFile(api, family, createPictureFile(1));
   await tablet.route(`${api.url}/media/**`, (route) => route.abort());
   await postMessage(family, { kind: 'photo', media_key, body: 'We made it to your lighthouse!' });
-  await expect(tablet.getByText("isn't ready yet")).toBeVisible();
+  await expect(tablet.getByText("isn't ready")).toBeVisible();
   await captureWithButton(tablet, 'Close', 'message-failed');
   await tablet.context().setOffline(true);
   await pressButton(tablet, 'Thank you');

@@ -5,32 +5,34 @@ const TRUNCATABLE_SELECTOR = '[data-testid=home-message], [data-testid=reminder-
 
 /** Lists the texts that are truncated, or that extend past their outlined card or the window. */
 export function findClippedTexts(page: Page): Promise<string[]> {
-  return page.locator('[dir=auto]:visible').evaluateAll((elements, truncatableSelector) => {
-    const findCard = (element: Element | null): Element =>
-      element === null || getComputedStyle(element).borderBottomWidth !== '0px'
-        ? (element ?? document.body)
-        : findCard(element.parentElement);
+  return page
+    .locator('[dir=auto]:not(input):visible')
+    .evaluateAll((elements, truncatableSelector) => {
+      const findCard = (element: Element | null): Element =>
+        element === null || getComputedStyle(element).borderBottomWidth !== '0px'
+          ? (element ?? document.body)
+          : findCard(element.parentElement);
 
-    return elements.flatMap((element) => {
-      const text = String(element.textContent).slice(0, 40);
-      // Glyphs extend a little past their line box.
-      const tolerance = parseFloat(getComputedStyle(element).fontSize) / 4;
-      const isTruncated =
-        element.scrollWidth > element.clientWidth + 1 ||
-        element.scrollHeight > element.clientHeight + tolerance;
-      if (isTruncated && !element.closest(truncatableSelector)) return [`truncated: ${text}`];
+      return elements.flatMap((element) => {
+        const text = String(element.textContent).slice(0, 40);
+        // Glyphs extend a little past their line box.
+        const tolerance = parseFloat(getComputedStyle(element).fontSize) / 4;
+        const isTruncated =
+          element.scrollWidth > element.clientWidth + 1 ||
+          element.scrollHeight > element.clientHeight + tolerance;
+        if (isTruncated && !element.closest(truncatableSelector)) return [`truncated: ${text}`];
 
-      const box = element.getBoundingClientRect();
-      const card = findCard(element.parentElement).getBoundingClientRect();
-      const overflow = Math.max(
-        card.left - box.left,
-        card.top - box.top,
-        box.right - Math.min(card.right, innerWidth),
-        box.bottom - Math.min(card.bottom, innerHeight),
-      );
-      return overflow > 1 ? [`overflows: ${text}`] : [];
-    });
-  }, TRUNCATABLE_SELECTOR);
+        const box = element.getBoundingClientRect();
+        const card = findCard(element.parentElement).getBoundingClientRect();
+        const overflow = Math.max(
+          card.left - box.left,
+          card.top - box.top,
+          box.right - Math.min(card.right, innerWidth),
+          box.bottom - Math.min(card.bottom, innerHeight),
+        );
+        return overflow > 1 ? [`overflows: ${text}`] : [];
+      });
+    }, TRUNCATABLE_SELECTOR);
 }
 
 /** Lists the pairs of texts and outlined cards that overlap, although neither contains the other. */

@@ -6,7 +6,7 @@ import { scheduleMeeting } from '../support/meetings';
 import { changeSettings, postMessage } from '../support/messages';
 import { sayToTablet } from '../support/voice';
 import { captureScreen } from './capture';
-import { captureWithButton, showHelpBanner } from './tabletSteps';
+import { captureWithButton, LONGEST_REPLY, showHelpBanner } from './tabletSteps';
 
 const LONGEST_NAME = 'Wilhelmina Featherstonehaugh-Montgomery de la Cruz Rodriguez';
 const DUE_TIME = '2027-03-01T09:00:00-05:00';
@@ -27,8 +27,20 @@ test('the Help banner above each tile', async ({ api, family, tablet, advanceTim
   await captureScreen(tablet, 'help-banner-slideshow');
 });
 
+test('the Help banner above the setup steps', async ({ tablet, advanceTime }) => {
+  await showHelpBanner(tablet, advanceTime);
+  await pressButton(tablet, 'Finish setup');
+  for (const step of ['sound', 'voice', 'alarms', 'pinning', 'safety']) {
+    await pressButton(tablet, 'Next');
+    await captureScreen(tablet, `help-banner-checklist-${step}`);
+  }
+});
+
 test('the Help banner above Sunny', async ({ tablet, advanceTime }) => {
   await showHelpBanner(tablet, advanceTime);
+  await tablet.evaluate(`window.kinlight.companion.replies.push('${LONGEST_REPLY}')`);
+  await sayToTablet(tablet, 'Hey Sunny, I used to grow roses');
+  await captureWithButton(tablet, 'Tell me more', 'help-banner-longest-reply');
   await sayToTablet(tablet, 'Hey Sunny, set a timer for five minutes');
   await pressButton(tablet, 'Trivia');
   await captureWithButton(tablet, 'Back', 'help-banner-trivia');

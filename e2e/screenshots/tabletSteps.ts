@@ -3,6 +3,12 @@ import { expect, type Page } from '@playwright/test';
 import { getButton, pressButton } from '../support/device';
 import { captureScreen } from './capture';
 
+/** Sixty words, the most that a model's reply can have. */
+export const LONGEST_REPLY =
+  'Roses are such rewarding flowers to grow, even though they ask for plenty of attention. '.repeat(
+    4,
+  );
+
 export async function showHelpBanner(
   tablet: Page,
   advanceTime: (durationS: number) => Promise<void>,

@@ -4,12 +4,7 @@ import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { paintStroke, sayToTablet } from '../support/voice';
 import { captureScreen } from './capture';
-
-/** Sixty words, the most that a model's reply can have. */
-const LONGEST_REPLY =
-  'Roses are such rewarding flowers to grow, even though they ask for plenty of attention. '.repeat(
-    4,
-  );
+import { LONGEST_REPLY } from './tabletSteps';
 
 test('Sunny', async ({ createFamily, openTablet, advanceTime }) => {
   const tablet = await openTablet(await createFamily('plus'));

@@ -9,8 +9,8 @@ const REFERENCE_SHORT_SIDE = 800;
 /** Tablet screens do not scroll, which limits how far the system text size can enlarge them. */
 const MAX_FONT_SCALE = 1.15;
 
-/** A screen that a banner has scaled below this factor has no room for enlarged text. */
-const MIN_FACTOR_FOR_FONT_SCALE = 0.7;
+/** Only a banner on the smallest tablets scales a screen below this factor. */
+const MIN_UNCONSTRAINED_FACTOR = 0.7;
 
 /** The height of the banners above a screen. The screen is scaled to fit the remaining height. */
 export const BannerHeightContext = createContext(0);
@@ -19,6 +19,8 @@ export interface TabletScale {
   isPortrait: boolean;
   /** Body text has reached the minimum font size, so it takes a larger share of the screen. */
   isCompact: boolean;
+  /** A banner leaves no room for decoration or enlarged text. */
+  isHeightConstrained: boolean;
   /** Converts a length on the 1280x800 reference tablet to this window. */
   scale: (length: number) => number;
   /** Like `scale`, but never below the minimum font size, and enlarged by the system text size. */
@@ -34,13 +36,15 @@ export function useTabletScale(): TabletScale {
   const factor = isPortrait
     ? Math.min(width / REFERENCE_SHORT_SIDE, screenHeight / REFERENCE_LONG_SIDE)
     : Math.min(width / REFERENCE_LONG_SIDE, screenHeight / REFERENCE_SHORT_SIDE);
-  const maxFontScale = factor < MIN_FACTOR_FOR_FONT_SCALE ? 1 : MAX_FONT_SCALE;
+  const isHeightConstrained = factor < MIN_UNCONSTRAINED_FACTOR;
+  const maxFontScale = isHeightConstrained ? 1 : MAX_FONT_SCALE;
   const fontFactor = Math.min(Math.max(fontScale, 1), maxFontScale);
   const scale = (length: number): number => Math.round(length * factor);
 
   return {
     isPortrait,
     isCompact: scale(TABLET_FONT_SIZES.body) <= TABLET_FONT_SIZES.caption,
+    isHeightConstrained,
     scale,
     scaleFont: (fontSize) => Math.max(TABLET_FONT_SIZES.caption, scale(fontSize)) * fontFactor,
     scaleTarget: (length) => Math.max(MIN_TARGET_SIZES.tablet, scale(length)),

@@ -196,7 +196,7 @@ test.each([
 test('a text too long for its card continues after More', async () => {
   await receiveMessages(buildMessage({ body: `${'word '.repeat(30)}ending` }));
   const layout = { width: 700, height: 120 };
-  fireEvent(await screen.findByTestId('message-text'), 'layout', { nativeEvent: { layout } });
+  fireEvent(await screen.findByTestId('paged-text'), 'layout', { nativeEvent: { layout } });
   expect(screen.queryByText(/ending/)).toBeNull();
   await pressButton('More');
   expect(screen.getByText(/ending/)).toBeOnTheScreen();

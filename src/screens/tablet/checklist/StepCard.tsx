@@ -27,11 +27,38 @@ export function StepCard({
   action,
   children,
 }: StepCardProps): ReactElement {
-  const { scale, isPortrait } = useTabletScale();
+  const { scale, scaleFont, isPortrait, isHeightConstrained } = useTabletScale();
   const [textHeight, setTextHeight] = useState(Infinity);
   const titleHeight = scale(isPortrait ? 140 : 76);
   useScreenReaderAnnouncement(title);
 
+  const actionButton = action && (
+    <TabletButton
+      color="yellow"
+      fontSize={30}
+      isStacked={!isPortrait}
+      style={
+        isPortrait
+          ? { alignSelf: 'stretch' }
+          : { width: scaleFont(30) * 6.5, minHeight: scale(170) }
+      }
+      {...action}
+    />
+  );
+
+  if (isHeightConstrained) {
+    return (
+      <TabletCard className="flex-1" style={{ paddingTop: 2, paddingBottom: scale(16) }}>
+        <View className="flex-1 flex-row items-center" style={{ gap: scale(24) }}>
+          <FittedText role="heading" strongText={title} isFilling>
+            {`${title}${children ? '. ' : '\n'}${instructions}`}
+          </FittedText>
+          {actionButton}
+        </View>
+        {children}
+      </TabletCard>
+    );
+  }
   return (
     <TabletCard className="flex-1" style={{ gap: scale(16), paddingHorizontal: scale(36) }}>
       <View
@@ -59,17 +86,7 @@ export function StepCard({
             {instructions}
           </FittedText>
         </View>
-        {action && (
-          <TabletButton
-            color="yellow"
-            fontSize={30}
-            isStacked={!isPortrait}
-            style={
-              isPortrait ? { alignSelf: 'stretch' } : { width: scale(210), minHeight: scale(170) }
-            }
-            {...action}
-          />
-        )}
+        {actionButton}
       </View>
       {children}
     </TabletCard>

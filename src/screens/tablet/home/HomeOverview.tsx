@@ -12,7 +12,7 @@ import { ReminderSummaryCard } from './ReminderSummaryCard';
 import type { SummaryRow } from './useReminderSummary';
 
 /** In reference units: the heights that long reminder titles must leave to the other parts. */
-const RESERVED_HEIGHTS = { clock: 360, message: 140 };
+const RESERVED_HEIGHTS = { clock: 330, message: 120 };
 
 export type HomePageName = 'message' | 'reminders';
 

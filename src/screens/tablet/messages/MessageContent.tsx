@@ -9,7 +9,7 @@ import { TabletNotice } from '@/components/tablet/TabletNotice';
 import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { flattenLines, replaceLinks } from '@/domain/messages/inbox';
 
-import { LONG_TEXT_LENGTH, MessageText } from './MessageText';
+import { LONG_TEXT_LENGTH, PagedText } from '../PagedText';
 import { MessageVideo } from './MessageVideo';
 
 interface MessageContentProps {
@@ -44,7 +44,7 @@ export function MessageContent({
           <TabletNotice
             icon={Hourglass}
             iconColor="blue"
-            title={`This ${kind} isn't ready yet`}
+            title={`This ${kind} isn't ready`}
             message="It will be in Messages later."
           />
         </TabletCard>
@@ -71,7 +71,7 @@ export function MessageContent({
         </TabletCard>
       ) : null}
       {text ? (
-        <MessageText text={text} flex={!mediaKey || text.length > LONG_TEXT_LENGTH ? 2 : 0.55} />
+        <PagedText text={text} flex={!mediaKey || text.length > LONG_TEXT_LENGTH ? 2 : 0.55} />
       ) : null}
     </View>
   );

@@ -1,3 +1,4 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -44,7 +45,11 @@ export function PairingCodeCard({ pairing }: { pairing: PairingState }): ReactEl
           {pairing.status === 'loading' ? (
             <ActivityIndicator aria-hidden size="large" color={COLORS.ink} />
           ) : (
-            <IconBox icon={WifiOff} color="orange" size={scale(140)} />
+            <IconBox
+              icon={pairing.status === 'offline' ? WifiOff : Hourglass}
+              color="orange"
+              size={scale(140)}
+            />
           )}
           <TabletText className="text-center">{STATUS_MESSAGES[pairing.status]}</TabletText>
         </>

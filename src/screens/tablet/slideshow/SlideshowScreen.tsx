@@ -20,8 +20,6 @@ import { SlideshowClock } from './SlideshowClock';
 const FADE_DURATION_MS = 1200;
 /** Leaves room for the clock beside the caption, in reference units. */
 const CLOCK_COLUMN_WIDTH = 560;
-/** In window units, because the notice's text is at the minimum font size on every tablet. */
-const NOTICE_WIDTH = 620;
 
 export function SlideshowScreen(): ReactElement {
   const { scale, isPortrait } = useTabletScale();
@@ -73,7 +71,7 @@ export function SlideshowScreen(): ReactElement {
         className={`flex-1 items-start ${isPortrait ? '' : 'justify-between'}`}
         style={{ padding: margin, gap: scale(16) }}
       >
-        <View style={{ width: NOTICE_WIDTH }}>
+        <View className="max-w-full">
           <DeviceNotice />
         </View>
         {hasClock && <SlideshowClock />}

@@ -10,15 +10,15 @@ import { useTabletScale } from '@/components/tablet/useTabletScale';
 import { OUTLINE_WIDTHS, TABLET_FONT_SIZES } from '@/config/tokens';
 import { splitIntoPages } from '@/domain/textFit';
 
-import { GuardedButton } from '../GuardedButton';
+import { GuardedButton } from './GuardedButton';
 
 export const LONG_TEXT_LENGTH = 160;
 
 const VERTICAL_PADDING = 6;
 const PAGE_BUTTON_WIDTH = 120;
 
-/** A message's text. One that does not fit at the minimum font size is shown a page at a time. */
-export function MessageText({ text, flex }: { text: string; flex: number }): ReactElement {
+/** A card of text, shown a page at a time if it does not fit at the minimum font size. */
+export function PagedText({ text, flex }: { text: string; flex: number }): ReactElement {
   const { scale } = useTabletScale();
   const [{ width, height }, setLayout] = useState({ width: Infinity, height: Infinity });
   const [pageTurnCount, setPageTurnCount] = useState(0);
@@ -40,7 +40,7 @@ export function MessageText({ text, flex }: { text: string; flex: number }): Rea
 
   return (
     <View
-      testID="message-text"
+      testID="paged-text"
       style={{ flex }}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
     >
