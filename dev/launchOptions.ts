@@ -6,9 +6,11 @@ export interface LaunchOptions {
   loginEmail: string | null;
   /** Pairs as this tablet without a code. */
   tabletId: string | null;
+  /** False shows the subscription screen as a release does, without store billing. */
+  hasBilling: boolean;
 }
 
-/** Reads `?device=`, `?api=`, `?login=` and `?tablet=` from the page's address. */
+/** Reads `?device=`, `?api=`, `?login=`, `?tablet=` and `?billing=none` from the page's address. */
 export function readLaunchOptions(): LaunchOptions {
   const parameters = new URLSearchParams(window.location.search);
   return {
@@ -16,5 +18,6 @@ export function readLaunchOptions(): LaunchOptions {
     apiUrl: parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
     loginEmail: parameters.get('login'),
     tabletId: parameters.get('tablet'),
+    hasBilling: parameters.get('billing') !== 'none',
   };
 }

@@ -5,6 +5,7 @@ import { COLORS, FONT_FAMILIES } from '@/config/tokens';
 import type { AccountServices, DateTimeInputProps } from '@/services/account/types';
 
 import { exposeControls } from '../controls';
+import type { LaunchOptions } from '../launchOptions';
 import { FakeBilling } from './FakeBilling';
 import { createFakeQrScanner, FakeQrCamera } from './FakeQrCamera';
 
@@ -34,13 +35,14 @@ function BrowserDateTimeInput({
   );
 }
 
-export function createDevAccountServices({ apiUrl }: { apiUrl: string }): AccountServices {
+export function createDevAccountServices({ apiUrl, hasBilling }: LaunchOptions): AccountServices {
   const qrCamera = new FakeQrCamera();
   exposeControls('qrCamera', qrCamera);
+  const billing = new FakeBilling((tabletId) =>
+    axios.post(`${apiUrl}/dev/tablets/${tabletId}/tier`, { tier: 'plus' }),
+  );
   return {
-    billing: new FakeBilling((tabletId) =>
-      axios.post(`${apiUrl}/dev/tablets/${tabletId}/tier`, { tier: 'plus' }),
-    ),
+    billing: hasBilling ? billing : null,
     QrScanner: createFakeQrScanner(qrCamera),
     DateTimeInput: BrowserDateTimeInput,
   };

@@ -59,3 +59,12 @@ test('a purchase that does not reach the server', async ({ api, createFamily, op
   await getButton(phone, /^Get Plus ·/).click();
   await captureText(phone, /didn't go through|has your purchase/, 'subscription-failed');
 });
+
+test('a build without store billing', async ({ createFamily, openPhone }) => {
+  const phone = await openPhone((await createFamily('free')).owner);
+  await phone.goto(`${phone.url()}&billing=none`);
+  await openTabletHome(phone);
+  await pressButton(phone, 'Subscription');
+  await phone.getByText(/^Buying Plus isn't available/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'subscription-unavailable');
+});

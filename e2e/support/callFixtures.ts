@@ -57,10 +57,14 @@ export async function callFromTablet(tablet: Page, contactName: string): Promise
   }).toPass({ intervals: [250] });
 }
 
-/** Invites `account` as a caller and turns on its calls. Returns the path of the contact. */
-export async function addApprovedCaller(family: TestFamily, account: TestAccount): Promise<string> {
+/** Invites `account` with `role` and turns on its calls. Returns the path of the contact. */
+export async function addApprovedCaller(
+  family: TestFamily,
+  account: TestAccount,
+  role = 'caller',
+): Promise<string> {
   const tabletPath = `/tablets/${family.tabletId}`;
-  const body = { email: account.email, role: 'caller' };
+  const body = { email: account.email, role };
   const { id } = await family.owner.request<InvitationRead>(
     'POST',
     `${tabletPath}/invitations`,
