@@ -111,3 +111,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await (isPhone ? capturePhone : captureTablet)(page, name);
   expect.soft(await findAxeViolations(page), name).toEqual([]);
 }
+
+/** Captures the page once it shows `text`. */
+export async function captureText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}

@@ -1,17 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { openAlerts } from '../support/care';
 import { getButton, pressButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openTabletHome } from '../support/onboarding';
-import { captureScreen } from './capture';
+import { captureScreen, captureText } from './capture';
 
 const EXPIRY_TIME = '2027-03-05T12:00:00-05:00';
-
-async function captureText(phone: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(phone.getByText(text).last()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 test('Plus about to expire, then expired', async ({
   api,

@@ -1,15 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { addApprovedCaller, connectCall, test } from '../support/callFixtures';
 import { pressButton } from '../support/device';
 import { expect } from '../support/fixtures';
 import { scheduleMeeting } from '../support/meetings';
-import { captureScreen } from './capture';
-
-async function captureText(phone: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(phone.getByText(text).last()).toBeVisible({ timeout: 45_000 });
-  await captureScreen(phone, name);
-}
+import { captureScreen, captureText } from './capture';
 
 test('a caregiver who loses approval', async ({
   family,
@@ -76,5 +69,6 @@ test('a call that finds the tablet busy, and one that is dropped', async ({
   await pressButton(callerPhone, 'Call again');
   await captureText(callerPhone, "Calls aren't turned on for you", 'call-not-approved');
   await tablet.close();
-  await captureText(phone, 'Call dropped', 'call-dropped');
+  await expect(phone.getByText('Call dropped')).toBeVisible({ timeout: 45_000 });
+  await captureScreen(phone, 'call-dropped');
 });

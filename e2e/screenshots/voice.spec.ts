@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getButton } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { paintStroke, sayToTablet } from '../support/voice';
-import { captureScreen } from './capture';
+import { captureScreen, captureText } from './capture';
 import { LONGEST_REPLY } from './tabletSteps';
 
 test('Sunny', async ({ createFamily, openTablet, advanceTime }) => {
@@ -50,6 +50,14 @@ test('painting', async ({ createFamily, openTablet }) => {
   await getButton(tablet, 'Next step').click();
   await expect(getButton(tablet, 'Next step')).toBeEnabled();
   await captureScreen(tablet, 'painting');
+  await tablet.evaluate(
+    "HTMLCanvasElement.prototype.toDataURL = () => { throw new Error('Canvas export failed'); }",
+  );
+  while (await getButton(tablet, 'Next step').isVisible()) {
+    await getButton(tablet, 'Next step').click();
+  }
+  await getButton(tablet, 'Send to family').click();
+  await captureText(tablet, "I couldn't send it", 'painting-failed');
 });
 
 test('family answers', async ({ createFamily, openPhone }) => {

@@ -68,7 +68,7 @@ export function PaintingEditor({ guide, onBack }: PaintingEditorProps): ReactEle
         />
         <View
           className={isPortrait ? 'flex-row' : undefined}
-          style={[{ gap: scale(20) }, !isPortrait && { width: scale(170) }]}
+          style={[{ gap: scale(20) }, !isPortrait && { width: scale(200) }]}
         >
           <ChipButton
             label="Undo"
