@@ -15,7 +15,6 @@ class Runtime:
     def __init__(self, config: Config, services: Services) -> None:
         self.config = config
         self.services = services
-        # Reset when the database is unreachable, since the process then serves nobody.
         # The start of the process, or the latest time that the database was unreachable.
         self.available_since = services.clock.now()
         self.engine = create_engine(config)
