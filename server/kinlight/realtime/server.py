@@ -1,11 +1,28 @@
 import logging
+import random
 
+import engineio
 import socketio
 
 from kinlight.realtime.redis_manager import RedisManager
 from kinlight.realtime.revoking_manager import RevokingManager
 
 MAX_MESSAGE_BYTES = 128 * 1024
+PING_INTERVAL_RANGE_S = (20, 30)
+# Exceeds the width of that range: a timeout and the ping that it awaits use different intervals.
+PING_TIMEOUT_S = 25
+
+
+class JitteredPingServer(engineio.AsyncServer):  # type: ignore[misc]
+    """With a fixed interval, a fleet that reconnects together is pinged together ever after."""
+
+    @property
+    def ping_interval(self) -> float:
+        return random.uniform(*PING_INTERVAL_RANGE_S)
+
+    @ping_interval.setter
+    def ping_interval(self, interval_s: float) -> None:
+        """Ignore the fixed interval that the base class assigns."""
 
 
 class SocketServer(socketio.AsyncServer):  # type: ignore[misc]
@@ -20,6 +37,7 @@ class SocketServer(socketio.AsyncServer):  # type: ignore[misc]
             # The monitor wakes once per socket in each ping timeout. A WebSocket's reader already
             # closes it after the ping interval plus the ping timeout without a packet.
             monitor_clients=False,
+            ping_timeout=PING_TIMEOUT_S,
             max_http_buffer_size=MAX_MESSAGE_BYTES,
             # Sockets authenticate by token, never by cookie, so the Origin header proves nothing.
             cors_allowed_origins="*",
@@ -27,6 +45,9 @@ class SocketServer(socketio.AsyncServer):  # type: ignore[misc]
             engineio_logger=library_logger,
         )
         self._unauthenticated_ids: set[str] = set()
+
+    def _engineio_server_class(self) -> type[JitteredPingServer]:
+        return JitteredPingServer
 
     async def close_unauthenticated_transports(self) -> None:
         """Close each transport that has no authenticated socket, now and at the previous call.
