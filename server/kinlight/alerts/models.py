@@ -35,6 +35,8 @@ class Alert(Base):
     __table_args__ = (
         UniqueConstraint("tablet_id", "kind", "key"),
         Index(None, "tablet_id", "raised_at"),
+        # The page order in full, since a group home's alerts are raised at the same instant.
+        Index(None, "raised_at", "id"),
         Index("ix_alerts_unresolved", "kind", postgresql_where=text("resolved_at IS NULL")),
         Index(
             "ix_alerts_open",
@@ -57,7 +59,7 @@ class Alert(Base):
     target_account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
-    raised_at: Mapped[datetime] = mapped_column(index=True)
+    raised_at: Mapped[datetime]
 
     acknowledged_at: Mapped[datetime | None]
     acknowledged_by_id: Mapped[OptionalAccountForeignKey]
