@@ -60,8 +60,9 @@ export function matchEither(...matchers: Matcher[]): Matcher {
 export const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)days?';
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+/** Apostrophes are optional, since a reminder's title is matched before normalization. */
 export const HOLIDAY =
-  '(?:christmas|xmas|easter|thanksgiving|halloween|hanukkah|passover|new years?|valentines?|(?:st|saint) patricks?|(?:mother|father|veteran|president)s? day|(?:labor|memorial|independence|columbus|election) day)';
+  "(?:christmas|xmas|easter|thanksgiving|halloween|hanukkah|passover|new years?|(?:valentine|mother|father|memorial|labor|veteran|patrick|president|independence|columbus|election)'?s? day|valentines?|(?:st|saint) patricks?)";
 export const DAY_REFERENCE = `(?:today|tonight|tomorrow|yesterday|${WEEKDAY}|${MONTH} (?:the )?(?:\\d+\\w*|\\w+(?:st|nd|rd|th))|of ${MONTH}|\\d+\\w* ${MONTH}|the \\d+(?:st|nd|rd|th)|\\d+/\\d+|${HOLIDAY}|the \\w+(?:first|ond|ird|[efhnrx]th)$|(?:this|next|the) (?:morning|afternoon|evening|day|week|weekend|month))`;
 export const DURATION =
   '(?:[\\d.]+|an?|half|couple|few)(?: of| an?| more)* (?:hours?|hrs?|minutes?|mins?|seconds?|secs?)';

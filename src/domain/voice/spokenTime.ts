@@ -2,7 +2,7 @@ import { casual, type ParsedResult } from 'chrono-node';
 
 import { addDays, formatLocalDate, getLocalDate, toInstant, toZonedTime } from '../time';
 import { normalizeUtterance } from './normalizeUtterance';
-import { matchAny, MONTH, WEEKDAY } from './patterns';
+import { HOLIDAY, matchAny, MONTH, WEEKDAY } from './patterns';
 import { convertSpokenForms } from './spokenForms';
 
 export interface Moment {
@@ -41,12 +41,11 @@ const PERIOD_OF_DAYS = matchAny(
   `(?<!(?:day|week) )(?:after|before|until) (?:next )?${WEEKDAY}`,
   '\\d+ day|(?:few|couple of|next \\d+) days',
 );
-export const HOLIDAY =
-  "(?:christmas|easter|thanksgiving|halloween|hanukkah|passover|new year|birthday|anniversary|holiday|(?:valentine|mother|father|memorial|labor|veteran|patrick|president|independence)'?s? day)s?";
+export const OCCASION = `(?:${HOLIDAY}|birthday|anniversary|holiday)s?`;
 const UNRESOLVED_DAY = matchAny(
   '\\d+(?:st|nd|rd|th|/\\d+)|\\d+ (?:days|weeks|months|years)',
   `(?:in|for) ${MONTH}`,
-  HOLIDAY,
+  OCCASION,
 );
 
 const chrono = casual.clone();

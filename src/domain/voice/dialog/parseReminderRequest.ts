@@ -10,7 +10,7 @@ import { MONTH, WEEKDAY } from '../patterns';
 import { convertSpokenNumbers } from '../spokenForms';
 import {
   findNextInstant,
-  HOLIDAY,
+  OCCASION,
   listDaytimeReadings,
   parseSpokenTime,
   type Moment,
@@ -31,7 +31,7 @@ const SEVERAL_TIMES = /\bat \d[\d:]*(?: ?[ap]\.?m\.?)?,? and (?:again )?(?:at )?
 const LIMITED_REPEAT =
   /\b(?:until|till|except|this week|for (?:a|\d+|the next \w*) ?(?:days?|weeks?|months?))\b/i;
 const UNRESOLVED_DATE = new RegExp(
-  `\\b(?:on (?:my |st\\.? )?${HOLIDAY}|next (?:month|year)|in (?:${MONTH}|(?:a|\\d+) (?:months?|years?)))\\b`,
+  `\\b(?:on (?:my |st\\.? )?${OCCASION}|next (?:month|year)|in (?:${MONTH}|(?:a|\\d+) (?:months?|years?)))\\b`,
   'i',
 );
 const TITLE_START =
